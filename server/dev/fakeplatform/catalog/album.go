@@ -52,6 +52,24 @@ func (album Album) ArtistName() string {
 	return strings.Join(lo.Map(album.Profiles, func(profile Profile, _ int) string { return profile.Name }), " & ")
 }
 
+// FormatDeliveredUPC returns the UPC with the 12, 13 or 14 digits that the
+// distributor delivered. The check digit selects the length.
+func (album Album) FormatDeliveredUPC() string {
+	digitCounts := []int{12, 13, 14}
+	checkDigit := int(album.UPC[len(album.UPC)-1] - '0')
+	return album.UPC.PadTo(digitCounts[checkDigit%len(digitCounts)])
+}
+
+// HasMainArtist reports whether the album itself, rather than only a track, credits the profile.
+func (album Album) HasMainArtist(profileID string) bool {
+	return slices.ContainsFunc(album.Profiles, func(profile Profile) bool { return profile.ID == profileID })
+}
+
+// GetTrackByISRC returns the album's track with the ISRC, or the zero value.
+func (album Album) GetTrackByISRC(isrc model.ISRC) Track {
+	return lo.FindOrElse(album.Tracks, Track{}, func(track Track) bool { return track.ISRC == isrc })
+}
+
 // IsBlockedIn reports whether the album is withheld from an upper-case country code.
 func (album Album) IsBlockedIn(country string) bool {
 	return slices.Contains(album.BlockedCountries, country)
@@ -80,4 +98,9 @@ func (album Album) clone() Album {
 	album.Tracks = slices.Clone(album.Tracks)
 	album.BlockedCountries = slices.Clone(album.BlockedCountries)
 	return album
+}
+
+// FilterPlayable returns the albums that have a playable track in country.
+func FilterPlayable(albums []Album, country string) []Album {
+	return lo.Filter(albums, func(album Album, _ int) bool { return album.IsPlayableIn(country) })
 }
