@@ -1,0 +1,53 @@
+package model
+
+import "time"
+
+// CheckState is the progress of a check or of one of its platforms.
+type CheckState string
+
+const (
+	CheckQueued  CheckState = "queued"
+	CheckRunning CheckState = "running"
+	CheckDone    CheckState = "done"
+	CheckFailed  CheckState = "failed"
+)
+
+// CheckRequester is what started a check.
+type CheckRequester string
+
+const (
+	RequestedBySchedule CheckRequester = "schedule"
+	RequestedByUser     CheckRequester = "user"
+)
+
+// Check is one pass over an artist's monitored platforms.
+type Check struct {
+	ID       string
+	ArtistID string
+	// ReleaseID limits a user's check to one release.
+	ReleaseID   *string
+	RequestedBy CheckRequester
+	// IsConfirmation limits a scheduled check to listings with a first miss.
+	IsConfirmation bool
+	State          CheckState
+	// StartedAt is when the check was queued.
+	StartedAt  time.Time
+	FinishedAt *time.Time
+	// Error is text for the user, set when State is CheckFailed.
+	Error string
+
+	Platforms []CheckPlatform
+}
+
+// CheckPlatform is one platform's part of a check. Its state guards the
+// transaction that commits that platform's results.
+type CheckPlatform struct {
+	CheckID           string       `gorm:"primaryKey"`
+	Platform          PlatformCode `gorm:"primaryKey"`
+	State             CheckState
+	FoundCount        int
+	AbsentCount       int
+	InconclusiveCount int
+	UnknownReason     UnknownReason
+	FinishedAt        *time.Time
+}
