@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"sync/atomic"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -22,6 +23,14 @@ func CreateAccount(t testing.TB, database *store.Store, email string) model.Acco
 	account.PlanStatus = model.PlanActive
 	require.NoError(t, database.CreateAccount(t.Context(), &account))
 	return account
+}
+
+// CreateSession inserts a session that was last used now.
+func CreateSession(t testing.TB, database *store.Store, accountID string) model.Session {
+	t.Helper()
+	session := model.Session{ID: model.NewID(), AccountID: accountID, LastUsedAt: time.Now()}
+	require.NoError(t, database.CreateSession(t.Context(), &session))
+	return session
 }
 
 // CreateArtist inserts an artist that is monitored on every platform.
