@@ -19,8 +19,9 @@ type Fault string
 const (
 	FaultNone         Fault = ""
 	FaultUnauthorized Fault = "unauthorized"
-	FaultRateLimit    Fault = "rate_limit"
 	FaultServerError  Fault = "server_error"
+	// FaultRateLimit sends no Retry-After, so the client's default pause decides when it resumes.
+	FaultRateLimit Fault = "rate_limit"
 	// FaultHang sends no response until the client disconnects.
 	FaultHang Fault = "hang"
 	// FaultHTMLBody answers with status 200 and an HTML page, as a proxy does.
@@ -32,9 +33,6 @@ const (
 	// FaultLaterPage serves the first page of every list and fails on the others.
 	FaultLaterPage Fault = "later_page"
 )
-
-// retryAfterSeconds is short so that checks succeed soon after a rate limit is ended.
-const retryAfterSeconds = "1"
 
 const maintenancePage = "<!DOCTYPE html><html><body><h1>Down for maintenance</h1></body></html>"
 
@@ -84,7 +82,6 @@ func (server *server) serveCatalog(writer http.ResponseWriter, request *http.Req
 	case FaultUnauthorized:
 		server.api.Unauthorized.ServeHTTP(writer, request)
 	case FaultRateLimit:
-		writer.Header().Set("Retry-After", retryAfterSeconds)
 		server.api.RateLimited.ServeHTTP(writer, request)
 	case FaultServerError:
 		server.api.ServerError.ServeHTTP(writer, request)
