@@ -1,0 +1,119 @@
+package albumlookup
+
+import (
+	"context"
+	"slices"
+
+	"github.com/samber/lo"
+
+	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/platform"
+	"stillspin.app/server/internal/platform/transport"
+)
+
+var (
+	errUnverifiable = transport.NewError(model.ReasonUnverifiable, "response describes another edition or shows no playability")
+	errMissingUPC   = transport.NewError(model.ReasonUnverifiable, "release has no UPC to search for")
+)
+
+// observer holds the state of one Observe call.
+type observer struct {
+	*reader
+	request platform.Request
+	// profileAlbums is nil until the profiles have been listed.
+	profileAlbums *profileAlbums
+}
+
+// candidateSearch returns albums that are, or may be, the queried release.
+type candidateSearch func(ctx context.Context, query platform.ReleaseQuery) ([]*Album, error)
+
+func newObserver(client *Client, request platform.Request) *observer {
+	previousEditions := lo.Assign(request.ScannedEditions)
+	for _, query := range request.Releases {
+		if query.StoredEdition != nil {
+			previousEditions[query.StoredEdition.ID] = *query.StoredEdition
+		}
+	}
+	return &observer{reader: newReader(client, request.Market, previousEditions), request: request}
+}
+
+func (observer *observer) lookUpReleases(ctx context.Context) map[string]model.Lookup {
+	storedQueries, newQueries := lo.FilterReject(observer.request.Releases, func(query platform.ReleaseQuery, _ int) bool {
+		return query.StoredEdition != nil
+	})
+	lookups := make(map[string]model.Lookup, len(observer.request.Releases))
+
+	observer.loadAlbums(ctx, lo.Map(storedQueries, func(query platform.ReleaseQuery, _ int) string { return query.StoredEdition.ID }))
+	for _, query := range storedQueries {
+		// The UPC search can miss an album that exists, so the profile is read before a miss is reported.
+		lookups[query.ReleaseID] = observer.lookUp(ctx, query, observer.recheckStored, observer.searchUPC, observer.searchProfiles)
+	}
+
+	discoverySearches := []candidateSearch{observer.searchUPC}
+	if observer.request.ScanProfile {
+		// The scan lists the profiles anyway, and batches of their albums cost less than a search per release.
+		observer.loadAlbums(ctx, lo.FlatMap(newQueries, func(query platform.ReleaseQuery, _ int) []string {
+			return observer.listProfiles(ctx).findIDs(query.Title)
+		}))
+		discoverySearches = []candidateSearch{observer.searchProfiles, observer.searchUPC}
+	}
+	for _, query := range newQueries {
+		lookups[query.ReleaseID] = observer.lookUp(ctx, query, discoverySearches...)
+	}
+	return lookups
+}
+
+// lookUp runs searches in order until one gives a live album.
+func (observer *observer) lookUp(ctx context.Context, query platform.ReleaseQuery, searches ...candidateSearch) model.Lookup {
+	seenPlayabilities := map[model.Playability]bool{}
+	for _, search := range searches {
+		albums, err := search(ctx, query)
+		if album := observer.selectLiveAlbum(albums); album != nil {
+			return model.Lookup{Outcome: model.OutcomeFound, Edition: new(album.toEdition(model.MatchedByUPC))}
+		}
+		if err != nil {
+			return transport.NewInconclusiveLookup(err)
+		}
+		for _, album := range albums {
+			seenPlayabilities[album.Playability] = true
+		}
+	}
+	if seenPlayabilities[model.PlayabilityUnknown] {
+		return transport.NewInconclusiveLookup(errUnverifiable)
+	}
+	return model.Lookup{Outcome: model.OutcomeAbsent, IsBlockedInMarket: seenPlayabilities[model.BlockedInMarket]}
+}
+
+// selectLiveAlbum prefers an album on the artist's own profile, because one UPC can have several IDs.
+func (observer *observer) selectLiveAlbum(albums []*Album) *Album {
+	liveAlbums := filterLive(albums)
+	return lo.FindOrElse(liveAlbums, lo.FirstOrEmpty(liveAlbums), func(album *Album) bool {
+		return album.creditsAny(observer.request.ProfileIDs)
+	})
+}
+
+func (observer *observer) recheckStored(ctx context.Context, query platform.ReleaseQuery) ([]*Album, error) {
+	return observer.getAlbums(ctx, []string{query.StoredEdition.ID})
+}
+
+func (observer *observer) searchUPC(ctx context.Context, query platform.ReleaseQuery) ([]*Album, error) {
+	if query.UPC == "" {
+		return nil, errMissingUPC
+	}
+	var candidates []*Album
+	for _, barcode := range observer.client.settings.ListBarcodes(query.UPC) {
+		albums, err := observer.findByBarcode(ctx, barcode)
+		candidates = append(candidates, albums...)
+		if err != nil || slices.ContainsFunc(albums, (*Album).isLive) {
+			return candidates, err
+		}
+	}
+	return candidates, nil
+}
+
+// searchProfiles ignores a failure to list the profiles: the UPC search decides
+// absence, and a deleted profile must not hide the takedown of its releases.
+func (observer *observer) searchProfiles(ctx context.Context, query platform.ReleaseQuery) ([]*Album, error) {
+	albums, err := observer.getAlbums(ctx, observer.listProfiles(ctx).findIDs(query.Title))
+	return filterByUPC(albums, query.UPC), err
+}

@@ -1,0 +1,67 @@
+package albumlookup
+
+import (
+	"slices"
+	"strings"
+
+	"github.com/samber/lo"
+
+	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/platform/transport"
+)
+
+// ListPaddedBarcodes returns upc with 12, 13 and 14 digits, for a search that compares strings.
+func ListPaddedBarcodes(upc model.UPC) []string {
+	return lo.Uniq([]string{upc.PadTo(12), upc.PadTo(13), upc.PadTo(14)})
+}
+
+// FollowPages calls readPage for link and for each link that it returns, until one is empty.
+func FollowPages(link string, readPage func(link string) (nextLink string, err error)) error {
+	for pageCount := 0; link != ""; pageCount++ {
+		if pageCount == transport.MaxPageCount {
+			return transport.ErrTooManyPages
+		}
+		var err error
+		if link, err = readPage(link); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// NewShapeError reports a response that is valid JSON but lacks an expected member.
+func NewShapeError(expectedMember string) error {
+	return transport.NewError(model.ReasonInvalidResponse, "response lacks %s", expectedMember)
+}
+
+// ToPlayability converts an optional "is playable" field.
+func ToPlayability(isPlayable *bool) model.Playability {
+	if isPlayable == nil {
+		return model.PlayabilityUnknown
+	}
+	return lo.Ternary(*isPlayable, model.Playable, model.Unplayable)
+}
+
+// CombinePlayability returns an album's playability from that of its tracks. One
+// playable track makes it playable, and it is unplayable only on evidence about every track.
+func CombinePlayability(tracks []model.EditionTrack) model.Playability {
+	precedence := []model.Playability{model.Playable, model.PlayabilityUnknown, model.BlockedInMarket, model.Unplayable}
+	return lo.FindOrElse(precedence, model.PlayabilityUnknown, func(playability model.Playability) bool {
+		return containsPlayability(tracks, playability)
+	})
+}
+
+// JoinProfileNames returns the known names as one artist credit.
+func JoinProfileNames(profiles []model.Profile) string {
+	names := lo.Map(profiles, func(profile model.Profile, _ int) string { return profile.Name })
+	return strings.Join(lo.Compact(names), ", ")
+}
+
+// IsVariousArtists recognizes the compilation profile where the platform documents no ID for it.
+func IsVariousArtists(profileName string) bool {
+	return strings.EqualFold(profileName, "Various Artists")
+}
+
+func containsPlayability(tracks []model.EditionTrack, playability model.Playability) bool {
+	return slices.ContainsFunc(tracks, func(track model.EditionTrack) bool { return track.Playability == playability })
+}

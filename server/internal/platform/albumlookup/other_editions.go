@@ -1,0 +1,58 @@
+package albumlookup
+
+import (
+	"context"
+
+	"github.com/samber/lo"
+
+	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/platform"
+)
+
+// addOtherEditions returns lookup with the other live editions that could be the release's new version.
+func (observer *observer) addOtherEditions(ctx context.Context, query platform.ReleaseQuery, lookup model.Lookup) model.Lookup {
+	albums, isComplete := observer.searchEditions(ctx, query)
+	lookup.IsEditionSearchComplete = isComplete
+	for _, album := range filterLive(albums) {
+		method, isMatch := matchAlbum(album, query)
+		if isMatch && album.ID != lo.FromPtr(lookup.Edition).ID {
+			lookup.OtherEditions = append(lookup.OtherEditions, album.toEdition(method))
+		}
+	}
+	return lookup
+}
+
+// searchEditions runs every search even when one fails, and reports whether none did.
+func (observer *observer) searchEditions(ctx context.Context, query platform.ReleaseQuery) (albums []*Album, isComplete bool) {
+	profileAlbums := observer.listProfiles(ctx)
+	isComplete = profileAlbums.err == nil
+	collect := func(results []*Album, err error) {
+		albums = append(albums, results...)
+		isComplete = isComplete && err == nil
+	}
+
+	collect(observer.getAlbums(ctx, profileAlbums.findIDs(query.Title)))
+	for _, barcode := range observer.client.settings.ListBarcodes(query.UPC) {
+		collect(observer.findByBarcode(ctx, barcode))
+	}
+	for _, isrc := range listISRCs(query) {
+		collect(observer.findByISRC(ctx, isrc))
+	}
+	return albums, isComplete
+}
+
+// matchAlbum returns the strongest evidence that ties album to the queried release.
+func matchAlbum(album *Album, query platform.ReleaseQuery) (method model.MatchMethod, isMatch bool) {
+	switch {
+	case album.UPC == query.UPC:
+		return model.MatchedByUPC, true
+	case lo.Some(album.ISRCs(), listISRCs(query)):
+		return model.MatchedByISRC, true
+	default:
+		return model.MatchedByTitle, model.IsSameText(album.Title, query.Title)
+	}
+}
+
+func listISRCs(query platform.ReleaseQuery) []model.ISRC {
+	return lo.Compact(lo.UniqMap(query.Recordings, func(recording model.Recording, _ int) model.ISRC { return recording.ISRC }))
+}

@@ -1,0 +1,74 @@
+package albumlookup
+
+import (
+	"cmp"
+	"context"
+	"errors"
+
+	"github.com/samber/lo"
+
+	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/platform"
+	"stillspin.app/server/internal/platform/transport"
+)
+
+// profileAlbums is what the artist's profiles list. It is incomplete when err is set.
+type profileAlbums struct {
+	ids        []string
+	idsByTitle map[string][]string
+	err        error
+}
+
+func (albums *profileAlbums) findIDs(title string) []string {
+	return albums.idsByTitle[model.NormalizeText(title)]
+}
+
+// listProfiles reads the profiles on its first call and returns the same result afterwards.
+func (observer *observer) listProfiles(ctx context.Context) *profileAlbums {
+	if observer.profileAlbums != nil {
+		return observer.profileAlbums
+	}
+	albums := &profileAlbums{idsByTitle: map[string][]string{}}
+	for _, profileID := range observer.request.ProfileIDs {
+		summaries, err := callSource(observer.reader, func() ([]Summary, error) { return observer.listProfile(ctx, profileID) })
+		albums.err = cmp.Or(albums.err, err)
+		for _, summary := range summaries {
+			title := model.NormalizeText(summary.Title)
+			albums.ids = append(albums.ids, summary.ID)
+			albums.idsByTitle[title] = append(albums.idsByTitle[title], summary.ID)
+		}
+	}
+	observer.profileAlbums = albums
+	return albums
+}
+
+func (observer *observer) listProfile(ctx context.Context, profileID string) ([]Summary, error) {
+	summaries, err := observer.client.source.ListProfileAlbums(ctx, observer.market, profileID)
+	if errors.Is(err, platform.ErrNotFound) {
+		return nil, transport.NewError(model.ReasonProfileRequired, "profile %s does not exist", profileID)
+	}
+	return summaries, err
+}
+
+// scanProfiles requests only the listed albums that neither this check nor the previous scan has read.
+func (observer *observer) scanProfiles(ctx context.Context) *model.ProfileScan {
+	profileAlbums := observer.listProfiles(ctx)
+	var editions []model.Edition
+	var currentIDs []string
+	for _, albumID := range profileAlbums.ids {
+		edition, wasScanned := observer.request.ScannedEditions[albumID]
+		if wasScanned && !lo.HasKey(observer.results, albumID) {
+			editions = append(editions, edition)
+		} else {
+			currentIDs = append(currentIDs, albumID)
+		}
+	}
+	albums, err := observer.getAlbums(ctx, currentIDs)
+	for _, album := range filterLive(albums) {
+		editions = append(editions, album.Edition)
+	}
+	return &model.ProfileScan{
+		Editions: lo.UniqBy(editions, func(edition model.Edition) string { return edition.ID }),
+		Failure:  transport.ToFailure(cmp.Or(profileAlbums.err, err)),
+	}
+}

@@ -1,0 +1,45 @@
+// Package deezer reads Deezer's public API.
+package deezer
+
+import (
+	"cmp"
+	"strings"
+	"time"
+
+	"github.com/samber/lo"
+
+	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/platform"
+	"stillspin.app/server/internal/platform/albumlookup"
+	"stillspin.app/server/internal/platform/transport"
+)
+
+const (
+	baseURL           = "https://api.deezer.com"
+	requestsPerSecond = 8
+	// quotaWindow is the period of Deezer's request quota, whose error gives no retry delay.
+	quotaWindow = 5 * time.Second
+)
+
+// New returns a client for a server whose requests come from config.EgressCountry.
+func New(config platform.DeezerConfig, options transport.Options) (*albumlookup.Client, error) {
+	options.DefaultPause = cmp.Or(options.DefaultPause, quotaWindow)
+	api, err := transport.New(transport.API{
+		Platform:          model.PlatformDeezer,
+		BaseURL:           baseURL,
+		RequestsPerSecond: requestsPerSecond,
+		Classify:          classifyResponse,
+	}, config.ConnectionConfig, options)
+	if err != nil {
+		return nil, err
+	}
+	return albumlookup.NewClient(
+		source{api: api, egressCountry: strings.ToUpper(config.EgressCountry)},
+		albumlookup.Settings{BatchSize: 1, ListBarcodes: listBarcodes},
+	), nil
+}
+
+// listBarcodes adds the form without any leading zero, which Deezer also stores.
+func listBarcodes(upc model.UPC) []string {
+	return lo.Uniq(append(albumlookup.ListPaddedBarcodes(upc), strings.TrimLeft(string(upc), "0")))
+}

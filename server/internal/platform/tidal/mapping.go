@@ -1,0 +1,115 @@
+package tidal
+
+import (
+	"cmp"
+	"slices"
+	"strings"
+	"time"
+
+	"github.com/samber/lo"
+
+	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/platform/albumlookup"
+)
+
+const (
+	publicURL   = "https://tidal.com"
+	streamUsage = "STREAM"
+)
+
+var releaseTypes = map[string]model.ReleaseType{
+	"SINGLE": model.ReleaseSingle,
+	"EP":     model.ReleaseEP,
+	"ALBUM":  model.ReleaseAlbum,
+}
+
+func (reader documentReader) toAlbum(album resource, artists, items []resource) *albumlookup.Album {
+	edition := reader.toEdition(album, artists, items)
+	playability := reader.getPlayability(album)
+	areAllTracksWithheld := len(items) == 0 || albumlookup.CombinePlayability(edition.Tracks) == model.Unplayable
+	if playability == model.Playable && areAllTracksWithheld {
+		playability = model.Unplayable
+	}
+	return &albumlookup.Album{Edition: edition, Playability: playability, IsPartial: len(edition.Tracks) < edition.TrackCount}
+}
+
+func (reader documentReader) toEdition(album resource, artists, items []resource) model.Edition {
+	tracks, videos := lo.FilterReject(items, func(item resource, _ int) bool { return isTrack(item) })
+	profiles := lo.Map(artists, func(artist resource, _ int) model.Profile { return toProfile(artist) })
+	// The order of the artists varies between responses.
+	slices.SortFunc(profiles, func(a, b model.Profile) int { return cmp.Compare(a.ID, b.ID) })
+	profiles = slices.Compact(profiles)
+	coverFiles := lo.FirstOrEmpty(reader.included.getRelated(album, "coverArt")).Attributes.Files
+	return model.Edition{
+		ID:         album.ID,
+		URL:        publicURL + "/album/" + album.ID,
+		Title:      formatTitle(album.Attributes),
+		ArtistName: albumlookup.JoinProfileNames(profiles),
+		Profiles:   profiles,
+		UPC:        model.NormalizeUPC(album.Attributes.BarcodeID),
+		Date:       model.NormalizeReleaseDate(album.Attributes.ReleaseDate),
+		Type:       releaseTypes[cmp.Or(album.Attributes.AlbumType, album.Attributes.DeprecatedAlbumType)],
+		TrackCount: lo.FromPtrOr(album.Attributes.TrackCount, album.Attributes.ItemCount-len(videos)),
+		Tracks:     lo.Map(tracks, reader.toTrack),
+		CoverURL:   lo.MaxBy(coverFiles, func(a, b artworkFile) bool { return a.Meta.Width > b.Meta.Width }).URL,
+		Provider:   lo.FirstOrEmpty(reader.included.getRelated(album, "providers")).Attributes.Name,
+	}
+}
+
+func (reader documentReader) toTrack(track resource, _ int) model.EditionTrack {
+	return model.EditionTrack{
+		ID:          track.ID,
+		Title:       formatTitle(track.Attributes),
+		ISRC:        model.NormalizeISRC(track.Attributes.ISRC),
+		ProfileIDs:  toIDs(track.Relationships["artists"].Data),
+		Playability: reader.getPlayability(track),
+	}
+}
+
+// getPlayability decides from the market's usage rules, else from the deprecated
+// availability attribute. What the absence of both means is undocumented.
+func (reader documentReader) getPlayability(item resource) model.Playability {
+	for _, related := range reader.included.getRelated(item, "usageRules") {
+		rules := related.Attributes
+		usages := slices.Concat(rules.Subscription, rules.Free, rules.Paid)
+		if rules.CountryCode != reader.market || (rules.IsInherited && len(usages) == 0) {
+			continue
+		}
+		isStreamable := slices.Contains(usages, streamUsage) && !rules.ValidFrom.After(time.Now())
+		return albumlookup.ToPlayability(&isStreamable)
+	}
+	if item.Attributes.Availability == nil {
+		return model.PlayabilityUnknown
+	}
+	return albumlookup.ToPlayability(new(slices.Contains(item.Attributes.Availability, streamUsage)))
+}
+
+// formatTitle appends the version as other platforms show it, unless the title already ends with it.
+func formatTitle(item attributes) string {
+	bareTitle := strings.TrimRight(strings.ToLower(item.Title), ")]")
+	if strings.HasSuffix(bareTitle, strings.TrimRight(strings.ToLower(item.Version), ")]")) {
+		return item.Title
+	}
+	return item.Title + " (" + item.Version + ")"
+}
+
+func isTrack(item resource) bool {
+	return item.Type == "tracks"
+}
+
+func toProfile(artist resource) model.Profile {
+	return model.Profile{
+		ID:       artist.ID,
+		Name:     artist.Attributes.Name,
+		URL:      publicURL + "/artist/" + artist.ID,
+		IsShared: albumlookup.IsVariousArtists(artist.Attributes.Name),
+	}
+}
+
+func toSummary(album resource, _ int) albumlookup.Summary {
+	return albumlookup.Summary{ID: album.ID, Title: formatTitle(album.Attributes)}
+}
+
+func toIDs(resources []resource) []string {
+	return lo.Map(resources, func(related resource, _ int) string { return related.ID })
+}
