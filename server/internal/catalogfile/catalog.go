@@ -43,26 +43,3 @@ type RowError struct {
 	// Message is complete user text that already names the row.
 	Message string `json:"message"`
 }
-
-// FileErrorReason classifies a FileError.
-type FileErrorReason string
-
-const (
-	ReasonTooLarge      FileErrorReason = "too_large"
-	ReasonNoHeader      FileErrorReason = "no_header"
-	ReasonNoReleases    FileErrorReason = "no_releases"
-	ReasonAmbiguousDate FileErrorReason = "ambiguous_date"
-	ReasonOldWorkbook   FileErrorReason = "old_workbook"
-	ReasonNotTable      FileErrorReason = "not_table"
-)
-
-// FileError is a problem that makes the whole file unusable.
-type FileError struct {
-	Reason FileErrorReason
-	// Message is user text.
-	Message string
-}
-
-func (err *FileError) Error() string {
-	return err.Message
-}
