@@ -1,0 +1,161 @@
+package platformtest
+
+import (
+	"testing"
+
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"stillspin.app/server/dev/fakeplatform"
+	"stillspin.app/server/dev/fakeplatform/catalog"
+	"stillspin.app/server/internal/model"
+)
+
+func (contract Contract) testFound(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+
+	edition := RequireFound(t, fixture.LookUp(fixture.NewRequest(fixture.PublishRelease(2))))
+
+	assert.Equal(t, "Release 1", edition.Title)
+	assert.Equal(t, ArtistName, edition.ArtistName)
+	assert.Equal(t, []string{fixture.ProfileID()}, ListProfileIDs(edition))
+	assert.Equal(t, 2, edition.TrackCount)
+	assert.Regexp(t, "^https://", edition.URL)
+	assert.NotEmpty(t, edition.MatchedBy)
+}
+
+func (contract Contract) testIdentifiers(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	capabilities := fixture.Client.Capabilities()
+
+	edition := RequireFound(t, fixture.LookUp(fixture.NewRequest(fixture.PublishRelease(2))))
+
+	assert.NotEmpty(t, edition.ID)
+	if capabilities.HasUPC {
+		assert.Equal(t, model.UPC("198710000011"), edition.UPC)
+	}
+	if capabilities.HasISRC {
+		assert.Equal(t, []model.ISRC{"QZG000001001", "QZG000001002"}, edition.ISRCs())
+	}
+	if capabilities.HasDate {
+		assert.Equal(t, model.ReleaseDate("2024-03-15"), edition.Date)
+	}
+}
+
+func (contract Contract) testUnchanged(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	request := fixture.NewRepeatRequest(fixture.PublishRelease(2))
+
+	edition := RequireFound(t, fixture.LookUp(request))
+
+	assert.Equal(t, *request.Releases[0].StoredEdition, edition)
+}
+
+func (contract Contract) testNeverDelivered(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	fixture.PublishRelease(2)
+
+	lookup := fixture.LookUp(fixture.NewRequest(fakeplatform.GenerateRelease(ArtistName, 77, 2)))
+
+	RequireAbsent(t, lookup)
+}
+
+func (contract Contract) testTakedown(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	removed, kept := fixture.PublishRelease(2), fixture.PublishRelease(2)
+	request := fixture.NewRepeatRequest(removed, kept)
+	fixture.Apply(fakeplatform.ScenarioTakedown, removed)
+
+	lookups := fixture.Observe(request).Lookups
+
+	assert.Equal(t, model.Lookup{Outcome: model.OutcomeAbsent}, lookups[string(removed.UPC)])
+	assert.Equal(t, model.OutcomeFound, lookups[string(kept.UPC)].Outcome)
+}
+
+func (contract Contract) testRestored(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	release := fixture.PublishRelease(2)
+	request := fixture.NewRepeatRequest(release)
+	fixture.Apply(fakeplatform.ScenarioTakedown, release)
+	RequireAbsent(t, fixture.LookUp(request))
+	fixture.Apply(fakeplatform.ScenarioRestore, release)
+
+	edition := RequireFound(t, fixture.LookUp(request))
+
+	assert.Equal(t, request.Releases[0].StoredEdition.ID, edition.ID)
+}
+
+func (contract Contract) testReplacedID(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	release := fixture.PublishRelease(2)
+	request := fixture.NewRepeatRequest(release)
+	fixture.Apply(fakeplatform.ScenarioIDReplaced, release)
+
+	edition := RequireFound(t, fixture.LookUp(request))
+
+	assert.NotEqual(t, request.Releases[0].StoredEdition.ID, edition.ID)
+	assert.Equal(t, request.Releases[0].StoredEdition.ISRCs(), edition.ISRCs())
+	assert.NotContains(t, ListPlayabilities(edition), model.Unplayable)
+}
+
+func (contract Contract) testTitleChange(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	release := fixture.PublishRelease(2)
+	request := fixture.NewRepeatRequest(release)
+	fixture.Apply(fakeplatform.ScenarioTitleChange, release)
+
+	edition := RequireFound(t, fixture.LookUp(request))
+
+	assert.Equal(t, "Release 1 (Remastered)", edition.Title)
+}
+
+func (contract Contract) testUnplayableAlbum(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	release := fixture.PublishRelease(2)
+	request := fixture.NewRepeatRequest(release)
+	fixture.Catalog.UpdateAlbums(release.UPC, func(album *catalog.Album) {
+		album.Tracks[0].IsPlayable, album.Tracks[1].IsPlayable = false, false
+	})
+
+	lookup := fixture.LookUp(request)
+
+	assert.Equal(t, model.Lookup{Outcome: model.OutcomeAbsent}, lookup)
+}
+
+func (contract Contract) testUnplayableTrack(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	release := fixture.PublishRelease(2)
+	request := fixture.NewRepeatRequest(release)
+	fixture.Apply(fakeplatform.ScenarioTrackUnplayable, release)
+	// The confirmation check starts from the result of the first miss.
+	request.Releases[0].StoredEdition = new(RequireFound(t, fixture.LookUp(request)))
+
+	edition := RequireFound(t, fixture.LookUp(request))
+
+	require.Equal(t, []model.Playability{model.Playable, model.Unplayable}, ListPlayabilities(edition))
+	assert.Equal(t, "Song 1.2", edition.Tracks[1].Title)
+	assert.Equal(t, 2, edition.TrackCount)
+}
+
+func (contract Contract) testMarketBlock(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	release := fixture.PublishRelease(2)
+	request := fixture.NewRepeatRequest(release)
+	fixture.Apply(fakeplatform.ScenarioMarketBlock, release)
+
+	lookup := fixture.LookUp(request)
+
+	RequireAbsent(t, lookup)
+	assert.Equal(t, contract.ShowsMarketBlock, lookup.IsBlockedInMarket)
+}
+
+func (contract Contract) testTrackPages(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	release := fixture.PublishRelease(contract.TrackPageSize + 1)
+
+	edition := RequireFound(t, fixture.LookUp(fixture.NewRepeatRequest(release)))
+
+	assert.Len(t, edition.Tracks, len(release.Tracks))
+	assert.Len(t, edition.ISRCs(), lo.Ternary(fixture.Client.Capabilities().HasISRC, len(release.Tracks), 0))
+}

@@ -1,0 +1,109 @@
+package platformtest
+
+import (
+	"testing"
+
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"stillspin.app/server/dev/fakeplatform"
+	"stillspin.app/server/internal/model"
+)
+
+func (contract Contract) testScan(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	request := fixture.NewRepeatRequest(fixture.PublishRelease(2))
+	fixture.PublishRelease(2)
+
+	scan := fixture.Scan(request)
+
+	assert.Nil(t, scan.Failure)
+	assert.ElementsMatch(t, []string{"Release 1", "Release 2"}, ListTitles(scan.Editions))
+	if fixture.Client.Capabilities().HasISRC {
+		isrcs := lo.FlatMap(scan.Editions, func(edition model.Edition, _ int) []model.ISRC { return edition.ISRCs() })
+		assert.ElementsMatch(t, []model.ISRC{"QZG000001001", "QZG000001002", "QZG000002001", "QZG000002002"}, isrcs)
+	}
+}
+
+func (contract Contract) testGuestAppearance(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	release := fakeplatform.GenerateRelease("Other Artist", 1, 2)
+	release.Tracks[1].GuestNames = []string{ArtistName}
+	fixture.Platforms.Publish(release, contract.Platform)
+
+	scan := fixture.Scan(fixture.NewRequest())
+
+	require.Len(t, scan.Editions, 1)
+	assert.Equal(t, []string{fixture.Catalog.EnsureProfile("Other Artist").ID}, scan.Editions[0].Tracks[0].ProfileIDs)
+	assert.Contains(t, scan.Editions[0].Tracks[1].ProfileIDs, fixture.ProfileID())
+}
+
+func (contract Contract) testScanAfterRemoval(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	request := fixture.NewRepeatRequest(fixture.PublishRelease(2))
+	foreignRelease := fixture.PublishRelease(2)
+	request.ScannedEditions = IndexEditions(fixture.Scan(request))
+	fixture.Apply(fakeplatform.ScenarioTakedown, foreignRelease)
+
+	scan := fixture.Scan(request)
+
+	assert.Equal(t, []string{"Release 1"}, ListTitles(scan.Editions))
+}
+
+func (contract Contract) testScanWithoutProfile(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	request := fixture.NewRequest(fixture.PublishRelease(2))
+	request.ProfileIDs, request.ScanProfile = nil, true
+
+	observation := fixture.Observe(request)
+
+	assert.Nil(t, observation.ProfileScan)
+}
+
+func (contract Contract) testProfilePages(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	releases := fixture.PublishReleases(contract.ProfilePageSize+1, 1)
+
+	scan := fixture.Scan(fixture.NewRequest())
+
+	assert.Nil(t, scan.Failure)
+	assert.Len(t, scan.Editions, len(releases))
+}
+
+func (contract Contract) testLaterPageScan(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	fixture.PublishReleases(contract.ProfilePageSize+1, 1)
+	fixture.Platforms.SetFault(contract.Platform, fakeplatform.FaultLaterPage)
+
+	scan := fixture.Scan(fixture.NewRequest())
+
+	require.NotNil(t, scan.Failure)
+	assert.Equal(t, model.ReasonUnavailable, scan.Failure.Reason)
+}
+
+func (contract Contract) testLaterPageLookups(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	releases := fixture.PublishReleases(contract.ProfilePageSize+1, 1)
+	fixture.Platforms.SetFault(contract.Platform, fakeplatform.FaultLaterPage)
+	// In either sort order, one of these two is on the second page.
+	request := fixture.NewRequest(releases[0], releases[len(releases)-1])
+
+	lookups := fixture.Observe(request).Lookups
+
+	for _, query := range request.Releases {
+		assert.Contains(t, []model.Outcome{model.OutcomeFound, model.OutcomeInconclusive}, lookups[query.ReleaseID].Outcome)
+	}
+}
+
+func (contract Contract) testRepeatRequestCount(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	request := fixture.NewRepeatRequest(fixture.PublishReleases(20, 10)...)
+	request.ScannedEditions = IndexEditions(fixture.Scan(request))
+	fixture.Platforms.ResetRequestCounts()
+
+	scan := fixture.Scan(request)
+
+	require.Len(t, scan.Editions, 20)
+	assert.Equal(t, contract.RepeatRequestCount, fixture.Platforms.GetRequestCounts()[contract.Platform])
+}
