@@ -34,8 +34,11 @@ CREATE TABLE artist_platforms (
     scanned_at timestamptz,
     scan_failure_reason text NOT NULL,
     observed_at timestamptz,
+    checked_listing_count integer NOT NULL DEFAULT 0,
+    absent_listing_count integer NOT NULL DEFAULT 0,
     PRIMARY KEY (artist_id, platform)
 );
+CREATE INDEX artist_platforms_observed_idx ON artist_platforms (platform, observed_at);
 
 CREATE TABLE releases (
     id uuid PRIMARY KEY,
@@ -71,12 +74,14 @@ CREATE TABLE listings (
     unknown_reason text NOT NULL,
     stale_at timestamptz,
     last_seen_at timestamptz,
+    observed_at timestamptz,
     miss_count integer NOT NULL CHECK (miss_count >= 0),
     first_missed_at timestamptz,
     last_missed_at timestamptz,
     track_misses jsonb,
     is_blocked_in_market boolean NOT NULL,
     is_not_delivered boolean NOT NULL,
+    is_awaiting_new_version boolean NOT NULL DEFAULT false,
     edition jsonb,
     baseline jsonb,
     UNIQUE (release_id, platform),

@@ -16,6 +16,7 @@ CREATE TABLE checks (
 CREATE UNIQUE INDEX checks_unfinished_release_idx ON checks (release_id) WHERE finished_at IS NULL;
 CREATE INDEX checks_unfinished_artist_idx ON checks (artist_id) WHERE finished_at IS NULL;
 CREATE INDEX checks_artist_idx ON checks (artist_id);
+CREATE INDEX checks_finished_idx ON checks (finished_at);
 CREATE INDEX checks_release_idx ON checks (release_id, started_at DESC) WHERE release_id IS NOT NULL;
 
 CREATE TABLE check_platforms (
@@ -27,5 +28,9 @@ CREATE TABLE check_platforms (
     inconclusive_count integer NOT NULL,
     unknown_reason text NOT NULL,
     finished_at timestamptz,
-    PRIMARY KEY (check_id, platform)
+    attempt_count integer NOT NULL,
+    lease_expires_at timestamptz NOT NULL,
+    PRIMARY KEY (check_id, platform),
+    CHECK ((finished_at IS NULL) = (state IN ('queued', 'running')))
 );
+CREATE INDEX check_platforms_lease_idx ON check_platforms (lease_expires_at) WHERE finished_at IS NULL;

@@ -24,6 +24,7 @@ CREATE TABLE move_platforms (
     old_edition_ids jsonb,
     old_date text NOT NULL,
     is_old_version_live boolean NOT NULL,
+    has_overlapped boolean NOT NULL,
     new_edition jsonb,
     differences jsonb,
     has_isrc_warning boolean NOT NULL,

@@ -69,6 +69,23 @@ type ArtistPlatform struct {
 	ScanFailureReason UnknownReason
 	// ObservedAt is when a scheduled check last sent requests to the platform.
 	ObservedAt *time.Time
+	// Absences is that check's contribution to the platform-wide incident rule.
+	Absences AbsenceSample `gorm:"embedded"`
+}
+
+// AbsenceSample counts conclusive lookups of listings that were live before them.
+type AbsenceSample struct {
+	CheckedListingCount int
+	AbsentListingCount  int
+}
+
+// ProfileIDs returns the ID of each of the artist's profiles.
+func (platform ArtistPlatform) ProfileIDs() []string {
+	profileIDs := make([]string, len(platform.Profiles))
+	for index, profile := range platform.Profiles {
+		profileIDs[index] = profile.ID
+	}
+	return profileIDs
 }
 
 // GetArtistStatus returns the light for the given counts of open alerts. Every

@@ -39,6 +39,11 @@ type Check struct {
 	Platforms []CheckPlatform
 }
 
+// IsFull reports whether the check covers the whole catalog and scans the profiles.
+func (check Check) IsFull() bool {
+	return check.RequestedBy == RequestedBySchedule && !check.IsConfirmation
+}
+
 // CheckPlatform is one platform's part of a check. Its state guards the
 // transaction that commits that platform's results.
 type CheckPlatform struct {
@@ -50,4 +55,13 @@ type CheckPlatform struct {
 	InconclusiveCount int
 	UnknownReason     UnknownReason
 	FinishedAt        *time.Time
+	// AttemptCount is how often a worker has started this part.
+	AttemptCount int
+	// LeaseExpiresAt is when an unfinished part is enqueued again. Its worker keeps extending it.
+	LeaseExpiresAt time.Time
+}
+
+// HasAnswer reports whether any lookup on the platform was conclusive.
+func (part CheckPlatform) HasAnswer() bool {
+	return part.FoundCount+part.AbsentCount > 0
 }

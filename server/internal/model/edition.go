@@ -1,5 +1,7 @@
 package model
 
+import "slices"
+
 // ReleaseType is the format of a release.
 type ReleaseType string
 
@@ -73,6 +75,12 @@ type Profile struct {
 	URL  string `json:"url,omitempty"`
 	// IsShared marks Various Artists and YouTube's shared Topic channels.
 	IsShared bool `json:"isShared,omitempty"`
+}
+
+// HasID reports whether editionID identifies the edition. On a platform without
+// albums, any of its tracks can have given it its ID.
+func (edition Edition) HasID(editionID string) bool {
+	return edition.ID == editionID || slices.ContainsFunc(edition.Tracks, func(track EditionTrack) bool { return track.ID == editionID })
 }
 
 // ISRCs returns the known ISRCs in track order.

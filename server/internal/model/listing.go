@@ -2,6 +2,7 @@ package model
 
 import (
 	"cmp"
+	"slices"
 	"time"
 )
 
@@ -40,11 +41,15 @@ type Listing struct {
 	// StaleAt is 24 hours past the due time of the check after the last conclusive one.
 	StaleAt    *time.Time
 	LastSeenAt *time.Time
+	// ObservedAt is when the last conclusive lookup began.
+	ObservedAt *time.Time
 	Misses     MissStreak `gorm:"embedded"`
 	// TrackMisses has an entry for each track that is unplayable while the release is live.
 	TrackMisses       []TrackMiss `gorm:"serializer:json"`
 	IsBlockedInMarket bool
 	IsNotDelivered    bool
+	// IsAwaitingNewVersion is true when a move was finished before its new version was seen here.
+	IsAwaitingNewVersion bool
 	// Edition is the edition last found. It stays after a takedown.
 	Edition *Edition `gorm:"serializer:json"`
 	// Baseline is what a detail change is compared with.
@@ -61,6 +66,11 @@ type MissStreak struct {
 // IsConfirmed reports whether the streak is long enough for a takedown.
 func (streak MissStreak) IsConfirmed() bool {
 	return streak.MissCount >= ConfirmedMissCount
+}
+
+// IsPending reports whether the streak has begun and awaits its confirmation.
+func (streak MissStreak) IsPending() bool {
+	return streak.MissCount > 0 && !streak.IsConfirmed()
 }
 
 // TrackMiss is the miss streak of one Track.
@@ -95,6 +105,26 @@ func NewListing(release Release, platform PlatformCode) Listing {
 // HasBeenLive reports whether any check has found the listing.
 func (listing Listing) HasBeenLive() bool {
 	return listing.LastSeenAt != nil
+}
+
+// NeedsConfirmation reports whether the release, or one of its tracks that used to be playable, has a first miss.
+func (listing Listing) NeedsConfirmation() bool {
+	hasPendingTrack := slices.ContainsFunc(listing.TrackMisses, func(miss TrackMiss) bool {
+		return miss.IsPending() && miss.LastPlayableAt != nil
+	})
+	return listing.Misses.IsPending() || (listing.State.IsLive() && hasPendingTrack)
+}
+
+// ListUnplayableTrackIDs returns the tracks of a live listing that are confirmed as
+// unplayable or were never playable.
+func (listing Listing) ListUnplayableTrackIDs() []string {
+	var trackIDs []string
+	for _, miss := range listing.TrackMisses {
+		if listing.State.IsLive() && (miss.IsConfirmed() || miss.LastPlayableAt == nil) {
+			trackIDs = append(trackIDs, miss.TrackID)
+		}
+	}
+	return trackIDs
 }
 
 // GetDisplayState returns the state that users see at now, and the reason when

@@ -70,6 +70,7 @@ type Move struct {
 	EndedAt *time.Time
 
 	Platforms []MovePlatform
+	Release   *Release `gorm:"->"`
 }
 
 // MoveKit holds what the new version must keep, frozen when the move starts.
@@ -87,9 +88,11 @@ type MovePlatform struct {
 	Platform PlatformCode `gorm:"primaryKey"`
 	State    MovePlatformState
 	// OldEditionIDs and OldDate are what the platform showed when the move started.
-	OldEditionIDs      []string `gorm:"column:old_edition_ids;serializer:json"`
-	OldDate            ReleaseDate
-	IsOldVersionLive   bool
+	OldEditionIDs    []string `gorm:"column:old_edition_ids;serializer:json"`
+	OldDate          ReleaseDate
+	IsOldVersionLive bool
+	// HasOverlapped is true once NewEdition has been live beside the old version.
+	HasOverlapped      bool
 	NewEdition         *Edition      `gorm:"serializer:json"`
 	Differences        []FieldChange `gorm:"serializer:json"`
 	HasISRCWarning     bool          `gorm:"column:has_isrc_warning"`

@@ -46,6 +46,16 @@ func (release Release) Recordings() []Recording {
 	return recordings
 }
 
+// GetListing returns the loaded listing on platform, or the zero value.
+func (release Release) GetListing(platform PlatformCode) Listing {
+	for _, listing := range release.Listings {
+		if listing.Platform == platform {
+			return listing
+		}
+	}
+	return Listing{}
+}
+
 // GetCoverPath returns the path at which the server serves a cover, or "" for an empty coverKey.
 func GetCoverPath(coverKey string) string {
 	if coverKey == "" {

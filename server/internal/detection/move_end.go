@@ -1,0 +1,82 @@
+package detection
+
+import (
+	"cmp"
+	"slices"
+	"time"
+
+	"github.com/samber/lo"
+
+	"stillspin.app/server/internal/model"
+)
+
+// Adoption is a release after its move was finished.
+type Adoption struct {
+	// Release has the new distributor, UPC, ISRCs and Listings.
+	Release model.Release
+	// SwitchedPlatforms are those whose listing now follows another edition.
+	SwitchedPlatforms []model.PlatformCode
+	Events            []model.ListingEvent
+}
+
+// AdoptNewVersion makes the move's new version the release. move.Release has its Tracks and Listings loaded.
+func AdoptNewVersion(artist model.Artist, move model.Move, now time.Time) Adoption {
+	adoption := Adoption{Release: adoptIdentifiers(*move.Release, ListVisibleMovePlatforms(artist, move))}
+	adoption.Release.DistributorID = &move.NewDistributorID
+	adoption.Release.Listings = nil
+	for _, row := range move.Platforms {
+		listing := move.Release.GetListing(row.Platform)
+		listing.IsAwaitingNewVersion = row.NewEdition == nil && listing.HasBeenLive()
+		if row.NewEdition != nil && !isSameEdition(listing.Edition, *row.NewEdition) {
+			listing.Edition, listing.Baseline = row.NewEdition, new(newSnapshot(*row.NewEdition))
+			if listing.State == model.ListingChanged {
+				listing.State = model.ListingLive
+			}
+			adoption.SwitchedPlatforms = append(adoption.SwitchedPlatforms, row.Platform)
+			adoption.Events = append(adoption.Events, model.ListingEvent{ListingID: listing.ID, Type: model.EventMoved, OccurredAt: now})
+		}
+		adoption.Release.Listings = append(adoption.Release.Listings, listing)
+	}
+	return adoption
+}
+
+// adoptIdentifiers takes the UPC and ISRCs that most platforms show for the new version.
+// A mismatching version counts only when no platform with a UPC has matched.
+func adoptIdentifiers(release model.Release, rows []model.MovePlatform) model.Release {
+	rows = lo.Filter(rows, func(row model.MovePlatform, _ int) bool {
+		_, err := model.ParseUPC(string(lo.FromPtr(row.NewEdition).UPC))
+		return err == nil
+	})
+	if agreeingRows := lo.Reject(rows, func(row model.MovePlatform, _ int) bool { return row.State == model.MovePlatformMismatch }); len(agreeingRows) > 0 {
+		rows = agreeingRows
+	}
+	if len(rows) == 0 {
+		return release
+	}
+	upcCounts := lo.CountValuesBy(rows, func(row model.MovePlatform) model.UPC { return row.NewEdition.UPC })
+	edition := *lo.MaxBy(rows, func(a, b model.MovePlatform) bool { return upcCounts[a.NewEdition.UPC] > upcCounts[b.NewEdition.UPC] }).NewEdition
+
+	editionTracks := matchTracks(release.Tracks, edition)
+	release.UPC = edition.UPC
+	release.Tracks = lo.Map(release.Tracks, func(track model.Track, _ int) model.Track {
+		track.ISRC = cmp.Or(editionTracks[track.ID].ISRC, track.ISRC)
+		return track
+	})
+	return release
+}
+
+// ListMoveClaims returns the recordings of the move's two versions that release lacks after
+// the move has ended. Either version can stay up for weeks and must not count as foreign.
+func ListMoveClaims(move model.Move, release model.Release) []model.ClaimedRecording {
+	recordings := slices.Clone(move.Kit.Recordings)
+	for _, row := range move.Platforms {
+		recordings = append(recordings, listEditionRecordings(lo.FromPtr(row.NewEdition))...)
+		recordings = append(recordings, listEditionRecordings(lo.FromPtr(move.Release.GetListing(row.Platform).Edition))...)
+	}
+	recordings = lo.UniqBy(recordings, func(recording model.Recording) model.ISRC { return recording.ISRC })
+	return lo.FilterMap(recordings, func(recording model.Recording, _ int) (model.ClaimedRecording, bool) {
+		isInRelease := slices.ContainsFunc(release.Tracks, func(track model.Track) bool { return track.ISRC == recording.ISRC })
+		claim := model.ClaimedRecording{ArtistID: move.ArtistID, ISRC: recording.ISRC, Title: recording.Title, Claim: model.ClaimMine}
+		return claim, recording.ISRC != "" && !isInRelease
+	})
+}

@@ -1,0 +1,85 @@
+// Package detection holds the monitoring rules as pure functions: stored state and
+// an observation give the next state and the alerts. It performs no I/O, reads no
+// clock and generates no IDs.
+package detection
+
+import (
+	"maps"
+	"time"
+
+	"stillspin.app/server/internal/model"
+)
+
+// PlatformState is what is stored about one artist on one platform.
+type PlatformState struct {
+	Artist         model.Artist
+	ArtistPlatform model.ArtistPlatform
+	// Releases have their Tracks loaded.
+	Releases []model.Release
+	// Listings and Moves are keyed by release ID. Moves holds the active ones.
+	Listings map[string]model.Listing
+	Moves    map[string]model.Move
+	// Alerts holds the platform's current alerts.
+	Alerts []model.Alert
+	Claims []model.ClaimedRecording
+}
+
+// Input is an observation with the circumstances of the check that made it.
+type Input struct {
+	Observation  model.Observation
+	Capabilities model.Capabilities
+	Check        model.Check
+	// ObservedAt is when the first request was sent, and Now is when the result is recorded.
+	ObservedAt time.Time
+	Now        time.Time
+	// CheckInterval is the time until the next scheduled check is due.
+	CheckInterval time.Duration
+}
+
+// Result is the state after an observation. New alerts and events have no ID yet.
+type Result struct {
+	ArtistPlatform model.ArtistPlatform
+	// Listings has an entry for each of PlatformState.Listings.
+	Listings      map[string]model.Listing
+	Events        []model.ListingEvent
+	MovePlatforms []model.MovePlatform
+	Alerts        AlertChanges
+}
+
+// evaluator holds the state of one ApplyObservation call.
+type evaluator struct {
+	state    PlatformState
+	input    Input
+	result   Result
+	findings findings
+}
+
+// ApplyObservation runs every rule that concerns a single platform. It does not modify state.
+func ApplyObservation(state PlatformState, input Input) Result {
+	e := &evaluator{state: state, input: input}
+	e.result = Result{ArtistPlatform: state.ArtistPlatform, Listings: maps.Clone(state.Listings)}
+	for _, release := range state.Releases {
+		lookup, wasLookedUp := input.Observation.Lookups[release.ID]
+		listing := state.Listings[release.ID]
+		if wasLookedUp && !e.isOlderThan(listing.ObservedAt) {
+			e.result.Listings[release.ID] = e.applyLookup(release, listing, lookup)
+		}
+	}
+	if input.Check.IsFull() {
+		e.applyProfileScan()
+		e.adoptProfiles()
+	}
+	e.result.Alerts = reconcileAlerts(state.Alerts, e.findings, input.Check.ID, input.Now)
+	return e.result
+}
+
+// isOlderThan reports whether a later observation was recorded while this one was in progress.
+func (e *evaluator) isOlderThan(storedObservedAt *time.Time) bool {
+	return storedObservedAt != nil && e.input.ObservedAt.Before(*storedObservedAt)
+}
+
+func (e *evaluator) addEvent(listing model.Listing, event model.ListingEvent) {
+	event.ListingID = listing.ID
+	event.OccurredAt = e.input.Now
+	e.result.Events = append(e.result.Events, event)
+}
