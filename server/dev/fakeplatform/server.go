@@ -86,6 +86,8 @@ func (server *server) serveCatalog(writer http.ResponseWriter, request *http.Req
 	case FaultServerError:
 		server.api.ServerError.ServeHTTP(writer, request)
 	case FaultHang:
+		// net/http detects a disconnect only after the body has been read.
+		_, _ = io.Copy(io.Discard, request.Body)
 		<-request.Context().Done()
 	case FaultHTMLBody:
 		_, _ = io.WriteString(writer, maintenancePage)

@@ -15,6 +15,8 @@ import (
 type Client struct {
 	source   Source
 	settings Settings
+	// barcodeFinder is nil on a platform without UPCs.
+	barcodeFinder BarcodeFinder
 }
 
 var (
@@ -24,13 +26,14 @@ var (
 
 // NewClient returns a client that sends its requests through source.
 func NewClient(source Source, settings Settings) *Client {
-	return &Client{source: source, settings: settings}
+	barcodeFinder, _ := source.(BarcodeFinder)
+	return &Client{source: source, settings: settings, barcodeFinder: barcodeFinder}
 }
 
 // Capabilities implements platform.Client.
 func (client *Client) Capabilities() model.Capabilities {
 	return model.Capabilities{
-		HasUPC:          true,
+		HasUPC:          client.barcodeFinder != nil,
 		HasISRC:         true,
 		HasDate:         true,
 		HasOriginalDate: client.settings.HasOriginalDate,
@@ -88,6 +91,23 @@ func (client *Client) FindEditionsByISRC(ctx context.Context, market string, isr
 	return lo.FilterMap(filterLive(albums), func(album *Album, _ int) (model.Edition, bool) {
 		return album.toEdition(model.MatchedByISRC), slices.Contains(album.ISRCs(), isrc)
 	}), nil
+}
+
+func (client *Client) listBarcodes(upc model.UPC) []string {
+	if client.barcodeFinder == nil || upc == "" {
+		return nil
+	}
+	return client.barcodeFinder.ListBarcodes(upc)
+}
+
+// filterByRelease returns the albums that are editions of the queried release.
+func (client *Client) filterByRelease(albums []*Album, query platform.ReleaseQuery) []*Album {
+	if client.barcodeFinder != nil {
+		return filterByUPC(albums, query.UPC)
+	}
+	return lo.Filter(albums, func(album *Album, _ int) bool {
+		return album.Playability == model.PlayabilityUnknown || client.settings.MatchRelease(album, query)
+	})
 }
 
 func (client *Client) completeTracks(ctx context.Context, market string, albums []*Album) error {

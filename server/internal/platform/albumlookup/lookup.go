@@ -13,7 +13,7 @@ import (
 
 var (
 	errUnverifiable = transport.NewError(model.ReasonUnverifiable, "response describes another edition or shows no playability")
-	errMissingUPC   = transport.NewError(model.ReasonUnverifiable, "release has no UPC to search for")
+	errNoIdentifier = transport.NewError(model.ReasonUnverifiable, "release has no identifier that the platform can search for")
 )
 
 // observer holds the state of one Observe call.
@@ -45,17 +45,17 @@ func (observer *observer) lookUpReleases(ctx context.Context) map[string]model.L
 
 	observer.loadAlbums(ctx, lo.Map(storedQueries, func(query platform.ReleaseQuery, _ int) string { return query.StoredEdition.ID }))
 	for _, query := range storedQueries {
-		// The UPC search can miss an album that exists, so the profile is read before a miss is reported.
-		lookups[query.ReleaseID] = observer.lookUp(ctx, query, observer.recheckStored, observer.searchUPC, observer.searchProfiles)
+		// A search can miss an album that exists, so the profile is read before a miss is reported.
+		lookups[query.ReleaseID] = observer.lookUp(ctx, query, observer.recheckStored, observer.searchIdentifier, observer.searchProfiles)
 	}
 
-	discoverySearches := []candidateSearch{observer.searchUPC}
+	discoverySearches := []candidateSearch{observer.searchIdentifier}
 	if observer.request.ScanProfile {
 		// The scan lists the profiles anyway, and batches of their albums cost less than a search per release.
 		observer.loadAlbums(ctx, lo.FlatMap(newQueries, func(query platform.ReleaseQuery, _ int) []string {
 			return observer.listProfiles(ctx).findIDs(query.Title)
 		}))
-		discoverySearches = []candidateSearch{observer.searchProfiles, observer.searchUPC}
+		discoverySearches = []candidateSearch{observer.searchProfiles, observer.searchIdentifier}
 	}
 	for _, query := range newQueries {
 		lookups[query.ReleaseID] = observer.lookUp(ctx, query, discoverySearches...)
@@ -69,7 +69,8 @@ func (observer *observer) lookUp(ctx context.Context, query platform.ReleaseQuer
 	for _, search := range searches {
 		albums, err := search(ctx, query)
 		if album := observer.selectLiveAlbum(albums); album != nil {
-			return model.Lookup{Outcome: model.OutcomeFound, Edition: new(album.toEdition(model.MatchedByUPC))}
+			method, _ := matchAlbum(album, query)
+			return model.Lookup{Outcome: model.OutcomeFound, Edition: new(album.toEdition(method))}
 		}
 		if err != nil {
 			return transport.NewInconclusiveLookup(err)
@@ -96,12 +97,24 @@ func (observer *observer) recheckStored(ctx context.Context, query platform.Rele
 	return observer.getAlbums(ctx, []string{query.StoredEdition.ID})
 }
 
+func (observer *observer) searchIdentifier(ctx context.Context, query platform.ReleaseQuery) ([]*Album, error) {
+	if observer.client.barcodeFinder != nil {
+		return observer.searchUPC(ctx, query)
+	}
+	isrc, hasISRC := lo.First(listISRCs(query))
+	if !hasISRC {
+		return nil, errNoIdentifier
+	}
+	albums, err := observer.findByISRC(ctx, isrc)
+	return observer.client.filterByRelease(albums, query), err
+}
+
 func (observer *observer) searchUPC(ctx context.Context, query platform.ReleaseQuery) ([]*Album, error) {
 	if query.UPC == "" {
-		return nil, errMissingUPC
+		return nil, errNoIdentifier
 	}
 	var candidates []*Album
-	for _, barcode := range observer.client.settings.ListBarcodes(query.UPC) {
+	for _, barcode := range observer.client.listBarcodes(query.UPC) {
 		albums, err := observer.findByBarcode(ctx, barcode)
 		candidates = append(candidates, albums...)
 		if err != nil || slices.ContainsFunc(albums, (*Album).isLive) {
@@ -111,9 +124,9 @@ func (observer *observer) searchUPC(ctx context.Context, query platform.ReleaseQ
 	return candidates, nil
 }
 
-// searchProfiles ignores a failure to list the profiles: the UPC search decides
+// searchProfiles ignores a failure to list the profiles: the identifier search decides
 // absence, and a deleted profile must not hide the takedown of its releases.
 func (observer *observer) searchProfiles(ctx context.Context, query platform.ReleaseQuery) ([]*Album, error) {
 	albums, err := observer.getAlbums(ctx, observer.listProfiles(ctx).findIDs(query.Title))
-	return filterByUPC(albums, query.UPC), err
+	return observer.client.filterByRelease(albums, query), err
 }

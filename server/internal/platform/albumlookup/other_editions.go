@@ -32,7 +32,7 @@ func (observer *observer) searchEditions(ctx context.Context, query platform.Rel
 	}
 
 	collect(observer.getAlbums(ctx, profileAlbums.findIDs(query.Title)))
-	for _, barcode := range observer.client.settings.ListBarcodes(query.UPC) {
+	for _, barcode := range observer.client.listBarcodes(query.UPC) {
 		collect(observer.findByBarcode(ctx, barcode))
 	}
 	for _, isrc := range listISRCs(query) {
@@ -44,7 +44,7 @@ func (observer *observer) searchEditions(ctx context.Context, query platform.Rel
 // matchAlbum returns the strongest evidence that ties album to the queried release.
 func matchAlbum(album *Album, query platform.ReleaseQuery) (method model.MatchMethod, isMatch bool) {
 	switch {
-	case album.UPC == query.UPC:
+	case album.UPC != "" && album.UPC == query.UPC:
 		return model.MatchedByUPC, true
 	case lo.Some(album.ISRCs(), listISRCs(query)):
 		return model.MatchedByISRC, true

@@ -76,7 +76,7 @@ func (reader *reader) readBatch(ctx context.Context, albumIDs []string) (map[str
 // when a result that can be playable shows no UPC.
 func (reader *reader) findByBarcode(ctx context.Context, barcode string) ([]*Album, error) {
 	results, err := callSource(reader, func() ([]*Album, error) {
-		return reader.client.source.FindAlbumsByBarcode(ctx, reader.market, barcode)
+		return reader.client.barcodeFinder.FindAlbumsByBarcode(ctx, reader.market, barcode)
 	})
 	if err != nil {
 		return nil, err

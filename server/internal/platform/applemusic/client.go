@@ -32,9 +32,7 @@ func New(config platform.AppleMusicConfig, options transport.Options) (*albumloo
 		return nil, err
 	}
 	return albumlookup.NewClient(source{api: api}, albumlookup.Settings{
-		BatchSize: albumBatchSize,
-		// The UPC filter ignores leading zeros.
-		ListBarcodes:    func(upc model.UPC) []string { return []string{string(upc)} },
+		BatchSize:       albumBatchSize,
 		HasOriginalDate: true,
 	}), nil
 }

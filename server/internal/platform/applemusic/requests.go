@@ -38,6 +38,11 @@ func (source source) GetAlbums(ctx context.Context, market string, albumIDs []st
 	}), nil
 }
 
+// ListBarcodes returns one spelling, because the UPC filter ignores leading zeros.
+func (source) ListBarcodes(upc model.UPC) []string {
+	return []string{string(upc)}
+}
+
 func (source source) FindAlbumsByBarcode(ctx context.Context, market, barcode string) ([]*albumlookup.Album, error) {
 	resources, err := source.readAlbums(ctx, market, url.Values{"filter[upc]": {barcode}})
 	// An alias has its own track IDs, so the canonical resource, which rechecks return, comes first.

@@ -6,8 +6,6 @@ import (
 	"strings"
 	"time"
 
-	"github.com/samber/lo"
-
 	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/platform"
 	"stillspin.app/server/internal/platform/albumlookup"
@@ -35,11 +33,6 @@ func New(config platform.DeezerConfig, options transport.Options) (*albumlookup.
 	}
 	return albumlookup.NewClient(
 		source{api: api, egressCountry: strings.ToUpper(config.EgressCountry)},
-		albumlookup.Settings{BatchSize: 1, ListBarcodes: listBarcodes},
+		albumlookup.Settings{BatchSize: 1},
 	), nil
-}
-
-// listBarcodes adds the form without any leading zero, which Deezer also stores.
-func listBarcodes(upc model.UPC) []string {
-	return lo.Uniq(append(albumlookup.ListPaddedBarcodes(upc), strings.TrimLeft(string(upc), "0")))
 }

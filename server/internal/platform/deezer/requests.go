@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"net/url"
+	"strings"
 
 	"github.com/samber/lo"
 
@@ -26,6 +27,11 @@ func (source source) GetAlbums(ctx context.Context, market string, albumIDs []st
 		return nil, ignoreNotFound(err)
 	}
 	return map[string]*albumlookup.Album{albumID: album}, nil
+}
+
+// ListBarcodes adds the spelling without any leading zero, which Deezer also stores.
+func (source) ListBarcodes(upc model.UPC) []string {
+	return lo.Uniq(append(albumlookup.ListPaddedBarcodes(upc), strings.TrimLeft(string(upc), "0")))
 }
 
 func (source source) FindAlbumsByBarcode(ctx context.Context, market, barcode string) ([]*albumlookup.Album, error) {

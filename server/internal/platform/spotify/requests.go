@@ -44,6 +44,11 @@ func (source source) GetAlbums(ctx context.Context, market string, albumIDs []st
 	return albums, nil
 }
 
+// ListBarcodes covers each length, because the search compares the stored string.
+func (source) ListBarcodes(upc model.UPC) []string {
+	return albumlookup.ListPaddedBarcodes(upc)
+}
+
 func (source source) FindAlbumsByBarcode(ctx context.Context, market, barcode string) ([]*albumlookup.Album, error) {
 	summaries, err := readList[albumSummary](ctx, source.api, market, "/search", url.Values{"type": {"album"}, "q": {"upc:" + barcode}})
 	if err != nil {

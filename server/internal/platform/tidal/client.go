@@ -31,7 +31,6 @@ func New(config platform.OAuthConfig, options transport.Options) (*albumlookup.C
 	}
 	return albumlookup.NewClient(source{api: api}, albumlookup.Settings{
 		BatchSize:       albumBatchSize,
-		ListBarcodes:    albumlookup.ListPaddedBarcodes,
 		HasOriginalDate: true,
 	}), nil
 }

@@ -25,6 +25,10 @@ func (source source) GetAlbums(ctx context.Context, market string, albumIDs []st
 	return lo.KeyBy(albums, func(album *albumlookup.Album) string { return album.ID }), err
 }
 
+func (source) ListBarcodes(upc model.UPC) []string {
+	return albumlookup.ListPaddedBarcodes(upc)
+}
+
 // FindAlbumsByBarcode sends one barcode, because with several TIDAL returns only one album for each.
 func (source source) FindAlbumsByBarcode(ctx context.Context, market, barcode string) ([]*albumlookup.Album, error) {
 	return source.readAlbums(ctx, market, "filter[barcodeId]", []string{barcode})
