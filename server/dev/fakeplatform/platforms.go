@@ -10,12 +10,16 @@ import (
 
 	"github.com/samber/lo"
 
+	"stillspin.app/server/dev/fakeplatform/amazon"
 	"stillspin.app/server/dev/fakeplatform/applemusic"
 	"stillspin.app/server/dev/fakeplatform/catalog"
 	"stillspin.app/server/dev/fakeplatform/deezer"
+	"stillspin.app/server/dev/fakeplatform/pandora"
+	"stillspin.app/server/dev/fakeplatform/soundcloud"
 	"stillspin.app/server/dev/fakeplatform/spotify"
 	"stillspin.app/server/dev/fakeplatform/tidal"
 	"stillspin.app/server/dev/fakeplatform/wire"
+	"stillspin.app/server/dev/fakeplatform/youtube"
 	"stillspin.app/server/internal/model"
 )
 
@@ -23,10 +27,14 @@ import (
 const AllPlatforms model.PlatformCode = ""
 
 var apiConstructors = map[model.PlatformCode]func(*catalog.Catalog) wire.API{
-	model.PlatformSpotify:    spotify.NewAPI,
-	model.PlatformAppleMusic: applemusic.NewAPI,
-	model.PlatformDeezer:     deezer.NewAPI,
-	model.PlatformTidal:      tidal.NewAPI,
+	model.PlatformSpotify:      spotify.NewAPI,
+	model.PlatformAppleMusic:   applemusic.NewAPI,
+	model.PlatformYouTubeMusic: youtube.NewAPI,
+	model.PlatformAmazonMusic:  amazon.NewAPI,
+	model.PlatformDeezer:       deezer.NewAPI,
+	model.PlatformTidal:        tidal.NewAPI,
+	model.PlatformSoundCloud:   soundcloud.NewAPI,
+	model.PlatformPandora:      pandora.NewAPI,
 }
 
 // Platforms is a running set of fake platforms. It is safe for concurrent use.

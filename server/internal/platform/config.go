@@ -41,11 +41,12 @@ type AppleMusicConfig struct {
 }
 
 // YouTubeMusicConfig holds the API key and the quotas of its Google Cloud project.
+// A quota of 0 selects the default of a new project.
 type YouTubeMusicConfig struct {
 	ConnectionConfig
 	APIKey           string `env:"API_KEY"`
-	DailyQuota       int    `env:"DAILY_QUOTA" envDefault:"10000"`
-	DailySearchQuota int    `env:"DAILY_SEARCH_QUOTA" envDefault:"100"`
+	DailyQuota       int    `env:"DAILY_QUOTA"`
+	DailySearchQuota int    `env:"DAILY_SEARCH_QUOTA"`
 }
 
 // AmazonMusicConfig holds a refresh token of the operator's own Amazon account.

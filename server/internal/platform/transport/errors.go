@@ -11,6 +11,7 @@ import (
 	"time"
 
 	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/platform"
 )
 
 // MaxPageCount bounds every paging loop, so that a repeating link cannot hold a worker.
@@ -59,6 +60,18 @@ func ToFailure(err error) *model.Failure {
 // NewInconclusiveLookup returns the result of a lookup that failed with err.
 func NewInconclusiveLookup(err error) model.Lookup {
 	return model.Lookup{Outcome: model.OutcomeInconclusive, Failure: ToFailure(err)}
+}
+
+// NewFailedObservation returns the result of a request that failed as a whole with err.
+func NewFailedObservation(request platform.Request, err error) model.Observation {
+	observation := model.Observation{Lookups: map[string]model.Lookup{}}
+	for _, query := range request.Releases {
+		observation.Lookups[query.ReleaseID] = NewInconclusiveLookup(err)
+	}
+	if request.HasProfileToScan() {
+		observation.ProfileScan = &model.ProfileScan{Failure: ToFailure(err)}
+	}
+	return observation
 }
 
 // asError returns the Error in err's chain, or the zero value.

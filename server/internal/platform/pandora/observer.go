@@ -1,0 +1,132 @@
+package pandora
+
+import (
+	"cmp"
+	"context"
+	"maps"
+	"slices"
+
+	"github.com/samber/lo"
+
+	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/platform"
+	"stillspin.app/server/internal/platform/transport"
+)
+
+const supportedMarket = "US"
+
+// observer holds the state of one Observe call.
+type observer struct {
+	client  *Client
+	request platform.Request
+	// claimedIDs are the albums that belong to a release already.
+	claimedIDs   []string
+	storedAlbums map[string]*entity
+	// artistAlbums is nil until the artist's name has been searched for.
+	artistAlbums *searchResult
+}
+
+type searchResult struct {
+	albums []*entity
+	err    error
+}
+
+func newObserver(client *Client, request platform.Request) *observer {
+	storedIDs := lo.UniqMap(request.ListStoredEditions(), func(edition model.Edition, _ int) string { return edition.ID })
+	return &observer{client: client, request: request, claimedIDs: storedIDs, storedAlbums: map[string]*entity{}}
+}
+
+func (observer *observer) observe(ctx context.Context) model.Observation {
+	request := observer.request
+	if request.Market != supportedMarket {
+		return transport.NewFailedObservation(request, transport.NewError(model.ReasonMarketUnsupported, "market is %s, expected %s", request.Market, supportedMarket))
+	}
+	for batch := range slices.Chunk(observer.claimedIDs, entityBatchSize) {
+		albums, err := observer.client.getAlbumBatch(ctx, batch)
+		if err != nil {
+			return transport.NewFailedObservation(request, err)
+		}
+		maps.Copy(observer.storedAlbums, albums)
+	}
+
+	observation := model.Observation{Lookups: map[string]model.Lookup{}}
+	for _, query := range request.Releases {
+		observation.Lookups[query.ReleaseID] = observer.lookUpRelease(ctx, query)
+	}
+	if request.HasProfileToScan() {
+		observation.ProfileScan = observer.scanProfiles(ctx)
+	}
+	return observation
+}
+
+func (observer *observer) lookUpRelease(ctx context.Context, query platform.ReleaseQuery) model.Lookup {
+	albums, err := observer.recheckStoredAlbum(ctx, query)
+	if err != nil {
+		return transport.NewInconclusiveLookup(err)
+	}
+	var searchErr error
+	if len(albums) == 0 || query.FindOtherEditions {
+		var newAlbums []*entity
+		newAlbums, searchErr = observer.findAlbums(ctx, query)
+		albums = append(albums, newAlbums...)
+	}
+	if len(albums) == 0 && searchErr != nil {
+		return transport.NewInconclusiveLookup(searchErr)
+	}
+	if len(albums) > 0 {
+		observer.claimedIDs = append(observer.claimedIDs, albums[0].ID)
+	}
+	return platform.NewLookup(query, observer.convertAlbums(albums), searchErr == nil)
+}
+
+// recheckStoredAlbum returns the stored album, or nothing. It asks again for an album
+// that the batch left out, because only its own null result shows that it is gone.
+func (observer *observer) recheckStoredAlbum(ctx context.Context, query platform.ReleaseQuery) ([]*entity, error) {
+	if query.StoredEdition == nil {
+		return nil, nil
+	}
+	if album, isInBatch := observer.storedAlbums[query.StoredEdition.ID]; isInBatch {
+		return []*entity{album}, nil
+	}
+	album, err := observer.client.getEntity(ctx, query.StoredEdition.ID, albumFields)
+	return lo.Compact([]*entity{album}), err
+}
+
+// findAlbums starts with the search for the artist's name, which serves all releases at once.
+func (observer *observer) findAlbums(ctx context.Context, query platform.ReleaseQuery) ([]*entity, error) {
+	byArtist := observer.searchArtistAlbums(ctx)
+	matches := observer.selectMatches(byArtist.albums, query)
+	if byArtist.err != nil || (len(matches) > 0 && !query.FindOtherEditions) {
+		return matches, byArtist.err
+	}
+	byTitle, err := observer.client.searchAlbums(ctx, observer.request.ArtistName+" "+query.Title, observer.creditsArtist)
+	return observer.selectMatches(slices.Concat(byArtist.albums, byTitle), query), err
+}
+
+func (observer *observer) searchArtistAlbums(ctx context.Context) *searchResult {
+	if observer.artistAlbums == nil {
+		albums, err := observer.client.searchAlbums(ctx, observer.request.ArtistName, observer.creditsArtist)
+		observer.artistAlbums = &searchResult{albums: albums, err: err}
+	}
+	return observer.artistAlbums
+}
+
+// scanProfiles rechecks by ID the albums that have left the search results, because a
+// change in ranking must not resolve a wrong-credit alert.
+func (observer *observer) scanProfiles(ctx context.Context) *model.ProfileScan {
+	result := observer.searchArtistAlbums(ctx)
+	albums, firstErr := result.albums, result.err
+	listedIDs := lo.Map(albums, func(album *entity, _ int) string { return album.ID })
+	unlistedIDs := lo.Without(slices.Sorted(maps.Keys(observer.request.ScannedEditions)), listedIDs...)
+	for batch := range slices.Chunk(unlistedIDs, entityBatchSize) {
+		batchAlbums, err := observer.client.getAlbumBatch(ctx, batch)
+		albums, firstErr = slices.Concat(albums, lo.Values(batchAlbums)), cmp.Or(firstErr, err)
+	}
+	albums = lo.Filter(albums, func(album *entity, _ int) bool { return observer.isOnProfile(album) })
+	return &model.ProfileScan{Editions: observer.convertAlbums(albums), Failure: transport.ToFailure(firstErr)}
+}
+
+func (observer *observer) convertAlbums(albums []*entity) []model.Edition {
+	albums = lo.UniqBy(albums, func(album *entity) string { return album.ID })
+	return lo.Map(albums, func(album *entity, _ int) model.Edition { return convertAlbum(album, observer.request) })
+}

@@ -1,0 +1,88 @@
+package soundcloud
+
+import (
+	"context"
+	"slices"
+
+	"github.com/samber/lo"
+
+	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/platform"
+	"stillspin.app/server/internal/platform/trackedition"
+	"stillspin.app/server/internal/platform/transport"
+)
+
+// observer holds the state of one Observe call.
+type observer struct {
+	client  *Client
+	request platform.Request
+	content profileContent
+	// claimedURNs are the tracks and playlists that belong to a release already.
+	claimedURNs map[string]bool
+}
+
+func (observer *observer) observe(ctx context.Context) model.Observation {
+	request := observer.request
+	for _, edition := range request.ListStoredEditions() {
+		observer.claimEdition(edition)
+	}
+
+	observation := model.Observation{Lookups: map[string]model.Lookup{}}
+	for _, query := range trackedition.SortLongestFirst(request.Releases) {
+		observation.Lookups[query.ReleaseID] = observer.lookUpRelease(ctx, query)
+	}
+	if request.HasProfileToScan() {
+		observation.ProfileScan = &model.ProfileScan{Editions: observer.listProfileEditions(observation.Lookups)}
+	}
+	return observation
+}
+
+func (observer *observer) lookUpRelease(ctx context.Context, query platform.ReleaseQuery) model.Lookup {
+	listing, err := observer.refreshEdition(ctx, query)
+	if err != nil {
+		return transport.NewInconclusiveLookup(err)
+	}
+	if listing == nil {
+		listing = observer.findListing(query)
+	}
+	if listing == nil && query.StoredEdition == nil && len(observer.request.ProfileIDs) == 0 {
+		return transport.NewInconclusiveLookup(errProfileRequired)
+	}
+
+	var editions []model.Edition
+	if listing != nil {
+		observer.claimEdition(*listing)
+		editions = append(editions, *listing)
+	}
+	if query.FindOtherEditions {
+		editions = append(editions, observer.findEditions(matcher{query: query, artistName: observer.request.ArtistName, acceptsOtherISRCs: true})...)
+	}
+	return platform.NewLookup(query, editions, true)
+}
+
+// listProfileEditions omits other uploads without an ISRC, because artists also post demos and mixes.
+func (observer *observer) listProfileEditions(lookups map[string]model.Lookup) []model.Edition {
+	editions := lo.Filter(trackedition.ListFoundEditions(observer.request.Releases, lookups), func(edition model.Edition, _ int) bool {
+		return lo.Some(trackedition.ListProfileIDs(edition), observer.request.ProfileIDs)
+	})
+	otherTracks := lo.WithoutBy(observer.content.tracks, track.getURN, trackedition.ListTrackIDs(editions...)...)
+	otherTracks = lo.Filter(otherTracks, func(item track, _ int) bool { return item.getISRC() != "" })
+	slices.Reverse(otherTracks)
+
+	editionIDs := lo.SliceToMap(otherTracks, func(item track) (string, string) { return item.URN, item.URN })
+	for _, list := range observer.content.playlists {
+		for _, item := range list.Tracks {
+			editionIDs[item.URN] = list.URN
+		}
+	}
+	for _, tracks := range lo.PartitionBy(otherTracks, func(item track) string { return editionIDs[item.URN] }) {
+		editions = append(editions, observer.buildEdition(tracks, model.Edition{ID: editionIDs[tracks[0].URN]}))
+	}
+	return editions
+}
+
+func (observer *observer) claimEdition(edition model.Edition) {
+	for _, urn := range append(trackedition.ListTrackIDs(edition), edition.ID) {
+		observer.claimedURNs[urn] = true
+	}
+}

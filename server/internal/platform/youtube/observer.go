@@ -1,0 +1,114 @@
+package youtube
+
+import (
+	"cmp"
+	"context"
+	"slices"
+
+	"github.com/samber/lo"
+
+	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/platform"
+	"stillspin.app/server/internal/platform/trackedition"
+	"stillspin.app/server/internal/platform/transport"
+)
+
+// observer holds the state of one Observe call.
+type observer struct {
+	request platform.Request
+	api     *apiCaller
+	reader  *trackReader
+	// channelIDs are the artist's profile IDs or, without any, the channels of the editions found so far.
+	channelIDs []string
+	// claimedVideoIDs belong to a release already, so they cannot stand in for another.
+	claimedVideoIDs map[string]bool
+}
+
+func newObserver(client *Client, request platform.Request) *observer {
+	api := &apiCaller{client: client}
+	return &observer{
+		request:         request,
+		api:             api,
+		reader:          newTrackReader(api, request.Market),
+		channelIDs:      request.ProfileIDs,
+		claimedVideoIDs: map[string]bool{},
+	}
+}
+
+func (observer *observer) observe(ctx context.Context) model.Observation {
+	storedEditions := observer.request.ListStoredEditions()
+	observer.claimEditions(storedEditions...)
+	observer.reader.loadVideos(ctx, trackedition.ListTrackIDs(storedEditions...))
+
+	observation := model.Observation{Lookups: map[string]model.Lookup{}}
+	for _, query := range trackedition.SortLongestFirst(observer.request.Releases) {
+		observation.Lookups[query.ReleaseID] = observer.lookUpRelease(ctx, query)
+	}
+	if observer.request.HasProfileToScan() {
+		observation.ProfileScan = observer.scanProfiles(ctx, observation.Lookups)
+	}
+	return observation
+}
+
+func (observer *observer) lookUpRelease(ctx context.Context, query platform.ReleaseQuery) model.Lookup {
+	storedTracks, err := observer.reader.listTracks(ctx, trackedition.ListTrackIDs(lo.FromPtr(query.StoredEdition)))
+	if err != nil {
+		return transport.NewInconclusiveLookup(err)
+	}
+	var editions []model.Edition
+	if slices.ContainsFunc(storedTracks, artTrack.isPlayable) {
+		editions = append(editions, observer.refreshEdition(ctx, query, storedTracks))
+	}
+	var searchErr error
+	if len(editions) == 0 || query.FindOtherEditions {
+		var newEditions []model.Edition
+		newEditions, searchErr = observer.findEditions(ctx, query, len(editions) > 0)
+		editions = append(editions, newEditions...)
+	}
+	if len(editions) == 0 && searchErr != nil {
+		return transport.NewInconclusiveLookup(searchErr)
+	}
+
+	lookup := platform.NewLookup(query, editions, searchErr == nil)
+	if lookup.Edition == nil {
+		lookup.IsBlockedInMarket = slices.ContainsFunc(storedTracks, func(track artTrack) bool { return track.playability == model.BlockedInMarket })
+		return lookup
+	}
+	observer.claimEditions(*lookup.Edition)
+	return lookup
+}
+
+func (observer *observer) scanProfiles(ctx context.Context, lookups map[string]model.Lookup) *model.ProfileScan {
+	var uploads []artTrack
+	var firstErr error
+	for _, channelID := range observer.request.ProfileIDs {
+		tracks, err := observer.reader.listUploads(ctx, channelID)
+		uploads, firstErr = append(uploads, tracks...), cmp.Or(firstErr, err)
+	}
+
+	uploadsByID := lo.KeyBy(uploads, func(track artTrack) string { return track.videoID })
+	editions := lo.Filter(trackedition.ListFoundEditions(observer.request.Releases, lookups), func(edition model.Edition, _ int) bool {
+		return slices.ContainsFunc(edition.Tracks, func(track model.EditionTrack) bool { return lo.HasKey(uploadsByID, track.ID) })
+	})
+	otherTracks := lo.WithoutBy(uploads, func(track artTrack) string { return track.videoID }, trackedition.ListTrackIDs(editions...)...)
+	for _, group := range groupTracks(otherTracks) {
+		if slices.ContainsFunc(group, artTrack.isPlayable) {
+			editions = append(editions, buildEdition(group, model.Edition{}, observer.request))
+		}
+	}
+	return &model.ProfileScan{Editions: editions, Failure: transport.ToFailure(firstErr)}
+}
+
+func (observer *observer) claimEditions(editions ...model.Edition) {
+	for _, videoID := range trackedition.ListTrackIDs(editions...) {
+		observer.claimedVideoIDs[videoID] = true
+	}
+	if len(observer.request.ProfileIDs) == 0 {
+		observer.channelIDs = lo.Union(observer.channelIDs, trackedition.ListProfileIDs(editions...))
+	}
+}
+
+func (observer *observer) removeClaimedTracks(tracks []artTrack) []artTrack {
+	tracks = lo.UniqBy(tracks, func(track artTrack) string { return track.videoID })
+	return lo.Reject(tracks, func(track artTrack, _ int) bool { return observer.claimedVideoIDs[track.videoID] })
+}
