@@ -2,6 +2,13 @@ package model
 
 import "time"
 
+const (
+	// TrialDuration is the length of an account's one trial.
+	TrialDuration = 14 * 24 * time.Hour
+	// DeletionGracePeriod is how long a deletion request can be canceled.
+	DeletionGracePeriod = 30 * 24 * time.Hour
+)
+
 // PlanStatus is the state of an account's subscription.
 type PlanStatus string
 
@@ -43,6 +50,14 @@ type Prefs struct {
 	CurrentArtistID *string
 }
 
+// PrefsUpdate changes the prefs whose field is not nil.
+type PrefsUpdate struct {
+	EmailAlerts     *bool
+	PushOn          *bool
+	Theme           *ThemePreference
+	CurrentArtistID *string
+}
+
 // NewAccount returns an account without a plan. Email alerts start on, because
 // email is the only channel whose delivery time the server controls.
 func NewAccount(email string) Account {
@@ -66,4 +81,9 @@ func (account Account) GetPlanStatus(now time.Time) PlanStatus {
 func (account Account) IsReadOnly(now time.Time) bool {
 	status := account.GetPlanStatus(now)
 	return status == PlanNone || status == PlanCanceled
+}
+
+// CanStartTrial reports whether the account has no plan and has never had a trial.
+func (account Account) CanStartTrial() bool {
+	return account.PlanStatus == PlanNone && account.TrialEndsAt == nil
 }

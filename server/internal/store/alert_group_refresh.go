@@ -7,10 +7,11 @@ import (
 
 // While a group has open alerts, its summary describes only those; otherwise it
 // describes all of them. A group without visible alerts gets an alert_count of 0.
+// The first alert's cause has ended only if that of every described alert has.
 const refreshAlertGroupsSQL = `
 WITH visible_alerts AS (
     SELECT alerts.id, group_id, release_id, platform, alerts.state, alerts.severity,
-           alerts.detected_at, alerts.read_at,
+           alerts.detected_at, alerts.read_at, cause_ended_at,
            bool_or(alerts.state = 'open') OVER (PARTITION BY group_id) AS is_group_open
     FROM alert_groups
     JOIN artists ON artists.id = alert_groups.artist_id
@@ -27,7 +28,8 @@ WITH visible_alerts AS (
            CASE WHEN bool_or(alerts.state = 'open') THEN 'open'
                 WHEN bool_or(alerts.state = 'dismissed') THEN 'dismissed'
                 ELSE 'resolved' END AS state,
-           (array_agg(alerts.id ORDER BY alerts.platform, alerts.id))[1] AS first_alert_id
+           (array_agg(alerts.id ORDER BY alerts.cause_ended_at IS NOT NULL, alerts.platform, alerts.id))[1]
+               AS first_alert_id
     FROM alert_groups
     LEFT JOIN visible_alerts AS alerts
         ON alerts.group_id = alert_groups.id AND (alerts.state = 'open') = alerts.is_group_open
@@ -47,7 +49,8 @@ func (s *Store) RefreshAlertGroups(ctx context.Context, groupIDs []string) error
 	if len(groupIDs) == 0 {
 		return nil
 	}
-	return wrapError(s.refreshAlertGroups(ctx, "alert_groups.id IN ?", groupIDs), "refresh %d alert groups", len(groupIDs))
+	err := s.refreshAlertGroups(ctx, "alert_groups.id = ANY(?)", formatIDArray(groupIDs))
+	return wrapError(err, "refresh %d alert groups", len(groupIDs))
 }
 
 // RefreshArtistAlertGroups recomputes every summary of an artist. Call it after a

@@ -3,11 +3,14 @@ package store
 import (
 	"context"
 
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"stillspin.app/server/internal/model"
 )
+
+const artistOrder = "lower(name), id"
 
 // CreateArtist inserts artist with a row for every platform.
 func (s *Store) CreateArtist(ctx context.Context, artist *model.Artist) error {
@@ -41,4 +44,44 @@ func (s *Store) LockArtist(ctx context.Context, artistID string) (model.Artist, 
 		Where("id = ?", artistID).
 		Take(&artist).Error
 	return artist, wrapError(err, "lock artist %s", artistID)
+}
+
+// LockAccountArtists takes LockArtist's lock on all of an account's artists, in a
+// fixed order, and returns their IDs.
+func (s *Store) LockAccountArtists(ctx context.Context, accountID string) ([]string, error) {
+	var artistIDs []string
+	err := s.db.WithContext(ctx).Model(&model.Artist{}).
+		Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).
+		Where("account_id = ?", accountID).
+		Order("id").
+		Pluck("id", &artistIDs).Error
+	return artistIDs, wrapError(err, "lock artists of account %s", accountID)
+}
+
+// ListArtists returns the account's artists by name.
+func (s *Store) ListArtists(ctx context.Context, accountID string) ([]model.Artist, error) {
+	var artists []model.Artist
+	err := s.db.WithContext(ctx).Where("account_id = ?", accountID).Order(artistOrder).Find(&artists).Error
+	return artists, wrapError(err, "list artists of account %s", accountID)
+}
+
+// ListArtistProfiles returns the artist's row for every platform, without ScannedEditions.
+func (s *Store) ListArtistProfiles(ctx context.Context, artistID string) ([]model.ArtistPlatform, error) {
+	var platforms []model.ArtistPlatform
+	err := s.db.WithContext(ctx).Omit("scanned_editions").Where("artist_id = ?", artistID).Order("platform").Find(&platforms).Error
+	return platforms, wrapError(err, "list profiles of artist %s", artistID)
+}
+
+// UpdateArtistSettings writes the columns that the user can change.
+func (s *Store) UpdateArtistSettings(ctx context.Context, artist model.Artist) error {
+	result := s.db.WithContext(ctx).Select("name", "distributor_id", "market", "monitoring_on", "monitored_platforms").Updates(&artist)
+	return wrapError(requireAffectedRow(result), "update settings of artist %s", artist.ID)
+}
+
+// GetArtistDistributorIDs returns the distributor of each of artistIDs, by artist ID.
+func (s *Store) GetArtistDistributorIDs(ctx context.Context, artistIDs []string) (map[string]*string, error) {
+	var artists []model.Artist
+	err := s.db.WithContext(ctx).Select("id", "distributor_id").Where("id = ANY(?)", formatIDArray(artistIDs)).Find(&artists).Error
+	distributorIDs := lo.SliceToMap(artists, func(artist model.Artist) (string, *string) { return artist.ID, artist.DistributorID })
+	return distributorIDs, wrapError(err, "get distributors of %d artists", len(artistIDs))
 }

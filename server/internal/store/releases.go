@@ -34,3 +34,15 @@ func (s *Store) GetRelease(ctx context.Context, accountID, releaseID string) (mo
 func preloadTracks(db *gorm.DB) *gorm.DB {
 	return db.Preload("Tracks", func(db *gorm.DB) *gorm.DB { return db.Order("position") })
 }
+
+// RequireReleases returns model.ErrNotFound unless each of the distinct releaseIDs is the artist's.
+func (s *Store) RequireReleases(ctx context.Context, artistID string, releaseIDs []string) error {
+	var releaseCount int64
+	err := s.db.WithContext(ctx).Model(&model.Release{}).
+		Where("artist_id = ? AND id = ANY(?)", artistID, formatIDArray(releaseIDs)).
+		Count(&releaseCount).Error
+	if err == nil && int(releaseCount) != len(releaseIDs) {
+		err = model.ErrNotFound
+	}
+	return wrapError(err, "get %d releases of artist %s", len(releaseIDs), artistID)
+}

@@ -9,6 +9,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"strings"
 	"time"
 
 	"gorm.io/driver/postgres"
@@ -106,4 +107,10 @@ func ownedByAccount(accountID string) func(*gorm.DB) *gorm.DB {
 	return func(db *gorm.DB) *gorm.DB {
 		return db.Where("artist_id IN (SELECT id FROM artists WHERE account_id = ?)", accountID)
 	}
+}
+
+// formatIDArray returns UUIDs as one array parameter for "= ANY(?)". GORM expands
+// a slice to a parameter per element, and a statement takes at most 65,535.
+func formatIDArray(ids []string) string {
+	return "{" + strings.Join(ids, ",") + "}"
 }
