@@ -8,8 +8,9 @@ info:
 
     - A missing, expired or revoked token gives 401 `unauthorized`.
     - Another account's ID, in a path, query or body, gives 404 `not_found`.
-    - With plan `none` or `canceled`, writes give 403 `read_only`, except read marks,
-      prefs, devices, passkeys, web links, sign-out and deletion.
+    - With plan `none` or `canceled`, writes give 403 `read_only`, except operations
+      with `x-allow-read-only`. Of an alert update, only `readAt` is allowed.
+    - Text that contains U+0000 gives 400 `invalid_request`.
     - An optional property without a value is omitted.
 security:
   - bearerAuth: []
@@ -52,7 +53,7 @@ paths:
       operationId: verifySignInCode
       tags: [auth]
       summary: Exchange a code for a session token.
-      description: 400 `wrong_code` with `remainingAttemptCount`, 400 `code_expired`, 429 `too_many_attempts`.
+      description: 400 `wrong_code` with `remainingAttemptCount` (and `nextAllowedAt` when that is 0), 400 `code_expired`, 429 `too_many_attempts`.
       security: []
       requestBody:
         required: true
@@ -102,6 +103,7 @@ paths:
     delete:
       operationId: signOut
       tags: [auth]
+      x-allow-read-only: true
       summary: Revoke the request's token and remove its device.
       responses:
         '204': { description: No Content }
@@ -121,6 +123,7 @@ paths:
     post:
       operationId: finishPasskeyRegistration
       tags: [auth]
+      x-allow-read-only: true
       summary: Store the passkey that answers a registration challenge.
       description: 400 `passkey_rejected`.
       requestBody:
@@ -139,6 +142,7 @@ paths:
     post:
       operationId: beginPasskeyRegistration
       tags: [auth]
+      x-allow-read-only: true
       summary: Create a challenge for a new passkey.
       responses:
         '200':
@@ -153,6 +157,7 @@ paths:
     delete:
       operationId: deletePasskey
       tags: [auth]
+      x-allow-read-only: true
       summary: Remove a passkey.
       responses:
         '204': { description: No Content }
@@ -161,6 +166,7 @@ paths:
     post:
       operationId: createWebLink
       tags: [account]
+      x-allow-read-only: true
       summary: Create a website address that signs the user in once, within 60 seconds.
       requestBody:
         required: true
@@ -190,6 +196,7 @@ paths:
     patch:
       operationId: updatePrefs
       tags: [account]
+      x-allow-read-only: true
       summary: Change the given prefs.
       requestBody:
         required: true
@@ -207,6 +214,7 @@ paths:
     post:
       operationId: requestAccountDeletion
       tags: [account]
+      x-allow-read-only: true
       summary: Revoke every token and schedule the account's purge in 30 days.
       responses:
         '204': { description: No Content }
@@ -215,6 +223,7 @@ paths:
     post:
       operationId: registerDevice
       tags: [push]
+      x-allow-read-only: true
       summary: Bind an installation's device token to the session.
       requestBody:
         required: true
@@ -242,6 +251,7 @@ paths:
     delete:
       operationId: acknowledgePushMessage
       tags: [push]
+      x-allow-read-only: true
       summary: Remove a message that the device has displayed.
       responses:
         '204': { description: No Content }
@@ -451,6 +461,7 @@ paths:
     patch:
       operationId: updateAlert
       tags: [alerts]
+      x-allow-read-only: true
       summary: Close one alert or mark it read.
       requestBody:
         required: true
@@ -499,6 +510,7 @@ paths:
     patch:
       operationId: updateAlertGroup
       tags: [alerts]
+      x-allow-read-only: true
       summary: Close every open alert of a group or mark them all read.
       requestBody:
         required: true
@@ -516,6 +528,7 @@ paths:
     post:
       operationId: markAlertsRead
       tags: [alerts]
+      x-allow-read-only: true
       summary: Mark every unread alert up to a detection time as read.
       requestBody:
         required: true
@@ -578,7 +591,7 @@ paths:
       operationId: updateReport
       tags: [reports]
       summary: Change the given fields.
-      description: 409 `invalid_state` for a backward transition or an edit after sending; repeating the last update succeeds. 422 `report_incomplete` when a ready or sent report has an empty body or an invalid recipient.
+      description: 409 `invalid_state` for a backward transition, closing an unsent report or an edit after sending; repeating the last update succeeds. 422 `report_incomplete` when a ready or sent report has an empty body, an invalid recipient, no platform or, except for `wrong_profile`, no release. A `copy` takes one platform.
       requestBody:
         required: true
         content:
@@ -968,7 +981,7 @@ components:
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         name: { type: string }
-        coverUrl: { type: string, description: The cover of the newest release. }
+        coverUrl: { type: string, description: The cover of the newest release that has one. }
         distributorId: { type: string }
         market: { $ref: '#/components/schemas/Market' }
         monitoringOn: { type: boolean }
@@ -1024,6 +1037,7 @@ components:
           items: { $ref: '#/components/schemas/PlatformOverview' }
     PlatformOverview:
       type: object
+      description: '`unknownReason` is present when any listing lacks a current, conclusive result. `status` is then grey instead of green.'
       required: [platform, status, liveCount, missingCount, unknownCount, hasProfile]
       properties:
         platform: { $ref: '#/components/schemas/PlatformCode' }
@@ -1467,6 +1481,7 @@ components:
       properties:
         releaseIds:
           type: array
+          x-go-name: ReleaseIDs
           maxItems: 2000
           uniqueItems: true
           items: { $ref: '#/components/schemas/Uuid' }
@@ -1509,6 +1524,7 @@ components:
         kind: { $ref: '#/components/schemas/ReportKind' }
         releaseIds:
           type: array
+          x-go-name: ReleaseIDs
           items: { $ref: '#/components/schemas/Uuid' }
         releaseId: { $ref: '#/components/schemas/Uuid' }
         releaseTitle: { type: string }
