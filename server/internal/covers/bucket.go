@@ -18,11 +18,11 @@ import (
 // Config locates the bucket.
 type Config struct {
 	// Endpoint is the URL of an S3-compatible store, or empty for Amazon S3.
-	Endpoint        string
-	Region          string
-	BucketName      string
-	AccessKeyID     string
-	SecretAccessKey string
+	Endpoint        string `env:"S3_ENDPOINT"`
+	Region          string `env:"S3_REGION" envDefault:"us-east-1"`
+	BucketName      string `env:"S3_BUCKET,notEmpty"`
+	AccessKeyID     string `env:"S3_ACCESS_KEY_ID,notEmpty"`
+	SecretAccessKey string `env:"S3_SECRET_ACCESS_KEY,notEmpty"`
 }
 
 // Bucket stores covers under keys of the form "<account ID>/<random text>".

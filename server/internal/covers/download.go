@@ -6,9 +6,10 @@ import (
 	"fmt"
 	"io"
 	"net/http"
-	"regexp"
 	"slices"
 	"time"
+
+	"stillspin.app/server/internal/platform/link"
 )
 
 const (
@@ -21,10 +22,6 @@ var (
 	ErrImageTooLarge  = errors.New("image exceeds the size limit")
 	ErrNotRasterImage = errors.New("content is not a raster image")
 )
-
-// The image hosts of Spotify, Apple Music, Deezer and TIDAL, the platforms that catalogs are imported from.
-var imageHostPattern = regexp.MustCompile(
-	`^(i\.scdn\.co|image-cdn-[a-z]+\.spotifycdn\.com|is\d+-ssl\.mzstatic\.com|(e-)?cdns?-images\.dzcdn\.net|resources\.tidal\.com)$`)
 
 // SVG is excluded because it can contain scripts.
 var rasterContentTypes = []string{"image/jpeg", "image/png", "image/webp", "image/gif"}
@@ -41,7 +38,7 @@ type imageHostTransport struct {
 }
 
 func (transport imageHostTransport) RoundTrip(request *http.Request) (*http.Response, error) {
-	if request.URL.Scheme != "https" || !imageHostPattern.MatchString(request.URL.Host) {
+	if !link.IsCoverURL(request.URL.String()) {
 		return nil, ErrHostNotAllowed
 	}
 	return transport.next.RoundTrip(request)
