@@ -44,7 +44,7 @@ linters:
         pure:
           files: ['**/internal/detection/**', '**/internal/alerttext/**', '!$test']
           list-mode: strict
-          allow: [$gostd, github.com/samber/lo, golang.org/x/text, stillspin.app/server/internal/model]
+          allow: [$gostd, github.com/samber/lo, golang.org/x/text, stillspin.app/server/internal/model, stillspin.app/server/internal/platform/titlematch]
         lower-layer:
           files: ['**/internal/store/**', '**/internal/platform/**', '!$test']
           deny:

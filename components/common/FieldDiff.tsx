@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { FIELD_LABELS, formatFieldValue } from '../../formatters/fieldChanges';
+import type { FieldChange } from '../../model/alert';
+import { Fill, Panel, Row } from '../../theme/layout';
+import { Body, BodyStrong, Caption } from '../../theme/typography';
+import { Icon } from './Icon';
+
+const ReplacedValue = styled(Body).attrs({ $color: 'textSecondary' })`
+  text-decoration-line: line-through;
+`;
+
+const VARIANTS = {
+  change: {
+    beforeLabel: 'Before',
+    afterLabel: 'Now',
+    icon: 'arrow-right',
+    afterColor: 'warning',
+    BeforeValue: ReplacedValue,
+  },
+  mismatch: {
+    beforeLabel: 'Expected',
+    afterLabel: 'Found',
+    icon: 'not-equal-variant',
+    afterColor: 'danger',
+    BeforeValue: Body,
+  },
+} as const;
+
+interface FieldDiffProps {
+  change: FieldChange;
+  variant: keyof typeof VARIANTS;
+}
+
+/** Two values of one field, side by side. */
+export function FieldDiff({ change, variant }: FieldDiffProps): ReactElement {
+  const { beforeLabel, afterLabel, icon, afterColor, BeforeValue } =
+    VARIANTS[variant];
+  return (
+    <Panel $gap="xs" accessible>
+      <BodyStrong>{FIELD_LABELS[change.field]}</BodyStrong>
+      <Row $gap="sm">
+        <ValueColumn>
+          <Caption>{beforeLabel}</Caption>
+          <BeforeValue>
+            {formatFieldValue(change.field, change.before)}
+          </BeforeValue>
+        </ValueColumn>
+        <Icon name={icon} size={16} />
+        <ValueColumn>
+          <Caption>{afterLabel}</Caption>
+          <Body $color={afterColor}>
+            {formatFieldValue(change.field, change.after)}
+          </Body>
+        </ValueColumn>
+      </Row>
+    </Panel>
+  );
+}
+
+const ValueColumn = styled(Fill)`
+  align-self: flex-start;
+`;

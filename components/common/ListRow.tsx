@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { Fill, Row } from '../../theme/layout';
+import { spacing } from '../../theme/metrics';
+import type { ColorName } from '../../theme/palettes';
+import { Body, BodyStrong, Caption } from '../../theme/typography';
+import { Icon } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  titleColor?: ColorName;
+  isTitleStrong?: boolean;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  /** Secondary text at the end of the row. */
+  value?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  isTitleStrong,
+  subtitle,
+  subtitleColor,
+  value,
+  leading,
+  trailing,
+}: ListRowProps): ReactElement {
+  const TitleText = isTitleStrong ? BodyStrong : Body;
+  return (
+    <Layout $gap="md">
+      {leading}
+      <Fill>
+        <TitleText $color={titleColor}>{title}</TitleText>
+        {subtitle ? <Caption $color={subtitleColor}>{subtitle}</Caption> : null}
+      </Fill>
+      {value ? <Value $color="textSecondary">{value}</Value> : null}
+      {trailing}
+    </Layout>
+  );
+}
+
+export interface PressableRowProps
+  extends ListRowProps, Pick<TouchableProps, 'role' | 'aria-checked'> {
+  onPress(): void;
+  isDisabled?: boolean;
+}
+
+/** A row that is one control. It ends in a chevron unless `trailing` is given. */
+export function PressableRow({
+  onPress,
+  isDisabled,
+  role = 'button',
+  'aria-checked': isChecked,
+  trailing = <Icon name="chevron-right" />,
+  ...rowProps
+}: PressableRowProps): ReactElement {
+  const label = [rowProps.title, rowProps.subtitle, rowProps.value]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={isChecked}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+    >
+      <ListRow {...rowProps} trailing={trailing} />
+    </Touchable>
+  );
+}
+
+const Layout = styled(Row)`
+  min-height: 52px;
+  padding: ${spacing.sm}px 0;
+`;
+
+const Value = styled(Body)`
+  max-width: 55%;
+  text-align: right;
+`;

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Row } from '../../theme/layout';
+import { CaptionStrong } from '../../theme/typography';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+export interface TextLinkProps {
+  label: string;
+  onPress(): void;
+  icon?: IconName;
+  isDisabled?: boolean;
+}
+
+/** A small secondary action that is only as wide as its label. */
+export function TextLink({
+  label,
+  onPress,
+  icon,
+  isDisabled,
+}: TextLinkProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+    >
+      <Row $gap="xs">
+        {icon && <Icon name={icon} color="link" size={18} />}
+        <CaptionStrong $color="link">{label}</CaptionStrong>
+      </Row>
+    </Touchable>
+  );
+}

@@ -1,0 +1,47 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  useSafeAreaInsets,
+  type EdgeInsets,
+} from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { Column, Row } from '../../theme/layout';
+import { SCREEN_MARGIN, spacing } from '../../theme/metrics';
+
+/** Keeps a screen clear of the system bars and the keyboard. */
+export function ScreenContainer({
+  hasTabBar,
+  children,
+}: PropsWithChildren<{ hasTabBar?: boolean }>): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Background behavior="padding">
+      <SafeArea $insets={hasTabBar ? { ...insets, bottom: 0 } : insets}>
+        {children}
+      </SafeArea>
+    </Background>
+  );
+}
+
+export const HeaderBar = styled(Row)`
+  min-height: 56px;
+  gap: ${spacing.xl}px;
+  padding: 0 ${SCREEN_MARGIN}px;
+`;
+
+/** A screen's main actions, fixed below its scrolling body. */
+export const ScreenFooter = styled(Column)`
+  gap: ${spacing.sm}px;
+  padding: ${spacing.md}px ${SCREEN_MARGIN}px;
+  border-top-width: 1px;
+  border-top-color: ${({ theme }) => theme.colors.border};
+`;
+
+const Background = styled.KeyboardAvoidingView`
+  flex: 1;
+  background-color: ${({ theme }) => theme.colors.background};
+`;
+
+const SafeArea = styled.View<{ $insets: EdgeInsets }>`
+  flex: 1;
+  padding: ${({ $insets: { top, right, bottom, left } }) => `${top}px ${right}px ${bottom}px ${left}px`};
+`;

@@ -1,0 +1,50 @@
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { useSession } from '../../contexts/SessionContext';
+import {
+  CurrentArtistContext,
+  WorkspaceContext,
+} from '../../contexts/WorkspaceContext';
+import { useWorkspaceQuery } from '../../hooks/useWorkspaceQuery';
+import { findCurrentArtist } from '../../model/workspace';
+import { QueryFallback } from '../common/QueryFallback';
+import { HeaderBar, ScreenContainer } from '../layout/ScreenContainer';
+
+/** Renders its children once the workspace is available from the cache or the server. */
+export function WorkspaceProvider({
+  children,
+}: PropsWithChildren): ReactElement {
+  const { themeStore } = useRuntime();
+  const selectedArtistId = useStore(
+    useSession().uiStore,
+    state => state.currentArtistId,
+  );
+  const query = useWorkspaceQuery();
+  const workspace = query.data;
+  const preference = workspace?.prefs.theme;
+
+  useEffect(() => {
+    if (preference) {
+      themeStore.setState({ preference });
+    }
+  }, [preference, themeStore]);
+
+  if (!workspace) {
+    return (
+      <ScreenContainer>
+        <HeaderBar />
+        <QueryFallback query={query} subject="your workspace" />
+      </ScreenContainer>
+    );
+  }
+  return (
+    <WorkspaceContext value={workspace}>
+      <CurrentArtistContext
+        value={findCurrentArtist(workspace, selectedArtistId)}
+      >
+        {children}
+      </CurrentArtistContext>
+    </WorkspaceContext>
+  );
+}

@@ -1,0 +1,13 @@
+import { useAlertGroups } from './useAlerts';
+import { useDistributors, usePlatforms } from './useReferenceData';
+import { useReleases } from './useReleases';
+import { useReports } from './useReports';
+
+/** Keeps an artist's lists in the cache, so that a tab that was never opened also works offline. */
+export function useOfflineData(artistId: string): void {
+  useReleases(artistId);
+  useAlertGroups({ artistId, state: 'open' });
+  useReports(artistId);
+  useDistributors();
+  usePlatforms();
+}

@@ -1,0 +1,36 @@
+process.env.TZ = 'UTC';
+
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'react-error-boundary',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: {
+      defaultPlatform: platform,
+      platforms: ['android', 'ios', 'native'],
+    },
+    fakeTimers: { enableGlobally: true },
+    testMatch: ['**/*.test.{js,ts,tsx}'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transformIgnorePatterns: [
+      `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+    ],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The first render in a file loads React Native, which is slow on a cold cache.
+  testTimeout: 120_000,
+};

@@ -1,0 +1,17 @@
+import type { Schemas } from './schemas';
+
+export type PlatformCode = Schemas['PlatformCode'];
+export type PlatformInfo = Schemas['Platform'];
+export type UnknownReason = Schemas['UnknownReason'];
+
+/** Every platform, in display order. */
+export const PLATFORM_CODES: readonly PlatformCode[] = [
+  'spotify',
+  'apple_music',
+  'youtube_music',
+  'amazon_music',
+  'deezer',
+  'tidal',
+  'soundcloud',
+  'pandora',
+];

@@ -1,0 +1,4 @@
+import type { Schemas } from './schemas';
+
+export type Report = Schemas['Report'];
+export type ReportKind = Schemas['ReportKind'];

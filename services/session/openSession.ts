@@ -1,0 +1,79 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { StoreApi } from 'zustand';
+import { createPersistedStore } from '../../stores/createPersistedStore';
+import { loadUiStore, type UiState } from '../../stores/uiStore';
+import type { ApiClient } from '../api/client';
+import { createQueryClient } from '../cache/queryClient';
+import { QueryPersister } from '../cache/QueryPersister';
+import {
+  applyWriteToCache,
+  invalidateWrittenQueries,
+} from '../queue/cacheUpdates';
+import { sendWrite } from '../queue/sendWrite';
+import { WriteQueue, type WriteQueueState } from '../queue/WriteQueue';
+import type { Credentials, Services } from '../types';
+import { getAccountKeyPrefix } from './accountStorage';
+import { LiveUpdates } from './LiveUpdates';
+
+/** Everything that belongs to one signed-in account. Nothing is shared between sessions. */
+export interface Session {
+  token: string;
+  api: ApiClient;
+  queryClient: QueryClient;
+  writeQueue: WriteQueue;
+  liveUpdates: LiveUpdates;
+  uiStore: StoreApi<UiState>;
+  close(): void;
+}
+
+/** Restores the account's stored data and starts syncing it. It awaits no request. */
+export async function openSession(
+  services: Services,
+  { accountId, token }: Credentials,
+  api: ApiClient,
+): Promise<Session> {
+  const { keyValueStorage, crashReporter } = services;
+  const keyPrefix = getAccountKeyPrefix(accountId);
+  const queryClient = createQueryClient();
+  const persister = new QueryPersister(
+    queryClient,
+    keyValueStorage,
+    `${keyPrefix}query/`,
+  );
+
+  const [uiStore, queueStore] = await Promise.all([
+    loadUiStore(keyValueStorage, `${keyPrefix}ui`),
+    createPersistedStore<WriteQueueState>(
+      keyValueStorage,
+      `${keyPrefix}writes`,
+      {
+        pendingWrites: [],
+        rejectedWrites: [],
+      },
+    ),
+    // An unreadable cache is fetched again.
+    persister.restoreQueries().catch(crashReporter.reportError),
+  ]);
+
+  const writeQueue = new WriteQueue(queueStore, {
+    send: write => sendWrite(api, write),
+    onEnqueued: write => applyWriteToCache(queryClient, write),
+    onSettled: write => invalidateWrittenQueries(queryClient, write),
+  });
+  const liveUpdates = new LiveUpdates(services, token, queryClient);
+  const stopCallbacks = [
+    persister.start(crashReporter.reportError),
+    writeQueue.start(),
+    liveUpdates.start(),
+  ];
+
+  return {
+    token,
+    api,
+    queryClient,
+    writeQueue,
+    liveUpdates,
+    uiStore,
+    close: () => stopCallbacks.forEach(stop => stop()),
+  };
+}

@@ -1,0 +1,24 @@
+import type { StoreApi } from 'zustand';
+import type { KeyValueStorage } from '../services/types';
+import { createPersistedStore } from './createPersistedStore';
+
+/** One account's choices on this phone. */
+export interface UiState {
+  /** Until the user picks an artist here, the account's pref applies. */
+  currentArtistId: string | null;
+  /** The user chose the read-only tabs over Finish setup. */
+  hasChosenReadOnly: boolean;
+  /** The user turned push alerts on for this installation. */
+  isPushRegistered: boolean;
+}
+
+export function loadUiStore(
+  storage: KeyValueStorage,
+  key: string,
+): Promise<StoreApi<UiState>> {
+  return createPersistedStore<UiState>(storage, key, {
+    currentArtistId: null,
+    hasChosenReadOnly: false,
+    isPushRegistered: false,
+  });
+}

@@ -1,0 +1,15 @@
+export const spacing = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+} as const;
+
+export type SpacingName = keyof typeof spacing;
+
+export const radius = { control: 4, panel: 8, sheet: 16 } as const;
+
+export const SCREEN_MARGIN = spacing.lg;
+export const TOUCH_TARGET_SIZE = 48;
