@@ -81,7 +81,7 @@ func reconcileAlerts(currentAlerts []model.Alert, findings findings, checkID str
 	for _, key := range findings.ended {
 		if alert, exists := alertsByProblem[key]; exists {
 			alert.CauseEndedAt, alert.EndedByCheckID = &now, &checkID
-			changes.Updated = append(changes.Updated, WithdrawAlert(alert, now))
+			changes.Updated = append(changes.Updated, alert.Withdraw(now))
 		}
 	}
 	for _, finding := range findings.present {
@@ -102,7 +102,7 @@ func (changes *AlertChanges) mergeFinding(alert, finding model.Alert) {
 	hasNewURL := cmp.Or(finding.Evidence.URL, alert.Evidence.URL) != alert.Evidence.URL
 
 	if alert.Kind != finding.Kind || (hasNewFact && alert.State != model.AlertOpen) {
-		changes.Updated = append(changes.Updated, WithdrawAlert(alert, finding.DetectedAt))
+		changes.Updated = append(changes.Updated, alert.Withdraw(finding.DetectedAt))
 		changes.Raised = append(changes.Raised, finding)
 		return
 	}
@@ -113,14 +113,4 @@ func (changes *AlertChanges) mergeFinding(alert, finding model.Alert) {
 		alert.Severity, alert.Evidence = finding.Severity, finding.Evidence
 		changes.Updated = append(changes.Updated, alert)
 	}
-}
-
-// WithdrawAlert closes an alert that no longer describes the facts, without claiming
-// that its problem is over. A recurrence then raises a new alert.
-func WithdrawAlert(alert model.Alert, now time.Time) model.Alert {
-	alert.IsCurrent = false
-	if alert.State == model.AlertOpen {
-		alert.State, alert.ClosedAt = model.AlertResolved, &now
-	}
-	return alert
 }

@@ -104,12 +104,12 @@ func wasLive(listing model.Listing) bool {
 // recorded, because both can have seen the same transient fault.
 func (e *evaluator) countMiss(streak model.MissStreak) model.MissStreak {
 	if streak.MissCount == 0 {
-		return model.MissStreak{MissCount: 1, FirstMissedAt: &e.input.Now, LastMissedAt: &e.input.Now}
-	}
-	if streak.IsPending() && e.input.Check.StartedAt.After(*streak.LastMissedAt) {
+		streak = model.MissStreak{MissCount: 1, FirstMissedAt: &e.input.Now, LastMissedAt: &e.input.Now}
+	} else if streak.IsPending() && e.input.Check.StartedAt.After(*streak.LastMissedAt) {
 		streak.MissCount++
 		streak.LastMissedAt = &e.input.Now
 	}
+	e.result.NeedsConfirmation = e.result.NeedsConfirmation || streak.IsPending()
 	return streak
 }
 

@@ -37,6 +37,6 @@ func ResetForNewMarket(listing model.Listing) model.Listing {
 	listing.LastSeenAt, listing.StaleAt = nil, nil
 	listing.Misses = model.MissStreak{}
 	listing.IsBlockedInMarket = false
-	listing.TrackMisses = lo.Filter(listing.TrackMisses, func(miss model.TrackMiss, _ int) bool { return isTrackTakenDown(miss) })
+	listing.TrackMisses = lo.Filter(listing.TrackMisses, func(miss model.TrackMiss, _ int) bool { return miss.IsConfirmed() })
 	return listing
 }

@@ -65,9 +65,9 @@ func adoptIdentifiers(release model.Release, rows []model.MovePlatform) model.Re
 	return release
 }
 
-// ListMoveClaims returns the recordings of the move's two versions that release lacks after
-// the move has ended. Either version can stay up for weeks and must not count as foreign.
-func ListMoveClaims(move model.Move, release model.Release) []model.ClaimedRecording {
+// ListMoveClaims returns the recordings of the move's two versions that are not among
+// catalogRecordings. Either version can stay up for weeks and must not count as foreign.
+func ListMoveClaims(move model.Move, catalogRecordings []model.Recording) []model.ClaimedRecording {
 	recordings := slices.Clone(move.Kit.Recordings)
 	for _, row := range move.Platforms {
 		recordings = append(recordings, listEditionRecordings(lo.FromPtr(row.NewEdition))...)
@@ -75,8 +75,8 @@ func ListMoveClaims(move model.Move, release model.Release) []model.ClaimedRecor
 	}
 	recordings = lo.UniqBy(recordings, func(recording model.Recording) model.ISRC { return recording.ISRC })
 	return lo.FilterMap(recordings, func(recording model.Recording, _ int) (model.ClaimedRecording, bool) {
-		isInRelease := slices.ContainsFunc(release.Tracks, func(track model.Track) bool { return track.ISRC == recording.ISRC })
+		isInCatalog := slices.ContainsFunc(catalogRecordings, func(other model.Recording) bool { return other.ISRC == recording.ISRC })
 		claim := model.ClaimedRecording{ArtistID: move.ArtistID, ISRC: recording.ISRC, Title: recording.Title, Claim: model.ClaimMine}
-		return claim, recording.ISRC != "" && !isInRelease
+		return claim, recording.ISRC != "" && !isInCatalog
 	})
 }

@@ -16,7 +16,7 @@ var candidatePrecedence = []model.MovePlatformState{model.MovePlatformMatched, m
 func (e *evaluator) selectNewVersion(move model.Move, previous model.MovePlatform, candidates []model.Edition, isOldVersionSeen bool) model.MovePlatform {
 	if len(candidates) == 0 {
 		// The user's confirmation of a platform that kept its ID has no edition that could disappear.
-		return lo.Ternary(previous.NewEdition == nil, previous, clearNewVersion(previous))
+		return lo.Ternary(previous.IsConfirmedByUser && previous.NewEdition == nil, previous, clearNewVersion(previous))
 	}
 	rows := lo.Map(candidates, func(edition model.Edition, _ int) model.MovePlatform {
 		return e.evaluateCandidate(move, previous, edition, isOldVersionSeen)

@@ -44,6 +44,8 @@ type Result struct {
 	Events        []model.ListingEvent
 	MovePlatforms []model.MovePlatform
 	Alerts        AlertChanges
+	// NeedsConfirmation is true when the observation has a miss that is not confirmed yet.
+	NeedsConfirmation bool
 }
 
 // evaluator holds the state of one ApplyObservation call.

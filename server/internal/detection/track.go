@@ -19,10 +19,12 @@ func (e *evaluator) applyTracks(release model.Release, previous model.Listing, e
 			if !hasMiss {
 				miss = newTrackMiss(release, previous, track.ID)
 			}
-			miss.MissStreak = e.countMiss(miss.MissStreak)
+			if miss.LastPlayableAt != nil {
+				miss.MissStreak = e.countMiss(miss.MissStreak)
+			}
 			misses = append(misses, miss)
 		case model.PlayabilityUnknown:
-			if hasMiss && (isListed || isTrackTakenDown(miss)) {
+			if hasMiss && (isListed || miss.IsConfirmed()) {
 				misses = append(misses, miss)
 			}
 		case model.Playable, model.PlaybackRestricted:
@@ -65,10 +67,6 @@ func (e *evaluator) addTrackEvents(listing model.Listing, previousTakedowns, tak
 	}
 }
 
-func isTrackTakenDown(miss model.TrackMiss) bool {
-	return miss.IsConfirmed() && miss.LastPlayableAt != nil
-}
-
 func findTrackMiss(misses []model.TrackMiss, trackID string) (model.TrackMiss, bool) {
 	return lo.Find(misses, func(miss model.TrackMiss) bool { return miss.TrackID == trackID })
 }
@@ -76,7 +74,7 @@ func findTrackMiss(misses []model.TrackMiss, trackID string) (model.TrackMiss, b
 func listTakenDownTracks(release model.Release, misses []model.TrackMiss) []model.Track {
 	return lo.Filter(release.Tracks, func(track model.Track, _ int) bool {
 		miss, _ := findTrackMiss(misses, track.ID)
-		return isTrackTakenDown(miss)
+		return miss.IsConfirmed()
 	})
 }
 

@@ -91,3 +91,13 @@ type Alert struct {
 
 	Release *Release
 }
+
+// Withdraw returns the alert as no longer describing the facts, without claiming
+// that its problem is over. A recurrence then raises a new alert.
+func (alert Alert) Withdraw(now time.Time) Alert {
+	alert.IsCurrent = false
+	if alert.State == AlertOpen {
+		alert.State, alert.ClosedAt = AlertResolved, &now
+	}
+	return alert
+}

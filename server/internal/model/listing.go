@@ -77,7 +77,7 @@ func (streak MissStreak) IsPending() bool {
 type TrackMiss struct {
 	TrackID string `json:"trackId"`
 	MissStreak
-	// LastPlayableAt is nil for a track that was never playable on the platform.
+	// LastPlayableAt is nil for a track that was never playable on the platform, which counts no misses.
 	LastPlayableAt *time.Time `json:"lastPlayableAt,omitempty"`
 }
 
@@ -107,11 +107,9 @@ func (listing Listing) HasBeenLive() bool {
 	return listing.LastSeenAt != nil
 }
 
-// NeedsConfirmation reports whether the release, or one of its tracks that used to be playable, has a first miss.
+// NeedsConfirmation reports whether the release or one of its tracks has a first miss.
 func (listing Listing) NeedsConfirmation() bool {
-	hasPendingTrack := slices.ContainsFunc(listing.TrackMisses, func(miss TrackMiss) bool {
-		return miss.IsPending() && miss.LastPlayableAt != nil
-	})
+	hasPendingTrack := slices.ContainsFunc(listing.TrackMisses, TrackMiss.IsPending)
 	return listing.Misses.IsPending() || (listing.State.IsLive() && hasPendingTrack)
 }
 
