@@ -3,8 +3,8 @@ import type { KeyValueStorage, Unsubscribe } from '../types';
 
 const FORMAT_VERSION = 1;
 /** Android cannot read back a storage row of more than about 2 MB. */
-export const MAX_ENTRY_BYTE_COUNT = 1_900_000;
-export const MAX_TOTAL_BYTE_COUNT = 8_000_000;
+const MAX_ENTRY_BYTE_COUNT = 1_900_000;
+const MAX_TOTAL_BYTE_COUNT = 8_000_000;
 
 // Hermes provides TextEncoder, but React Native's types omit it.
 declare const TextEncoder: new () => { encode(text: string): Uint8Array };
