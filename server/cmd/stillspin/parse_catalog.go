@@ -1,0 +1,36 @@
+package main
+
+import (
+	"encoding/json"
+	"os"
+
+	"github.com/spf13/cobra"
+
+	"stillspin.app/server/internal/catalogfile"
+)
+
+func newParseCatalogCommand() *cobra.Command {
+	return &cobra.Command{
+		Use:          "parse-catalog FILE",
+		Short:        "Print the releases and row errors that an import reads from a file",
+		Args:         cobra.ExactArgs(1),
+		SilenceUsage: true,
+		RunE:         runParseCatalog,
+	}
+}
+
+func runParseCatalog(command *cobra.Command, arguments []string) error {
+	file, err := os.Open(arguments[0])
+	if err != nil {
+		return err
+	}
+	defer file.Close()
+	catalog, err := catalogfile.Read(file)
+	if err != nil {
+		return err
+	}
+	encoder := json.NewEncoder(command.OutOrStdout())
+	encoder.SetIndent("", "  ")
+	encoder.SetEscapeHTML(false)
+	return encoder.Encode(catalog)
+}
