@@ -21,7 +21,7 @@ func (e *evaluator) applyDetails(release model.Release, previous, listing model.
 	if listing.Baseline != nil && previous.Edition != nil {
 		previousChanges = e.listChanges(release, previous)
 	}
-	listing.Baseline = new(completeBaseline(listing.Baseline, newSnapshot(*listing.Edition)))
+	listing.Baseline = new(completeBaseline(listing.Baseline, NewSnapshot(*listing.Edition)))
 	changes := e.listChanges(release, listing)
 	alert := newListingAlert(model.KindDetailsChanged, listing)
 
@@ -45,7 +45,7 @@ func (e *evaluator) applyDetails(release model.Release, previous, listing model.
 
 // listChanges leaves out the differences that another alert already reports.
 func (e *evaluator) listChanges(release model.Release, listing model.Listing) []model.FieldChange {
-	baseline, snapshot := *listing.Baseline, newSnapshot(*listing.Edition)
+	baseline, snapshot := *listing.Baseline, NewSnapshot(*listing.Edition)
 	if e.isMisfiled(*listing.Edition) {
 		snapshot.ArtistName = baseline.ArtistName
 	}
@@ -103,7 +103,8 @@ func getChangeSeverity(changes []model.FieldChange) model.Severity {
 	return lo.Ternary(isMajor, model.SeverityMedium, model.SeverityLow)
 }
 
-func newSnapshot(edition model.Edition) model.Snapshot {
+// NewSnapshot returns the fields of edition whose change raises an alert.
+func NewSnapshot(edition model.Edition) model.Snapshot {
 	return model.Snapshot{
 		Title:      model.RemoveStoreSuffix(edition.Title),
 		Date:       edition.Date,

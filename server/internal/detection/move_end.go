@@ -28,7 +28,7 @@ func AdoptNewVersion(artist model.Artist, move model.Move, now time.Time) Adopti
 		listing := move.Release.GetListing(row.Platform)
 		listing.IsAwaitingNewVersion = row.NewEdition == nil && listing.HasBeenLive()
 		if row.NewEdition != nil && !isSameEdition(listing.Edition, *row.NewEdition) {
-			listing.Edition, listing.Baseline = row.NewEdition, new(newSnapshot(*row.NewEdition))
+			listing.Edition, listing.Baseline = row.NewEdition, new(NewSnapshot(*row.NewEdition))
 			if listing.State == model.ListingChanged {
 				listing.State = model.ListingLive
 			}
