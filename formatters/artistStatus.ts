@@ -1,5 +1,12 @@
-import type { ArtistStatus } from '../model/artist';
+import {
+  countOpenAlerts,
+  getCheckProblem,
+  type Artist,
+  type ArtistStatus,
+  type CheckProblem,
+} from '../model/artist';
 import type { ColorName } from '../theme/palettes';
+import { formatCount } from './text';
 
 export const STATUS_COLORS: Record<ArtistStatus, ColorName> = {
   green: 'success',
@@ -14,3 +21,56 @@ export const STATUS_LABELS: Record<ArtistStatus, string> = {
   red: 'Needs action',
   grey: 'Monitoring is off',
 };
+
+export const CHECK_PROBLEM_LABELS: Record<CheckProblem, string> = {
+  check_failed: 'Checks are failing',
+  check_overdue: 'Checks are overdue',
+};
+
+/** "1 takedown · 2 other alerts · 1 active move" */
+export function formatArtistSummary(artist: Artist): string {
+  const checkProblem = getCheckProblem(artist);
+  return [
+    formatAlertSummary(artist),
+    checkProblem && CHECK_PROBLEM_LABELS[checkProblem].toLowerCase(),
+    artist.activeMoveCount > 0 &&
+      formatCount(artist.activeMoveCount, 'active move'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function formatAlertSummary(artist: Artist): string {
+  const { status, openAlertCount, openTakedownCount } = artist;
+  if (status === 'grey') {
+    return STATUS_LABELS.grey;
+  }
+  if (openTakedownCount > 0) {
+    const takedowns = formatCount(openTakedownCount, 'takedown');
+    const otherCount = openAlertCount - openTakedownCount;
+    return otherCount > 0
+      ? `${takedowns} · ${formatCount(otherCount, 'other alert')}`
+      : takedowns;
+  }
+  if (openAlertCount > 0) {
+    return formatCount(openAlertCount, 'open alert');
+  }
+  if (artist.releaseCount === 0) {
+    return 'No releases yet';
+  }
+  return artist.lastCheckAt ? STATUS_LABELS.green : 'Not checked yet';
+}
+
+/** "4 open across 2 artists" */
+export function formatRosterSummary(artists: readonly Artist[]): string {
+  const alertCount = countOpenAlerts(artists);
+  if (alertCount === 0) {
+    return STATUS_LABELS.green;
+  }
+  const artistCount = artists.filter(
+    artist => artist.openAlertCount > 0,
+  ).length;
+  return artistCount === 1
+    ? `${alertCount} open for 1 artist`
+    : `${alertCount} open across ${artistCount} artists`;
+}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useSession } from '../contexts/SessionContext';
 import type { Artist, ArtistUpdate } from '../model/artist';
@@ -25,11 +26,12 @@ export function useSelectArtist(): (artistId: string) => void {
 /** Makes the artist of a screen's data current. A link or a notification can lead to any artist. */
 export function useOwningArtist(artistId: string | undefined): void {
   const selectArtist = useSelectArtist();
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (artistId) {
+    if (artistId && isFocused) {
       selectArtist(artistId);
     }
-  }, [artistId, selectArtist]);
+  }, [artistId, isFocused, selectArtist]);
 }
 
 export function useUpdateArtist(artistId: string): Write<Artist, ArtistUpdate> {
