@@ -4,6 +4,8 @@
 package reference
 
 import (
+	"cmp"
+
 	"github.com/samber/lo"
 
 	"stillspin.app/server/internal/model"
@@ -65,4 +67,10 @@ func GetDistributorName(distributorID *string) string {
 	}
 	distributor, _ := FindDistributor(*distributorID)
 	return distributor.Name
+}
+
+// GetGroupDistributorName returns GetDistributorName for the advice on an alert group.
+// A release that has moved has its own distributor instead of the artist's.
+func GetGroupDistributorName(group model.AlertGroup, artistDistributorID *string) string {
+	return GetDistributorName(cmp.Or(lo.FromPtr(group.FirstAlert.Release).DistributorID, artistDistributorID))
 }

@@ -35,7 +35,8 @@ type Store struct {
 	pool *sql.DB
 }
 
-// Open connects to PostgreSQL and verifies the connection.
+// Open connects to PostgreSQL and verifies the connection. A log at debug level
+// receives every statement, without its parameters.
 func Open(databaseURL string, maxConnectionCount int, log *slog.Logger) (*Store, error) {
 	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
 		TranslateError:  true,
@@ -48,7 +49,7 @@ func Open(databaseURL string, maxConnectionCount int, log *slog.Logger) (*Store,
 		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
 	}
 	db.Logger = logger.NewSlogLogger(log, logger.Config{
-		LogLevel:                  logger.Warn,
+		LogLevel:                  getLogLevel(log),
 		SlowThreshold:             slowQueryThreshold,
 		IgnoreRecordNotFoundError: true,
 		ParameterizedQueries:      true,
@@ -62,6 +63,13 @@ func Open(databaseURL string, maxConnectionCount int, log *slog.Logger) (*Store,
 	pool.SetMaxIdleConns(maxConnectionCount)
 	pool.SetConnMaxIdleTime(connectionMaxIdleTime)
 	return &Store{db: db, pool: pool}, nil
+}
+
+func getLogLevel(log *slog.Logger) logger.LogLevel {
+	if log.Enabled(context.Background(), slog.LevelDebug) {
+		return logger.Info
+	}
+	return logger.Warn
 }
 
 // Close closes the pool.

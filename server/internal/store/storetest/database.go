@@ -32,7 +32,12 @@ func NewStore(t testing.TB) *store.Store {
 // OpenStore opens and migrates databaseURL until the test ends.
 func OpenStore(t testing.TB, databaseURL string) *store.Store {
 	t.Helper()
-	database, err := store.Open(databaseURL, maxConnectionCount, slog.New(slog.DiscardHandler))
+	return openLoggingStore(t, databaseURL, slog.DiscardHandler)
+}
+
+func openLoggingStore(t testing.TB, databaseURL string, logHandler slog.Handler) *store.Store {
+	t.Helper()
+	database, err := store.Open(databaseURL, maxConnectionCount, slog.New(logHandler))
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, database.Close()) })
 	require.NoError(t, database.Migrate(t.Context()))
@@ -67,4 +72,15 @@ func ExecuteSQL(t testing.TB, databaseURL, statement string, args ...any) {
 	defer connection.Close(ctx)
 	_, err = connection.Exec(ctx, statement, args...)
 	require.NoError(t, err)
+}
+
+// CountRows returns the number of rows in source, which is a table name with an optional WHERE clause.
+func CountRows(t testing.TB, databaseURL, source string, args ...any) int {
+	t.Helper()
+	connection, err := pgx.Connect(t.Context(), databaseURL)
+	require.NoError(t, err)
+	defer connection.Close(t.Context())
+	var rowCount int
+	require.NoError(t, connection.QueryRow(t.Context(), "SELECT count(*) FROM "+source, args...).Scan(&rowCount))
+	return rowCount
 }
