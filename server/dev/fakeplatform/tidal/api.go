@@ -98,7 +98,9 @@ func (api handlers) listArtistAlbums(request *http.Request) wire.Response {
 	})
 	document := newDocument(request)
 	return document.respond(renderPage(request, request.URL, albums, func(album catalog.Album, _ int) wire.Object {
-		return document.include("albums", renderAlbumSummary(album))
+		summary := renderAlbumSummary(album)
+		document.addUsageRules(summary, "albums.usageRules", album.ID, album.IsPlayableIn(document.country))
+		return document.include("albums", summary)
 	}))
 }
 

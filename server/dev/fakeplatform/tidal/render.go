@@ -55,7 +55,8 @@ func (document *document) addRelationship(owner wire.Object, path string, resour
 func (document *document) setRelationship(owner wire.Object, path string, relationship wire.Object) {
 	if slices.Contains(document.includePaths, path) {
 		relationships, _ := owner["relationships"].(wire.Object)
-		owner["relationships"] = lo.Assign(relationships, wire.Object{strings.TrimPrefix(path, "items."): relationship})
+		name := lo.LastOrEmpty(strings.Split(path, "."))
+		owner["relationships"] = lo.Assign(relationships, wire.Object{name: relationship})
 	}
 }
 

@@ -1,6 +1,7 @@
 package deezer
 
 import (
+	"cmp"
 	"context"
 	"errors"
 
@@ -41,8 +42,11 @@ func (source source) readUnavailableAlbum(ctx context.Context, market string, ob
 	if len(object.Tracks.Data) == 0 {
 		return album, nil
 	}
-	playability, err := source.getPlayability(ctx, market, object.Tracks.Data[0])
-	if playability == model.BlockedInMarket {
+	firstTrack := object.Tracks.Data[0]
+	firstTrack.IsReadable = cmp.Or(firstTrack.IsReadable, object.IsAvailable)
+	playability, err := source.getPlayability(ctx, market, firstTrack)
+	// A playable first track does not make the album available: a pre-release has advance tracks.
+	if playability != model.Playable {
 		album.Playability = playability
 	}
 	return album, err

@@ -59,6 +59,8 @@ func toAbsoluteURL(text string) string {
 	// Text copied from a message can be wrapped in invisible direction marks.
 	text = strings.TrimFunc(text, func(r rune) bool { return unicode.IsSpace(r) || unicode.Is(unicode.Cf, r) })
 	text = spotifyURIPattern.ReplaceAllString(text, "open.spotify.com/$1/$2")
+	// Pandora's site shows no link with an API ID, so the bare ID is accepted too.
+	text = pandoraPattern.ReplaceAllString(text, "pandora.com/$0")
 	if firstSegment, _, _ := strings.Cut(text, "/"); strings.HasSuffix(firstSegment, ":") {
 		return text
 	}

@@ -7,6 +7,7 @@ import (
 	"net/http/httputil"
 	"net/url"
 	"slices"
+	"strings"
 	"sync"
 	"testing"
 
@@ -60,6 +61,14 @@ func (proxy *StubProxy) ListRequestPaths() []string {
 	proxy.mutex.Lock()
 	defer proxy.mutex.Unlock()
 	return lo.Map(proxy.requests, func(address *url.URL, _ int) string { return address.Path })
+}
+
+// ListParameterValues returns the values of a repeated or comma-separated query parameter in those requests.
+func (proxy *StubProxy) ListParameterValues(name string) []string {
+	proxy.mutex.Lock()
+	defer proxy.mutex.Unlock()
+	lists := lo.FlatMap(proxy.requests, func(address *url.URL, _ int) []string { return address.Query()[name] })
+	return lo.FlatMap(lists, func(list string, _ int) []string { return strings.Split(list, ",") })
 }
 
 // ResetRequests forgets the requests received so far.

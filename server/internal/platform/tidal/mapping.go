@@ -84,13 +84,18 @@ func (reader documentReader) getPlayability(item resource) model.Playability {
 	return albumlookup.ToPlayability(new(slices.Contains(item.Attributes.Availability, streamUsage)))
 }
 
-// formatTitle appends the version as other platforms show it, unless the title already ends with it.
+// formatTitle appends the version as other platforms show it, unless the title already contains it.
 func formatTitle(item attributes) string {
-	bareTitle := strings.TrimRight(strings.ToLower(item.Title), ")]")
-	if strings.HasSuffix(bareTitle, strings.TrimRight(strings.ToLower(item.Version), ")]")) {
+	if item.Version == "" || strings.Contains(toPaddedWords(item.Title), toPaddedWords(item.Version)) {
 		return item.Title
 	}
 	return item.Title + " (" + item.Version + ")"
+}
+
+// toPaddedWords surrounds each word with spaces, so that "Alive" does not contain the version "Live".
+func toPaddedWords(text string) string {
+	words := strings.FieldsFunc(strings.ToLower(text), func(r rune) bool { return strings.ContainsRune(" ()[]", r) })
+	return " " + strings.Join(words, " ") + " "
 }
 
 func isTrack(item resource) bool {
@@ -106,7 +111,7 @@ func toProfile(artist resource) model.Profile {
 	}
 }
 
-func toSummary(album resource, _ int) albumlookup.Summary {
+func toSummary(album resource) albumlookup.Summary {
 	return albumlookup.Summary{ID: album.ID, Title: formatTitle(album.Attributes)}
 }
 

@@ -40,11 +40,14 @@ func (source source) FindAlbumIDsByISRC(ctx context.Context, market string, isrc
 	return lo.FlatMap(tracks, func(track resource, _ int) []string { return toIDs(track.Relationships["albums"].Data) }), err
 }
 
+// ListProfileAlbums leaves out withdrawn albums, which a profile can continue to list.
 func (source source) ListProfileAlbums(ctx context.Context, market, profileID string) ([]albumlookup.Summary, error) {
 	reader := source.newReader(market)
 	path := "/artists/" + url.PathEscape(profileID) + "/relationships/albums"
-	references, err := reader.readList(ctx, path, url.Values{"include": {"albums"}})
-	return lo.Map(reader.included.resolve(references), toSummary), err
+	references, err := reader.readList(ctx, path, url.Values{"include": {"albums,albums.usageRules"}})
+	return lo.FilterMap(reader.included.resolve(references), func(album resource, _ int) (albumlookup.Summary, bool) {
+		return toSummary(album), reader.getPlayability(album) != model.Unplayable
+	}), err
 }
 
 func (source source) GetProfile(ctx context.Context, market, profileID string) (model.Profile, error) {

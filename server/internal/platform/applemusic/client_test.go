@@ -1,0 +1,77 @@
+package applemusic_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"stillspin.app/server/dev/fakeplatform"
+	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/platform/platformtest"
+)
+
+const (
+	albumsPath   = "/v1/catalog/us/albums"
+	notFoundBody = `{"errors":[{"status":"404","code":"40400"}]}`
+)
+
+func TestObserve_ConvertsTitleSuffixToType(t *testing.T) {
+	for trackCount, expected := range map[int]model.ReleaseType{2: model.ReleaseSingle, 5: model.ReleaseEP, 9: model.ReleaseAlbum} {
+		t.Run(string(expected), func(t *testing.T) {
+			fixture := platformtest.NewFixture(t, adapter)
+
+			edition := platformtest.RequireFound(t, fixture.LookUpUPC("US", fixture.PublishRelease(trackCount).UPC))
+
+			assert.Equal(t, "Release 1", edition.Title)
+			assert.Equal(t, expected, edition.Type)
+		})
+	}
+}
+
+func TestObserve_RejectsRelatedEditionWithAnotherUPC(t *testing.T) {
+	fixture := platformtest.NewFixture(t, adapter)
+	release := fixture.PublishRelease(1)
+	fixture.Apply(fakeplatform.ScenarioMoveMismatch, release)
+	fixture.Apply(fakeplatform.ScenarioTrackUnplayable, release)
+
+	platformtest.RequireAbsent(t, fixture.LookUpUPC("US", release.UPC))
+}
+
+func TestObserve_UsesStorefrontOfMarket(t *testing.T) {
+	fixture := platformtest.NewFixture(t, adapter)
+	release := fixture.PublishRelease(1)
+	fixture.Apply(fakeplatform.ScenarioMarketBlock, release)
+
+	edition := platformtest.RequireFound(t, fixture.LookUpUPC("DE", release.UPC))
+
+	assert.Equal(t, "https://music.apple.com/de/album/1700000002", edition.URL)
+}
+
+func TestObserve_RepeatsUPCFilterAfterNotFound(t *testing.T) {
+	fixture := platformtest.NewFixture(t, adapter)
+	request := fixture.NewRepeatRequest(fixture.PublishRelease(1))
+	fixture.StubStatus(albumsPath+"?ids="+request.Releases[0].StoredEdition.ID, http.StatusNotFound, notFoundBody)
+
+	platformtest.RequireFound(t, fixture.LookUp(request))
+}
+
+func TestObserve_NotFoundListIsEmptyProfile(t *testing.T) {
+	fixture := platformtest.NewFixture(t, adapter)
+
+	scan := fixture.Scan(fixture.NewRequest())
+
+	assert.Nil(t, scan.Failure)
+	assert.Empty(t, scan.Editions)
+}
+
+func TestObserve_NotFoundLaterPageFailsScan(t *testing.T) {
+	fixture := platformtest.NewFixture(t, adapter)
+	path := "/v1/catalog/us/artists/" + fixture.ProfileID() + "/albums"
+	fixture.Stub(path, `{"data":[],"next":"`+path+`?offset=100"}`)
+	fixture.StubStatus(path+"?offset=100", http.StatusNotFound, notFoundBody)
+
+	scan := fixture.Scan(fixture.NewRequest())
+
+	assert.NotNil(t, scan.Failure)
+}

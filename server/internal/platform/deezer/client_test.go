@@ -1,0 +1,90 @@
+package deezer_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"stillspin.app/server/dev/fakeplatform"
+	"stillspin.app/server/dev/fakeplatform/catalog"
+	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/platform/platformtest"
+)
+
+const substitutedAlbum = `{"id":9,"title":"Release 1","upc":"111111111117","available":true,"tracks":{"data":[{"id":8,"readable":true}]}}`
+
+func TestCapabilities_DateIsNotOriginal(t *testing.T) {
+	assert.False(t, platformtest.NewFixture(t, adapter).Client.Capabilities().HasOriginalDate)
+}
+
+func TestObserve_TriesEverySpellingOfUPC(t *testing.T) {
+	fixture := platformtest.NewFixture(t, adapter)
+
+	platformtest.RequireAbsent(t, fixture.LookUpUPC("US", "036000291452"))
+
+	expected := []string{"/album/upc:036000291452", "/album/upc:0036000291452", "/album/upc:00036000291452", "/album/upc:36000291452"}
+	assert.Equal(t, expected, fixture.ListRequestPaths())
+}
+
+func TestObserve_EditionSubstitutedForUPCIsUnverifiable(t *testing.T) {
+	fixture := platformtest.NewFixture(t, adapter)
+	fixture.Stub("/album/upc:198710000011", substitutedAlbum)
+
+	failure := platformtest.RequireInconclusive(t, fixture.LookUpUPC("US", "198710000011"))
+
+	assert.Equal(t, model.ReasonUnverifiable, failure.Reason)
+}
+
+func TestObserve_EditionSubstitutedForIDIsUnverifiable(t *testing.T) {
+	fixture := platformtest.NewFixture(t, adapter)
+	release := fixture.PublishRelease(1)
+	request := fixture.NewRepeatRequest(release)
+	fixture.Apply(fakeplatform.ScenarioTakedown, release)
+	fixture.Stub("/album/"+request.Releases[0].StoredEdition.ID, substitutedAlbum)
+
+	failure := platformtest.RequireInconclusive(t, fixture.LookUp(request))
+
+	assert.Equal(t, model.ReasonUnverifiable, failure.Reason)
+}
+
+func TestObserve_FindsReleaseBlockedOnlyInServerCountry(t *testing.T) {
+	fixture := platformtest.NewFixture(t, adapter)
+	release := fixture.PublishRelease(2)
+	fixture.Apply(fakeplatform.ScenarioMarketBlock, release)
+
+	edition := platformtest.RequireFound(t, fixture.LookUpUPC("DE", release.UPC))
+
+	assert.Equal(t, []model.Playability{model.Playable, model.Playable}, platformtest.ListPlayabilities(edition))
+}
+
+func TestObserve_ReportsBlockOutsideServerCountry(t *testing.T) {
+	fixture := platformtest.NewFixture(t, adapter)
+	release := fixture.PublishRelease(2)
+	fixture.Catalog.UpdateAlbums(release.UPC, func(album *catalog.Album) { album.BlockedCountries = []string{"DE"} })
+
+	lookup := fixture.LookUpUPC("DE", release.UPC)
+
+	assert.Equal(t, model.Lookup{Outcome: model.OutcomeAbsent, IsBlockedInMarket: true}, lookup)
+}
+
+func TestObserve_WrongEgressCountryIsUnverifiable(t *testing.T) {
+	fixture := platformtest.NewFixture(t, adapter)
+	release := fixture.PublishRelease(1)
+	fixture.Apply(fakeplatform.ScenarioMarketBlock, release)
+	trackID := fixture.Catalog.FindAlbumsByUPC(release.UPC)[0].Tracks[0].ID
+	fixture.Stub("/track/"+trackID, `{"id":`+trackID+`,"readable":false,"available_countries":["US"]}`)
+
+	failure := platformtest.RequireInconclusive(t, fixture.LookUpUPC("US", release.UPC))
+
+	assert.Equal(t, model.ReasonUnverifiable, failure.Reason)
+}
+
+func TestObserve_HTTPNotFoundWithoutCodeIsInconclusive(t *testing.T) {
+	fixture := platformtest.NewFixture(t, adapter)
+	fixture.StubStatus("/album/upc:198710000011", http.StatusNotFound, `{"error":"not found"}`)
+
+	failure := platformtest.RequireInconclusive(t, fixture.LookUpUPC("US", "198710000011"))
+
+	assert.Equal(t, model.ReasonInvalidResponse, failure.Reason)
+}
