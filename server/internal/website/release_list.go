@@ -1,0 +1,93 @@
+package website
+
+import (
+	"fmt"
+	"strings"
+	"time"
+
+	"github.com/gin-gonic/gin"
+	"github.com/samber/lo"
+
+	"stillspin.app/server/internal/alerttext"
+	"stillspin.app/server/internal/model"
+)
+
+// coverageNotes are the listing states that a row names, from the most to the least severe.
+var coverageNotes = []struct {
+	state  model.ListingState
+	prefix string
+	tone   tone
+}{
+	{model.ListingMissing, "missing on", toneRed},
+	{model.ListingChanged, "changed on", toneAmber},
+	{model.ListingUnknown, "no result from", ""},
+}
+
+type releaseRow struct {
+	model.Release
+	ListingStates []model.ListingState
+	CoverageText  string
+	Tone          tone
+}
+
+type releaseListView struct {
+	Artist      model.Artist
+	ArtistLinks []navigationLink
+	Query       string
+	Rows        []releaseRow
+	Pagination  pagination
+}
+
+func (s *server) listReleases(c *gin.Context, artist model.Artist) error {
+	query := strings.TrimSpace(c.Query("q"))
+	releases, err := s.Store.SearchReleases(c.Request.Context(), artist.ID, query, getPageRequest(c))
+	if err != nil {
+		return err
+	}
+	artists, err := s.Store.ListArtists(c.Request.Context(), artist.AccountID)
+	if err != nil {
+		return err
+	}
+	return s.renderPage(c, "releases/list", releaseListView{
+		Artist: artist,
+		ArtistLinks: lo.Map(artists, func(other model.Artist, _ int) navigationLink {
+			return navigationLink{Label: other.Name, Path: getReleasesPath(other.ID), IsCurrent: other.ID == artist.ID}
+		}),
+		Query:      query,
+		Rows:       lo.Map(releases.Items, func(release model.Release, _ int) releaseRow { return buildReleaseRow(release, artist, s.Now()) }),
+		Pagination: buildPagination(c, releases.NextCursor),
+	})
+}
+
+func buildReleaseRow(release model.Release, artist model.Artist, now time.Time) releaseRow {
+	coverage := release.GetCoverage(artist, now)
+	row := releaseRow{
+		Release:       release,
+		ListingStates: lo.Map(coverage.Listings, func(listing model.DisplayedListing, _ int) model.ListingState { return listing.State }),
+	}
+	isUnchecked := func(listing model.DisplayedListing) bool { return listing.UnknownReason == model.ReasonNotCheckedYet }
+	switch {
+	case release.IsUpcoming(now) && coverage.LiveCount == 0:
+		row.CoverageText = "Upcoming"
+	case lo.EveryBy(coverage.Listings, isUnchecked):
+		row.CoverageText = "Not checked yet"
+	default:
+		row.CoverageText, row.Tone = describeCoverage(coverage)
+	}
+	return row
+}
+
+func describeCoverage(coverage model.Coverage) (string, tone) {
+	text := fmt.Sprintf("Live on %d of %d", coverage.LiveCount, coverage.MonitoredCount)
+	var tones []tone
+	for _, note := range coverageNotes {
+		platforms := lo.FilterMap(coverage.Listings, func(listing model.DisplayedListing, _ int) (model.PlatformCode, bool) {
+			return listing.Listing.Platform, listing.State == note.state
+		})
+		if len(platforms) > 0 {
+			text += fmt.Sprintf(" · %s %s", note.prefix, alerttext.FormatPlatforms(platforms))
+			tones = append(tones, note.tone)
+		}
+	}
+	return text, lo.FirstOrEmpty(tones)
+}
