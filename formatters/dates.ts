@@ -41,3 +41,23 @@ export function formatReleaseDate(date: string): string {
     RELEASE_DATE_FORMATS[date.split('-').length - 1],
   );
 }
+
+const DAYS_PER_WEEK = 7;
+
+/** "now", "12 min", "5 h" or "2 d", and the day after a week. */
+export function formatAge(time: MomentInput): string {
+  const now = moment();
+  const dayCount = now.diff(time, 'days');
+  const hourCount = now.diff(time, 'hours');
+  const minuteCount = now.diff(time, 'minutes');
+  if (dayCount >= DAYS_PER_WEEK) {
+    return formatDay(time);
+  }
+  if (dayCount > 0) {
+    return `${dayCount} d`;
+  }
+  if (hourCount > 0) {
+    return `${hourCount} h`;
+  }
+  return minuteCount > 0 ? `${minuteCount} min` : 'now';
+}

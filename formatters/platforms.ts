@@ -1,5 +1,7 @@
 import type { PlatformCode, UnknownReason } from '../model/platform';
-import { formatList } from './text';
+import { formatCount, formatList } from './text';
+
+const MAX_NAMED_PLATFORM_COUNT = 2;
 
 export const PLATFORM_NAMES: Record<PlatformCode, string> = {
   spotify: 'Spotify',
@@ -28,11 +30,20 @@ export const UNKNOWN_REASON_LABELS: Record<UnknownReason, string> = {
   market_unsupported: "It can't be checked in your country",
   platform_incident: 'It seems to have a wider problem',
   deferred: 'Checked less often to fit its daily limit',
-  overdue: 'Not checked for over a day',
+  overdue: 'Its check is overdue',
 };
 
 export function formatPlatformNames(
   platforms: readonly PlatformCode[],
 ): string {
   return formatList(platforms.map(platform => PLATFORM_NAMES[platform]));
+}
+
+/** Names one or two platforms and counts more. */
+export function formatPlatformSummary(
+  platforms: readonly PlatformCode[],
+): string {
+  return platforms.length > MAX_NAMED_PLATFORM_COUNT
+    ? formatCount(platforms.length, 'platform')
+    : formatPlatformNames(platforms);
 }

@@ -3,23 +3,29 @@ import {
   useQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useSession } from '../contexts/SessionContext';
 import type {
   Alert,
+  AlertClosure,
   AlertFilter,
   AlertGroup,
   AlertGroupPage,
 } from '../model/alert';
 import { applyWriteToAlertGroup } from '../model/queuedWrite';
+import type { ApiClient } from '../services/api/client';
 import { fetchAllPages } from '../services/api/fetchAllPages';
 import { queryKeys } from '../services/cache/queryKeys';
+import { useWrite, type Write } from './useWrite';
 
+/** A group that is read between two page requests is on both pages, and is returned once. */
 function flattenPages(
   data: InfiniteData<AlertGroupPage> | undefined,
 ): AlertGroup[] {
-  return data?.pages.flatMap(page => page.items) ?? [];
+  const groups = data?.pages.flatMap(page => page.items) ?? [];
+  return [...new Map(groups.map(group => [group.id, group])).values()];
 }
 
 export function useAlertGroups(
@@ -86,19 +92,43 @@ export function useAlertGroup(groupId: string): UseQueryResult<AlertGroup> {
 }
 
 /** Every alert of a group, open or closed. */
-export function useGroupAlerts({
-  id,
-  artistId,
-}: AlertGroup): UseQueryResult<Alert[]> {
-  const { api } = useSession();
-  return useQuery({
-    queryKey: queryKeys.groupAlerts(artistId, id),
+export function getGroupAlertsQuery(
+  api: ApiClient,
+  artistId: string,
+  groupId: string,
+): UseQueryOptions<Alert[]> {
+  return {
+    queryKey: queryKeys.groupAlerts(artistId, groupId),
     queryFn: () =>
       fetchAllPages(query =>
         api.get('/artists/{id}/alerts', {
           path: { id: artistId },
-          query: { ...query, groupId: id },
+          query: { ...query, groupId },
         }),
       ),
+  };
+}
+
+export function useGroupAlerts(group: AlertGroup): UseQueryResult<Alert[]> {
+  const { api } = useSession();
+  return useQuery(getGroupAlertsQuery(api, group.artistId, group.id));
+}
+
+export type CloseAlertGroup = Write<AlertGroup, AlertClosure>;
+
+export function useCloseAlertGroup(groupId: string): CloseAlertGroup {
+  const { api, queryClient } = useSession();
+  const path = { id: groupId };
+  return useWrite({
+    topic: 'alerts',
+    send: (closure: AlertClosure) =>
+      api.patch('/alert-groups/{id}', { path, body: closure }),
+    findResult: async () => {
+      const group = await api.get('/alert-groups/{id}', { path });
+      return group.state === 'open' ? undefined : group;
+    },
+    onSuccess: group => {
+      queryClient.setQueryData(queryKeys.alertGroup(groupId), group);
+    },
   });
 }

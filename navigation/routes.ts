@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AlertSelection } from '../model/alert';
 import type { MoveReason } from '../model/move';
 import type { PlatformCode } from '../model/platform';
 import type { WebPage } from '../model/workspace';
@@ -18,7 +19,7 @@ export type ToolsSection = 'reports' | 'moves' | 'dashboards';
 export type TabParamList = {
   Overview: undefined;
   Releases: undefined;
-  Alerts: undefined;
+  Alerts: Partial<AlertSelection> | undefined;
   Tools: { section?: ToolsSection } | undefined;
   Settings: undefined;
 };

@@ -18,6 +18,13 @@ const VARIANTS = {
     afterColor: 'warning',
     BeforeValue: ReplacedValue,
   },
+  history: {
+    beforeLabel: 'Before',
+    afterLabel: 'After',
+    icon: 'arrow-right',
+    afterColor: 'textPrimary',
+    BeforeValue: Body,
+  },
   mismatch: {
     beforeLabel: 'Expected',
     afterLabel: 'Found',

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import type { ReleaseOrder } from '../../model/release';
+import { Panel, WrappingRow } from '../../theme/layout';
+import { spacing } from '../../theme/metrics';
+import { Chip } from '../common/Chip';
+import type { Option } from '../common/Option';
+import { MenuChip } from '../fields/MenuChip';
+import { SearchInput } from '../fields/SearchInput';
+
+const ORDER_OPTIONS: Option<ReleaseOrder>[] = [
+  { value: 'date', label: 'Date' },
+  { value: 'title', label: 'Title' },
+  { value: 'status', label: 'Status' },
+];
+
+export interface ReleaseSelection {
+  searchText: string;
+  isMissingOnly: boolean;
+  order: ReleaseOrder;
+}
+
+interface ReleaseFiltersProps {
+  selection: ReleaseSelection;
+  releaseCount: number;
+  missingCount: number;
+  onChange(selection: ReleaseSelection): void;
+}
+
+export function ReleaseFilters({
+  selection,
+  releaseCount,
+  missingCount,
+  onChange,
+}: ReleaseFiltersProps): ReactElement {
+  return (
+    <Frame $gap="xs">
+      <SearchInput
+        label="Search title, track, UPC or ISRC"
+        value={selection.searchText}
+        onChangeText={searchText => onChange({ ...selection, searchText })}
+      />
+      <ChipRow>
+        <ChipRow role="radiogroup" aria-label="Releases to show">
+          <Chip
+            role="radio"
+            label={`All ${releaseCount}`}
+            isSelected={!selection.isMissingOnly}
+            onPress={() => onChange({ ...selection, isMissingOnly: false })}
+          />
+          <Chip
+            role="radio"
+            label={`Missing somewhere ${missingCount}`}
+            isSelected={selection.isMissingOnly}
+            onPress={() => onChange({ ...selection, isMissingOnly: true })}
+          />
+        </ChipRow>
+        <MenuChip
+          title="Sort by"
+          icon="swap-vertical"
+          options={ORDER_OPTIONS}
+          value={selection.order}
+          onChange={order => onChange({ ...selection, order })}
+        />
+      </ChipRow>
+    </Frame>
+  );
+}
+
+const Frame = styled(Panel)`
+  margin-bottom: ${spacing.xs}px;
+  padding: ${spacing.sm}px ${spacing.sm}px ${spacing.xs}px;
+`;
+
+const ChipRow = styled(WrappingRow)`
+  flex-shrink: 1;
+  justify-content: space-between;
+  column-gap: ${spacing.sm}px;
+`;

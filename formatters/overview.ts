@@ -1,0 +1,141 @@
+import { getCheckProblem, type Artist } from '../model/artist';
+import {
+  countReleased,
+  getOverviewCondition,
+  listConfirmingPlatforms,
+  listUncheckedPlatforms,
+  type Overview,
+  type OverviewFacts,
+  type PlatformOverview,
+} from '../model/overview';
+import { CHECK_PROBLEM_LABELS } from './artistStatus';
+import { formatTime } from './dates';
+import { formatPlatformSummary, UNKNOWN_REASON_LABELS } from './platforms';
+import { formatCount } from './text';
+
+interface Headline {
+  title: string;
+  detail: string;
+}
+
+export function describeOverview(facts: OverviewFacts): Headline {
+  const { artist, overview } = facts;
+  const detail = formatCoverageDetail(facts);
+  const condition = getOverviewCondition(facts);
+  switch (condition) {
+    case 'no_releases':
+      return {
+        title: 'Nothing to watch yet',
+        detail: 'Import releases on the website to start checks',
+      };
+    case 'monitoring_off':
+      return {
+        title: 'Checks are paused',
+        detail: "You won't be told if a release goes missing",
+      };
+    case 'taken_down':
+      return {
+        title: `${formatReleasesAre(overview.takenDownCount)} down`,
+        detail,
+      };
+    case 'open_alerts':
+      return {
+        title: `${formatCount(artist.openAlertCount, 'alert needs', 'alerts need')} ${artist.status === 'red' ? 'action' : 'a look'}`,
+        detail,
+      };
+    case 'check_failed':
+    case 'check_overdue':
+      return {
+        title: CHECK_PROBLEM_LABELS[condition],
+        detail: "We can't confirm that your releases are live",
+      };
+    case 'not_checked_yet':
+      return {
+        title: artist.isChecking ? 'First check running' : 'Not checked yet',
+        detail: 'Results appear here as the platforms answer',
+      };
+    case 'confirming':
+      return {
+        title: 'Double-checking',
+        detail: `Something wasn't found once on ${formatPlatformSummary(listConfirmingPlatforms(overview))}`,
+      };
+    case 'missing_somewhere':
+      return {
+        title: `${formatReleasesAre(overview.missingSomewhereCount)} missing somewhere`,
+        detail,
+      };
+    case 'unplayable_tracks':
+      return { title: 'Not every track plays', detail };
+    case 'partly_checked':
+      return { title: 'Not fully checked', detail };
+    case 'only_upcoming':
+      return {
+        title: 'Ready for release day',
+        detail: `Watching ${formatCount(overview.upcomingCount, 'upcoming release')}`,
+      };
+    case 'outdated':
+      return {
+        title: 'Live at the last sync',
+        detail: 'This may have changed since',
+      };
+    case 'all_live':
+      return { title: 'All releases are live', detail };
+  }
+}
+
+function formatReleasesAre(releaseCount: number): string {
+  return formatCount(releaseCount, 'release is', 'releases are');
+}
+
+function formatCoverageDetail({ artist, overview }: OverviewFacts): string {
+  const checkProblem = getCheckProblem(artist);
+  if (checkProblem) {
+    return `${CHECK_PROBLEM_LABELS[checkProblem]}, so there may be more`;
+  }
+  const uncheckedPlatforms = listUncheckedPlatforms(overview);
+  return uncheckedPlatforms.length > 0
+    ? `No current result from ${formatPlatformSummary(uncheckedPlatforms)}`
+    : formatLiveEverywhereCount(overview);
+}
+
+function formatLiveEverywhereCount(overview: Overview): string {
+  const text = `${overview.liveEverywhereCount} of ${formatReleasesAre(countReleased(overview))} live everywhere`;
+  return overview.upcomingCount > 0
+    ? `${text}\n${overview.upcomingCount} more upcoming`
+    : text;
+}
+
+/** "Last check 14:05 · next 15:05" */
+export function formatCheckSchedule(artist: Artist): string {
+  const { lastCheckAt, nextCheckAt, isChecking } = artist;
+  const lastCheck = lastCheckAt
+    ? `Last check ${formatTime(lastCheckAt)}`
+    : 'No check yet';
+  if (isChecking) {
+    return `${lastCheck} · checking now`;
+  }
+  return nextCheckAt
+    ? `${lastCheck} · next ${formatTime(nextCheckAt)}`
+    : lastCheck;
+}
+
+/** The platform's counts and why any result is lacking, one per line. */
+export function formatPlatformNotes(platform: PlatformOverview): string[] {
+  const { liveCount, missingCount, unknownCount } = platform;
+  const { unknownReason, scanFailureReason, hasProfile } = platform;
+  const counts = [
+    liveCount > 0 && `${formatCount(liveCount, 'release')} live`,
+    missingCount > 0 && `${missingCount} missing`,
+    unknownCount > 0 && `${unknownCount} unknown`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return [
+    counts || 'No releases here yet',
+    unknownReason && UNKNOWN_REASON_LABELS[unknownReason],
+    hasProfile &&
+      !unknownReason &&
+      scanFailureReason &&
+      `Profile not scanned. ${UNKNOWN_REASON_LABELS[scanFailureReason]}`,
+  ].filter(note => typeof note === 'string');
+}

@@ -1,0 +1,107 @@
+import type { PlatformCode } from '../model/platform';
+import {
+  hasUnplayableTracks,
+  isPartlyUnavailable,
+  listPlatforms,
+  type ListingSummary,
+  type Release,
+  type ReleaseType,
+} from '../model/release';
+import type { ColorName } from '../theme/palettes';
+import { formatReleaseDate } from './dates';
+import { formatPlatformNames, formatPlatformSummary } from './platforms';
+
+export const RELEASE_TYPE_LABELS: Record<ReleaseType, string> = {
+  single: 'Single',
+  ep: 'EP',
+  album: 'Album',
+};
+
+interface CoverageNote {
+  appliesTo(listing: ListingSummary): boolean;
+  format(platforms: PlatformCode[], release: Release): string;
+}
+
+const COVERAGE_NOTES: CoverageNote[] = [
+  {
+    appliesTo: ({ state }) => state === 'missing',
+    format: platforms => `missing on ${formatPlatformSummary(platforms)}`,
+  },
+  {
+    appliesTo: hasUnplayableTracks,
+    format: platforms =>
+      `not every track plays on ${formatPlatformSummary(platforms)}`,
+  },
+  {
+    appliesTo: ({ state }) => state === 'changed',
+    format: platforms => `changed on ${formatPlatformSummary(platforms)}`,
+  },
+  {
+    appliesTo: ({ unknownReason }) => unknownReason === 'confirming',
+    format: platforms => `checking ${formatPlatformSummary(platforms)} again`,
+  },
+  {
+    appliesTo: ({ unknownReason }) => unknownReason === 'not_checked_yet',
+    format: (platforms, release) =>
+      `not checked yet on ${formatUncheckedPlatforms(platforms, release)}`,
+  },
+  {
+    appliesTo: ({ unknownReason }) =>
+      unknownReason !== undefined &&
+      unknownReason !== 'confirming' &&
+      unknownReason !== 'not_checked_yet',
+    format: (platforms, release) =>
+      `couldn't check ${formatUncheckedPlatforms(platforms, release)}`,
+  },
+];
+
+function formatUncheckedPlatforms(
+  platforms: PlatformCode[],
+  { monitoredCount }: Release,
+): string {
+  return platforms.length > 1 && platforms.length === monitoredCount
+    ? 'any platform'
+    : formatPlatformNames(platforms);
+}
+
+/** "Album · 18 Sep 2026" */
+export function formatTypeAndDate(release: Release): string {
+  return `${RELEASE_TYPE_LABELS[release.type]} · ${formatReleaseDate(release.originalDate)}`;
+}
+
+/** "Live on 7 of 8" */
+export function formatLiveCount(release: Release): string {
+  const counts = `${release.liveCount} of ${release.monitoredCount}`;
+  if (!release.isUpcoming) {
+    return `Live on ${counts}`;
+  }
+  return release.liveCount > 0
+    ? `Upcoming · already live on ${counts}`
+    : 'Upcoming';
+}
+
+/** "Live on 6 of 8 · missing on Deezer · couldn't check TIDAL" */
+export function formatCoverage(release: Release): string {
+  if (
+    release.coverage.every(
+      ({ unknownReason }) => unknownReason === 'not_checked_yet',
+    )
+  ) {
+    return 'Not checked yet';
+  }
+  const notes = COVERAGE_NOTES.flatMap(({ appliesTo, format }) => {
+    const platforms = listPlatforms(release, appliesTo);
+    return platforms.length > 0 ? format(platforms, release) : [];
+  });
+  return [formatLiveCount(release), ...notes].join(' · ');
+}
+
+export function getCoverageColor(release: Release): ColorName {
+  if (isPartlyUnavailable(release)) {
+    return 'danger';
+  }
+  if (release.coverage.some(({ state }) => state === 'changed')) {
+    return 'warning';
+  }
+  return release.isUpcoming ? 'link' : 'textSecondary';
+}

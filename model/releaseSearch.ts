@@ -1,0 +1,77 @@
+import Fuse from 'fuse.js';
+import type { Release } from './release';
+import { createWordMatcher, normalizeSearchText } from './searchText';
+
+const PADDED_UPC_LENGTH = 14;
+/** A shorter part of a code occurs in most releases. */
+const MIN_CODE_LENGTH = 4;
+/** Fuse splits a longer pattern and searches once for each part. */
+const MAX_FUZZY_PATTERN_LENGTH = 32;
+
+const CODE_LABEL_PATTERN = /^(upc|ean|isrc|barcode)/;
+const CODE_SEPARATOR_PATTERN = /[\s.:#\u2010-\u2015-]/g;
+const DIGIT_RUN_PATTERN = /\d{5}/;
+
+export type ReleaseSearch = (searchText: string) => Release[];
+
+interface IndexEntry {
+  release: Release;
+  title: string;
+  /** The release's title and its track titles, one per line. */
+  allTitles: string;
+  codes: string;
+}
+
+/**
+ * Indexes `releases` for search by title, track, UPC and ISRC. Fuzzy matching is
+ * far slower than a substring scan, so it covers only titles and runs only when the scan finds nothing.
+ */
+export function createReleaseSearch(
+  releases: readonly Release[],
+): ReleaseSearch {
+  const entries = releases.map(createIndexEntry);
+  const titleIndex = new Fuse(entries, {
+    keys: ['title'],
+    threshold: 0.3,
+    ignoreLocation: true,
+  });
+
+  function findEntries(searchText: string): IndexEntry[] {
+    const text = normalizeSearchText(searchText);
+    const code = normalizeCode(text);
+    const hasWords = createWordMatcher(text);
+    const matches = entries.filter(
+      entry =>
+        hasWords(entry.allTitles) ||
+        (code.length >= MIN_CODE_LENGTH && entry.codes.includes(code)),
+    );
+    if (matches.length > 0 || DIGIT_RUN_PATTERN.test(code)) {
+      return matches;
+    }
+    return titleIndex
+      .search(text.slice(0, MAX_FUZZY_PATTERN_LENGTH))
+      .map(({ item }) => item);
+  }
+
+  return searchText => findEntries(searchText).map(({ release }) => release);
+}
+
+function createIndexEntry(release: Release): IndexEntry {
+  const { upc, recordings } = release;
+  const title = normalizeSearchText(release.title);
+  const trackTitles = recordings.map(recording => recording.title).join('\n');
+  const isrcs = recordings.map(({ isrc }) => isrc.toLowerCase());
+  return {
+    release,
+    title,
+    allTitles: `${title}\n${normalizeSearchText(trackTitles)}`,
+    codes: [upc.padStart(PADDED_UPC_LENGTH, '0'), ...isrcs].join(' '),
+  };
+}
+
+/** "isrc: zz-tst-26-00001" becomes "zztst2600001". */
+function normalizeCode(normalizedText: string): string {
+  return normalizedText
+    .replace(CODE_LABEL_PATTERN, '')
+    .replace(CODE_SEPARATOR_PATTERN, '');
+}
