@@ -1,9 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 import { useSession } from '../contexts/SessionContext';
-import { applyWriteToReports } from '../model/queuedWrite';
+import { applyWriteToReports, getWrittenReportId } from '../model/queuedWrite';
 import type { Report } from '../model/report';
 import { fetchAllPages } from '../services/api/fetchAllPages';
 import { queryKeys } from '../services/cache/queryKeys';
+import { useIsOnline } from './useIsOnline';
 
 export function useReports(artistId: string): UseQueryResult<Report[]> {
   const { api, writeQueue } = useSession();
@@ -21,4 +23,41 @@ export function useReports(artistId: string): UseQueryResult<Report[]> {
         );
     },
   });
+}
+
+interface ReportWrites {
+  saveReport(report: Report): void;
+  deleteReport(reportId: string): void;
+}
+
+/** Both writes show at once and reach the server when there is a network. */
+export function useReportWrites(): ReportWrites {
+  const { writeQueue } = useSession();
+  return {
+    saveReport: report =>
+      writeQueue.enqueue({
+        type: 'saveReport',
+        report: { ...report, updatedAt: new Date().toISOString() },
+      }),
+    deleteReport: reportId =>
+      writeQueue.enqueue({ type: 'deleteReport', reportId }),
+  };
+}
+
+export type SyncState = 'synced' | 'syncing' | 'queued' | 'rejected';
+
+/** Whether the server has the report's last save. */
+export function useReportSyncState(reportId: string): SyncState {
+  const isOnline = useIsOnline();
+  const { pendingWrites, rejectedWrites } = useStore(
+    useSession().writeQueue.store,
+  );
+  if (pendingWrites.some(write => getWrittenReportId(write) === reportId)) {
+    return isOnline ? 'syncing' : 'queued';
+  }
+  return rejectedWrites.some(
+    ({ write }) => getWrittenReportId(write) === reportId,
+  )
+    ? 'rejected'
+    : 'synced';
 }

@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import styled from 'styled-components/native';
+import type { ReportMessage } from '../../model/report';
+import { Column, Fill, Row } from '../../theme/layout';
+import { spacing } from '../../theme/metrics';
+import { Body, Caption } from '../../theme/typography';
+import { CopyButton } from '../common/CopyButton';
+import { ListPanel } from '../common/ListPanel';
+import { TextLink } from '../common/TextLink';
+
+const COLLAPSED_LINE_COUNT = 6;
+
+export function MessagePreview({
+  message,
+}: {
+  message: ReportMessage;
+}): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsible = message.body.split('\n').length > COLLAPSED_LINE_COUNT;
+  return (
+    <ListPanel>
+      {message.deliveryMethod === 'email' && (
+        <MessagePart label="Recipient" text={message.recipient} />
+      )}
+      <MessagePart label="Subject" text={message.subject} />
+      <Column>
+        <MessagePart
+          label="Message"
+          text={message.body}
+          lineCount={
+            isCollapsible && !isExpanded ? COLLAPSED_LINE_COUNT : undefined
+          }
+        />
+        {isCollapsible && (
+          <TextLink
+            icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+            label={isExpanded ? 'Show less' : 'Show the whole message'}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
+      </Column>
+    </ListPanel>
+  );
+}
+
+function MessagePart({
+  label,
+  text,
+  lineCount,
+}: {
+  label: string;
+  text: string;
+  lineCount?: number;
+}): ReactElement {
+  return (
+    <PartLayout $gap="lg">
+      <Fill>
+        <Caption>{label}</Caption>
+        <Body numberOfLines={lineCount}>{text}</Body>
+      </Fill>
+      <CopyButton subject={label} text={text} />
+    </PartLayout>
+  );
+}
+
+const PartLayout = styled(Row)`
+  align-items: flex-start;
+  padding: ${spacing.md}px 0 ${spacing.sm}px;
+`;

@@ -1,0 +1,172 @@
+import { useState, type ReactElement } from 'react';
+import { formatDayAndTime } from '../../formatters/dates';
+import {
+  formatReportProgress,
+  formatReportStatus,
+  formatReportSummary,
+  formatReportTitle,
+} from '../../formatters/reports';
+import { capitalizeText } from '../../formatters/text';
+import { useIsReadOnly } from '../../hooks/usePlan';
+import { useReportWrites } from '../../hooks/useReports';
+import { useReportCatalog } from '../../hooks/useReportSources';
+import {
+  getReportStatus,
+  type Report,
+  type ReportStatus,
+} from '../../model/report';
+import type { AccountScreenProps } from '../../navigation/routes';
+import { Column } from '../../theme/layout';
+import { Body, Heading } from '../../theme/typography';
+import { Button } from '../common/Button';
+import { ConfirmSheet } from '../common/ConfirmSheet';
+import { EmptyState } from '../common/EmptyState';
+import { ListPanel } from '../common/ListPanel';
+import { ListRow } from '../common/ListRow';
+import { QueryFallback } from '../common/QueryFallback';
+import { RestrictionNote } from '../common/RestrictionNote';
+import { ResultMessage, type MessageTone } from '../common/ResultMessage';
+import { ScrollContent } from '../common/ScrollContent';
+import { Section } from '../common/Section';
+import { StateLabel } from '../common/StateLabel';
+import { ScreenFooter } from '../layout/ScreenContainer';
+import { StackScreen } from '../layout/StackScreen';
+import { FollowUpDraft } from './FollowUpDraft';
+import { MessagePreview } from './MessagePreview';
+import { REPORT_STATUS_STYLES } from './reportAppearance';
+
+const TONES_BY_STATUS: Partial<Record<ReportStatus, MessageTone>> = {
+  follow_up_due: 'warning',
+  fixed: 'success',
+};
+
+export function SentReportScreen({
+  route,
+}: AccountScreenProps<'SentReport'>): ReactElement {
+  const { catalog, query } = useReportCatalog();
+  const [isFollowingUp, setIsFollowingUp] = useState(false);
+  const report = catalog?.reports.find(
+    ({ id }) => id === route.params.reportId,
+  );
+
+  if (!catalog) {
+    return (
+      <StackScreen title="Report" query={query}>
+        <QueryFallback query={query} subject="this report" />
+      </StackScreen>
+    );
+  }
+  if (!report) {
+    return (
+      <StackScreen title="Report" query={query}>
+        <EmptyState
+          icon="file-remove-outline"
+          iconColor="neutral"
+          title="This report is gone"
+          message="It was deleted on another device. Go back to see your other reports."
+        />
+      </StackScreen>
+    );
+  }
+  return (
+    <StackScreen title="Report" query={query}>
+      {isFollowingUp ? (
+        <FollowUpDraft
+          report={report}
+          catalog={catalog}
+          onDone={() => setIsFollowingUp(false)}
+        />
+      ) : (
+        <>
+          <ReportDetails report={report} />
+          {report.state === 'sent_by_user' && (
+            <ReportActions
+              report={report}
+              onFollowUp={() => setIsFollowingUp(true)}
+            />
+          )}
+        </>
+      )}
+    </StackScreen>
+  );
+}
+
+function ReportDetails({ report }: { report: Report }): ReactElement {
+  const status = getReportStatus(report);
+  const statusStyle = REPORT_STATUS_STYLES[status];
+  return (
+    <ScrollContent isRefreshable>
+      <Column $gap="xs">
+        <StateLabel label={formatReportStatus(report)} {...statusStyle} />
+        <Heading>{formatReportTitle(report)}</Heading>
+        <Body $color="textSecondary">{formatReportSummary(report)}</Body>
+      </Column>
+      <ResultMessage
+        tone={TONES_BY_STATUS[status] ?? 'neutral'}
+        {...formatReportProgress(report)}
+      />
+      <ListPanel>
+        <ListRow
+          title="Sent"
+          value={capitalizeText(formatDayAndTime(report.sentAt))}
+        />
+        {report.followedUpAt ? (
+          <ListRow
+            title="Followed up"
+            value={capitalizeText(formatDayAndTime(report.followedUpAt))}
+          />
+        ) : null}
+      </ListPanel>
+      <Section title="What you sent">
+        <MessagePreview message={report} />
+      </Section>
+    </ScrollContent>
+  );
+}
+
+function ReportActions({
+  report,
+  onFollowUp,
+}: {
+  report: Report;
+  onFollowUp(): void;
+}): ReactElement {
+  const { saveReport } = useReportWrites();
+  const isReadOnly = useIsReadOnly();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const status = getReportStatus(report);
+  const closeReport = (): void => saveReport({ ...report, state: 'closed' });
+
+  return (
+    <ScreenFooter>
+      <RestrictionNote
+        restriction={isReadOnly ? 'read_only' : undefined}
+        action="update this report"
+      />
+      {status === 'follow_up_due' && (
+        <Button
+          variant="filled"
+          icon="reply-outline"
+          label="Draft a follow-up"
+          isDisabled={isReadOnly}
+          onPress={onFollowUp}
+        />
+      )}
+      <Button
+        variant={status === 'fixed' ? 'filled' : 'subtle'}
+        label="Close report"
+        isDisabled={isReadOnly}
+        onPress={status === 'fixed' ? closeReport : () => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title="Close this report?"
+        message="We haven't seen the problem end. A closed report gets no follow-up and can't be reopened."
+        cancelLabel="Keep it open"
+        confirmLabel="Close it"
+        onConfirm={closeReport}
+        onClose={() => setIsConfirming(false)}
+      />
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,55 @@
+import type { FieldChange } from '../../model/alert';
+import type { Release } from '../../model/release';
+import type { ReportFacts, ReportScope, ReportText } from '../../model/report';
+import { listReleaseUrls, type ReportSources } from '../../model/reportSources';
+import { FIELD_LABELS } from '../fieldChanges';
+import { formatPlatformNames, formatPlatformSummary } from '../platforms';
+import {
+  formatFact,
+  formatLetter,
+  formatRecordings,
+  formatReleaseFacts,
+  joinLines,
+} from './parts';
+
+/** A correction's values are editable text, so the label gives a bare count its meaning. */
+export const CORRECTION_LABELS = {
+  ...FIELD_LABELS,
+  playback: 'Tracks blocked outside SoundCloud',
+};
+
+export function draftWrongDetails(
+  release: Release,
+  { platforms }: ReportScope,
+  { corrections = [], distributorAccount }: ReportFacts,
+  sources: ReportSources,
+): ReportText {
+  const { artist } = sources;
+  return {
+    subject: `${release.title} has wrong details on ${formatPlatformSummary(platforms)} (UPC ${release.upc})`,
+    body: formatLetter(
+      artist.name,
+      `My release “${release.title}” shows wrong details on ${formatPlatformNames(platforms)}.`,
+      'Please send the corrections below as an update to the existing release, without taking it down.',
+      ...corrections.map(formatCorrection),
+      joinLines(
+        formatFact('Artist', artist.name),
+        formatFact('Account', distributorAccount),
+        formatReleaseFacts(release),
+        formatFact(
+          'Link',
+          joinLines(...listReleaseUrls(sources, release.id, platforms)),
+        ),
+        formatFact('Tracks', formatRecordings(release.recordings)),
+      ),
+    ),
+  };
+}
+
+function formatCorrection({ field, before, after }: FieldChange): string {
+  return joinLines(
+    CORRECTION_LABELS[field],
+    formatFact('Shown now', after),
+    formatFact('Should be', before),
+  );
+}
