@@ -39,9 +39,9 @@ func (album *Album) creditsAny(profileIDs []string) bool {
 	return lo.Some(listProfileIDs(album.Profiles), profileIDs)
 }
 
-// copyKnownISRCs reuses the ISRCs of the previous result, and reports whether
+// copyTrackDetails reuses the ISRCs and credits of the previous result, and reports whether
 // every track is unchanged, so that no track request is needed.
-func (album *Album) copyKnownISRCs(previous model.Edition) (isComplete bool) {
+func (album *Album) copyTrackDetails(previous model.Edition) (isComplete bool) {
 	previousTracks := lo.KeyBy(previous.Tracks, func(track model.EditionTrack) string { return track.ID })
 	isComplete = true
 	for index, track := range album.Tracks {
@@ -49,6 +49,9 @@ func (album *Album) copyKnownISRCs(previous model.Edition) (isComplete bool) {
 		isUnchanged := previousTrack.ISRC != "" && previousTrack.Title == track.Title && previousTrack.Playability == track.Playability
 		isComplete = isComplete && (track.ISRC != "" || isUnchanged)
 		album.Tracks[index].ISRC = cmp.Or(track.ISRC, previousTrack.ISRC)
+		if track.ProfileIDs == nil {
+			album.Tracks[index].ProfileIDs = previousTrack.ProfileIDs
+		}
 	}
 	return isComplete
 }

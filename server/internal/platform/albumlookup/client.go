@@ -52,7 +52,7 @@ func (client *Client) Observe(ctx context.Context, request platform.Request) mod
 			observation.Lookups[query.ReleaseID] = observer.addOtherEditions(ctx, query, lookup)
 		}
 	}
-	if request.ScanProfile && len(request.ProfileIDs) > 0 {
+	if request.HasProfileToScan() {
 		observation.ProfileScan = observer.scanProfiles(ctx)
 	}
 	return observation

@@ -29,10 +29,8 @@ type candidateSearch func(ctx context.Context, query platform.ReleaseQuery) ([]*
 
 func newObserver(client *Client, request platform.Request) *observer {
 	previousEditions := lo.Assign(request.ScannedEditions)
-	for _, query := range request.Releases {
-		if query.StoredEdition != nil {
-			previousEditions[query.StoredEdition.ID] = *query.StoredEdition
-		}
+	for _, edition := range request.ListStoredEditions() {
+		previousEditions[edition.ID] = edition
 	}
 	return &observer{reader: newReader(client, request.Market, previousEditions), request: request}
 }
@@ -101,7 +99,7 @@ func (observer *observer) searchIdentifier(ctx context.Context, query platform.R
 	if observer.client.barcodeFinder != nil {
 		return observer.searchUPC(ctx, query)
 	}
-	isrc, hasISRC := lo.First(listISRCs(query))
+	isrc, hasISRC := lo.First(query.ListISRCs())
 	if !hasISRC {
 		return nil, errNoIdentifier
 	}

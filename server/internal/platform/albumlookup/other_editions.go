@@ -35,7 +35,7 @@ func (observer *observer) searchEditions(ctx context.Context, query platform.Rel
 	for _, barcode := range observer.client.listBarcodes(query.UPC) {
 		collect(observer.findByBarcode(ctx, barcode))
 	}
-	for _, isrc := range listISRCs(query) {
+	for _, isrc := range query.ListISRCs() {
 		collect(observer.findByISRC(ctx, isrc))
 	}
 	return albums, isComplete
@@ -46,13 +46,9 @@ func matchAlbum(album *Album, query platform.ReleaseQuery) (method model.MatchMe
 	switch {
 	case album.UPC != "" && album.UPC == query.UPC:
 		return model.MatchedByUPC, true
-	case lo.Some(album.ISRCs(), listISRCs(query)):
+	case lo.Some(album.ISRCs(), query.ListISRCs()):
 		return model.MatchedByISRC, true
 	default:
 		return model.MatchedByTitle, model.IsSameText(album.Title, query.Title)
 	}
-}
-
-func listISRCs(query platform.ReleaseQuery) []model.ISRC {
-	return lo.Compact(lo.UniqMap(query.Recordings, func(recording model.Recording, _ int) model.ISRC { return recording.ISRC }))
 }

@@ -115,7 +115,7 @@ func (reader *reader) completeAlbums(ctx context.Context, albums []*Album) error
 		if !album.isLive() {
 			continue
 		}
-		if isComplete := album.copyKnownISRCs(previous); !isComplete {
+		if isComplete := album.copyTrackDetails(previous); !isComplete {
 			incompleteAlbums = append(incompleteAlbums, album)
 		}
 		album.addOmittedTracks(previous)
