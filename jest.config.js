@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'react-error-boundary',
+  'uuid',
 ];
 
 function createProject(platform) {
