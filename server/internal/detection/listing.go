@@ -52,7 +52,7 @@ func (e *evaluator) applyFound(release model.Release, previous model.Listing, ed
 		e.addEvent(listing, model.ListingEvent{Type: model.EventBack})
 	}
 	if e.isSwitchToNewVersion(previous, edition) {
-		listing.Baseline = nil
+		listing.Baseline = getNewVersionBaseline(previous, edition)
 		listing.IsAwaitingNewVersion = false
 		e.addEvent(listing, model.ListingEvent{Type: model.EventMoved})
 	}

@@ -50,7 +50,7 @@ func clearNewVersion(row model.MovePlatform) model.MovePlatform {
 func (e *evaluator) evaluateCandidate(move model.Move, previous model.MovePlatform, edition model.Edition, isOldVersionSeen bool) model.MovePlatform {
 	row := compareWithKit(move.Kit, clearNewVersion(previous), edition, e.input.Capabilities)
 	// A matched version stays the same version when the platform replaces its ID.
-	isKnownVersion := isSameEdition(previous.NewEdition, edition) || previous.State == model.MovePlatformMatched
+	isKnownVersion := isSameEdition(previous.NewEdition, edition) || (previous.NewEdition != nil && previous.State == model.MovePlatformMatched)
 	row.HasOverlapped = isOldVersionSeen || (isKnownVersion && previous.HasOverlapped)
 	// The overlap that links play counts starts with a correct delivery.
 	row.FoundAt = lo.Ternary(isKnownVersion && previous.State != model.MovePlatformMismatch, previous.FoundAt, &e.input.Now)

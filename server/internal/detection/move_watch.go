@@ -45,9 +45,18 @@ func (e *evaluator) applyMove(move model.Move, release model.Release, listing mo
 	// The move reports how a returning or mismatching version differs, so that is no detail change.
 	isComparedByMove := previous.NewEdition == nil || previous.State == model.MovePlatformMismatch || row.State == model.MovePlatformMismatch
 	if isComparedByMove && lookup.Edition != nil && !isOldEdition(row, *lookup.Edition) {
-		listing.Baseline = nil
+		listing.Baseline = getNewVersionBaseline(listing, *lookup.Edition)
 	}
 	return listing, lookup
+}
+
+// getNewVersionBaseline returns nil, which makes edition its own baseline, unless edition
+// shows the same details as the old version: then an unresolved change is still there.
+func getNewVersionBaseline(listing model.Listing, edition model.Edition) *model.Snapshot {
+	if listing.Edition != nil && NewSnapshot(*listing.Edition) == NewSnapshot(edition) {
+		return listing.Baseline
+	}
+	return nil
 }
 
 func (e *evaluator) getMovePlatform(move model.Move) model.MovePlatform {
@@ -75,7 +84,7 @@ func (e *evaluator) listVersions(release model.Release, lookup model.Lookup) []m
 // reviseOldEditions handles the two cases in which the IDs recorded at the start are not the old version's.
 func reviseOldEditions(reason model.MoveReason, row model.MovePlatform, listing model.Listing, found *model.Edition, versions []model.Edition) model.MovePlatform {
 	wasAbsent := listing.State == model.ListingMissing
-	if !wasAbsent && (listing.Edition == nil || !listing.HasBeenLive()) {
+	if !wasAbsent && row.NewEdition == nil && (listing.Edition == nil || !listing.HasBeenLive()) {
 		// This is the platform's first answer, so whatever it shows can predate the move.
 		return recordOldEditions(row, found, versions)
 	}
