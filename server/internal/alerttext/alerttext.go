@@ -51,3 +51,11 @@ func SummarizeAlerts(alerts []model.Alert) model.AlertGroup {
 func hasEnded(group model.AlertGroup) bool {
 	return group.FirstAlert.CauseEndedAt != nil
 }
+
+// DescribeLaunch returns the news that an upcoming release has arrived on every platform.
+func DescribeLaunch(release model.Release) Text {
+	return Text{
+		Title:   CollapseWhitespace(release.Title) + " is live everywhere",
+		Summary: "Found on every platform where we expected it",
+	}
+}

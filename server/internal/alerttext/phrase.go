@@ -44,19 +44,16 @@ func formatReleases(group model.AlertGroup, singularSuffix, pluralSuffix string)
 	return CollapseWhitespace(group.FirstAlert.Release.Title) + singularSuffix
 }
 
-// formatTracks is formatReleases for a group with one alert per track and platform.
+// formatTracks relies on every alert of a group having the same tracks.
 func formatTracks(group model.AlertGroup, singularSuffix, pluralSuffix string) string {
 	recordings := group.FirstAlert.Evidence.Recordings
-	hasSeveralTracks := group.ReleaseCount > 1 || group.AlertCount > len(group.Platforms)
-	switch {
-	case hasSeveralTracks && len(group.Platforms) == 1:
-		return FormatCount(group.AlertCount, "track") + pluralSuffix
-	case hasSeveralTracks:
-		return "Several tracks" + pluralSuffix
-	case len(recordings) == 0:
+	switch len(recordings) {
+	case 0:
 		return "A track" + singularSuffix
-	default:
+	case 1:
 		return quoteTitle(recordings[0].Title) + singularSuffix
+	default:
+		return quoteTitle(recordings[0].Title) + " and " + FormatCount(len(recordings)-1, "other track") + pluralSuffix
 	}
 }
 

@@ -15,6 +15,8 @@ const (
 	pingInterval = 30 * time.Second
 	pongTimeout  = 15 * time.Second
 	writeTimeout = 5 * time.Second
+	// maxLifetime ends a socket whose revocation was lost while Redis was down.
+	maxLifetime = time.Hour
 	// Clients send only control frames.
 	readLimitBytes = 128
 )
@@ -63,6 +65,8 @@ func (client *client) requestClose(code int) {
 }
 
 func (client *client) serveConnection(connection *websocket.Conn) {
+	expiry := time.AfterFunc(maxLifetime, func() { client.requestClose(websocket.CloseGoingAway) })
+	defer expiry.Stop()
 	var reader sync.WaitGroup
 	reader.Go(func() {
 		readFrames(connection)

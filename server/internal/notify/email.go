@@ -31,6 +31,12 @@ type email struct {
 	Content        any
 }
 
+// link is a button in HTML and a labelled address in text.
+type link struct {
+	Label string
+	URL   string
+}
+
 // sanitizeSubject keeps a user's title from acting as header syntax. The
 // invisible word joiner stops "=?" from starting an RFC 2047 encoded word.
 func sanitizeSubject(subject string) string {
