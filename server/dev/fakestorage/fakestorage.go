@@ -37,9 +37,14 @@ type Storage struct {
 
 // Start serves an empty bucket on a free loopback port.
 func Start() *Storage {
+	return StartWithUploadHook(func(string, Object) error { return nil })
+}
+
+// StartWithUploadHook is Start with a function that runs before each upload is stored, and can fail it.
+func StartWithUploadHook(onUpload func(key string, object Object) error) *Storage {
 	backend := s3mem.New()
 	lo.Must0(backend.CreateBucket(Bucket))
-	server := httptest.NewServer(gofakes3.New(backend).Server())
+	server := httptest.NewServer(gofakes3.New(hookedBackend{Backend: backend, onUpload: onUpload}).Server())
 	return &Storage{URL: server.URL, backend: backend, server: server}
 }
 
@@ -64,8 +69,26 @@ func (storage *Storage) GetObject(key string) (Object, bool) {
 	return Object{Metadata: object.Metadata, Content: lo.Must(io.ReadAll(object.Contents))}, true
 }
 
-// PutObject stores object at key.
+// PutObject stores object at key without running the upload hook.
 func (storage *Storage) PutObject(key string, object Object) {
 	content := bytes.NewReader(object.Content)
 	lo.Must(storage.backend.PutObject(Bucket, key, maps.Clone(object.Metadata), content, content.Size(), nil))
+}
+
+type hookedBackend struct {
+	*s3mem.Backend
+	onUpload func(key string, object Object) error
+}
+
+func (backend hookedBackend) PutObject(
+	bucket, key string, metadata map[string]string, input io.Reader, size int64, conditions *gofakes3.PutConditions,
+) (gofakes3.PutObjectResult, error) {
+	content, err := io.ReadAll(input)
+	if err != nil {
+		return gofakes3.PutObjectResult{}, err
+	}
+	if err := backend.onUpload(key, Object{Metadata: metadata, Content: content}); err != nil {
+		return gofakes3.PutObjectResult{}, err
+	}
+	return backend.Backend.PutObject(bucket, key, metadata, bytes.NewReader(content), size, conditions)
 }
