@@ -54,7 +54,7 @@ func (s *Service) applyResult(ctx context.Context, tx *store.Store, artist *mode
 	}
 
 	detected := detection.ApplyObservation(state, input)
-	if err := writeDetectionResult(ctx, tx, state, detected, now); err != nil {
+	if err := writeDetectionResult(ctx, tx, state, input, detected); err != nil {
 		return model.Observation{}, err
 	}
 	if detected.NeedsConfirmation && artist.ConfirmationAt == nil && artist.MonitoringOn {
@@ -78,15 +78,17 @@ func loadDetectionState(ctx context.Context, tx *store.Store, artist model.Artis
 	return state, err
 }
 
-func writeDetectionResult(ctx context.Context, tx *store.Store, state detection.PlatformState, detected detection.Result, now time.Time) error {
+func writeDetectionResult(ctx context.Context, tx *store.Store, state detection.PlatformState, input detection.Input, detected detection.Result) error {
 	if err := tx.UpdateChangedListings(ctx, state.Listings, detected.Listings); err != nil {
 		return err
 	}
 	if err := tx.CreateListingEvents(ctx, detected.Events); err != nil {
 		return err
 	}
-	if err := tx.UpdateArtistPlatform(ctx, state.ArtistPlatform, detected.ArtistPlatform); err != nil {
-		return err
+	if input.Check.IsFull() {
+		if err := tx.UpdateArtistPlatform(ctx, state.ArtistPlatform, detected.ArtistPlatform); err != nil {
+			return err
+		}
 	}
 	if len(detected.MovePlatforms) > 0 {
 		if err := tx.UpdateMovePlatforms(ctx, detected.MovePlatforms); err != nil {
@@ -96,7 +98,7 @@ func writeDetectionResult(ctx context.Context, tx *store.Store, state detection.
 			return err
 		}
 	}
-	return writeAlertChanges(ctx, tx, state.Artist, detected.Alerts, now)
+	return writeAlertChanges(ctx, tx, state.Artist, detected.Alerts, input.Now)
 }
 
 func summarizeResult(result jobResult, observation model.Observation, now time.Time) model.CheckPlatform {

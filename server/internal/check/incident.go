@@ -9,19 +9,20 @@ import (
 	"stillspin.app/server/internal/store"
 )
 
-// applyIncidentRule records a full check's absence sample, in the database and in state. It
-// returns the observation, without its absences when the platform is failing for most accounts.
+// applyIncidentRule records a full check's absence sample in state. It returns the
+// observation, without its absences when the platform is failing for most accounts.
 func (s *Service) applyIncidentRule(ctx context.Context, tx *store.Store, state *detection.PlatformState, result jobResult) (model.Observation, error) {
 	sample := detection.SampleAbsences(state.Listings, result.observation)
+	previous := state.ArtistPlatform
 	if result.check.IsFull() {
-		previous := state.ArtistPlatform
 		state.ArtistPlatform.ObservedAt, state.ArtistPlatform.Absences = &result.observedAt, sample
-		if err := tx.UpdateArtistPlatform(ctx, previous, state.ArtistPlatform); err != nil {
-			return model.Observation{}, err
-		}
 	}
 	if sample.AbsentListingCount == 0 {
 		return result.observation, nil
+	}
+	// The totals must include this sample.
+	if err := tx.UpdateArtistPlatform(ctx, previous, state.ArtistPlatform); err != nil {
+		return model.Observation{}, err
 	}
 	isIncident, err := s.detectIncident(ctx, tx, result.platform)
 	if isIncident {

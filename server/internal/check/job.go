@@ -13,7 +13,7 @@ import (
 
 // Lookups that an observation's timeout cuts off are inconclusive, and the others count.
 var observationTimeouts = map[model.CheckRequester]time.Duration{
-	model.RequestedByUser:     time.Minute,
+	model.RequestedByUser:     2 * time.Minute,
 	model.RequestedBySchedule: 15 * time.Minute,
 }
 

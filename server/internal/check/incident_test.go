@@ -1,0 +1,66 @@
+package check_test
+
+import (
+	"fmt"
+	"slices"
+	"testing"
+	"time"
+
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/assert"
+
+	"stillspin.app/server/dev/fakeplatform"
+	"stillspin.app/server/internal/check/checktest"
+	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/store/storetest"
+)
+
+// removeReleasesFromDeezer gives accountCount accounts a live release each, removes those of the
+// first affectedCount, and runs a check and its confirmation. It returns the first account.
+func removeReleasesFromDeezer(t *testing.T, accountCount, affectedCount int) (*checktest.Fixture, model.Release) {
+	server := checktest.NewFixture(t)
+	accounts := lo.Times(accountCount, func(index int) *checktest.Fixture { return server.WithNewAccount(fmt.Sprintf("Artist %d", index)) })
+	releases := lo.Map(accounts, func(account *checktest.Fixture, index int) model.Release {
+		account.SetMonitoredPlatforms(model.PlatformDeezer)
+		release := account.AddRelease(index + 1)
+		account.RunCheckNow()
+		return release
+	})
+	for _, release := range releases[:affectedCount] {
+		server.Apply(fakeplatform.ScenarioTakedown, model.PlatformDeezer, release)
+	}
+	server.Clock.Advance(time.Hour)
+	for _, account := range slices.Backward(accounts) {
+		account.RunCheckNow()
+	}
+	server.Clock.Advance(11 * time.Minute)
+	runDueChecks(t, server)
+	return accounts[0], releases[0]
+}
+
+func TestIncident_SuppressesTakedownsOnlyWhenMostListingsOfFiveAccountsAreAbsent(t *testing.T) {
+	t.Parallel()
+	testCases := map[string]struct{ accountCount, affectedCount, expectedAlertCount int }{
+		"five of six":  {6, 5, 0},
+		"four of four": {4, 4, 4},
+		"five of ten":  {10, 5, 5},
+	}
+	for name, testCase := range testCases {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+
+			f, _ := removeReleasesFromDeezer(t, testCase.accountCount, testCase.affectedCount)
+
+			assert.Equal(t, testCase.expectedAlertCount, storetest.CountRows(t, f.DatabaseURL, "alerts"))
+		})
+	}
+}
+
+func TestIncident_IsShownToUserAndOperator(t *testing.T) {
+	t.Parallel()
+
+	f, release := removeReleasesFromDeezer(t, 5, 5)
+
+	assert.Equal(t, model.ReasonPlatformIncident, f.GetListing(release, model.PlatformDeezer).UnknownReason)
+	assert.Contains(t, scrapeMetrics(f), `stillspin_platform_incident_checks_total{platform="deezer"} 5`)
+}

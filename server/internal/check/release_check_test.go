@@ -1,0 +1,98 @@
+package check_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/samber/lo"
+	"github.com/samber/lo/parallel"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"stillspin.app/server/dev/fakeplatform"
+	"stillspin.app/server/internal/check"
+	"stillspin.app/server/internal/check/checktest"
+	"stillspin.app/server/internal/model"
+)
+
+func TestRequestReleaseCheck_FiftySimultaneousRequestsCreateOneRecord(t *testing.T) {
+	t.Parallel()
+	f := checktest.NewFixture(t)
+	release := f.AddRelease(1)
+
+	requestErrors := lo.Compact(parallel.Times(50, func(int) error {
+		_, err := f.Checks.RequestReleaseCheck(t.Context(), f.Artist.AccountID, release.ID)
+		return err
+	}))
+
+	require.Equal(t, 1, f.CountChecks())
+	require.Len(t, requestErrors, 49)
+	var runningError *check.RunningError
+	require.ErrorAs(t, requestErrors[0], &runningError)
+	assert.Equal(t, f.ListUnfinishedChecks()[0].ID, runningError.Check.ID)
+}
+
+func TestRequestReleaseCheck_RefusesWithinCooldown(t *testing.T) {
+	t.Parallel()
+	f := checktest.NewFixture(t)
+	release := f.AddRelease(1)
+	requestCheck(t, f, release)
+	runQueuedJobs(t, f)
+	f.Clock.Advance(5 * time.Minute)
+
+	_, err := f.Checks.RequestReleaseCheck(t.Context(), f.Artist.AccountID, release.ID)
+
+	var cooldownError *check.CooldownError
+	require.ErrorAs(t, err, &cooldownError)
+	assert.Equal(t, 10*time.Minute, cooldownError.NextAllowedAt.Sub(f.Now()))
+	assert.Equal(t, 1, f.CountChecks())
+}
+
+func TestRequestReleaseCheck_AllowsAnotherCheck(t *testing.T) {
+	t.Parallel()
+	testCases := map[string]struct {
+		fault fakeplatform.Fault
+		delay time.Duration
+	}{
+		"after the cooldown":   {fakeplatform.FaultNone, 15 * time.Minute},
+		"after a failed check": {fakeplatform.FaultServerError, time.Second},
+	}
+	for name, testCase := range testCases {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			f := checktest.NewFixture(t)
+			release := f.AddRelease(1)
+			f.Platforms.SetFault(fakeplatform.AllPlatforms, testCase.fault)
+			requestCheck(t, f, release)
+			runQueuedJobs(t, f)
+			f.Clock.Advance(testCase.delay)
+
+			requestCheck(t, f, release)
+
+			assert.Equal(t, 2, f.CountChecks())
+		})
+	}
+}
+
+func TestRequestReleaseCheck_ChecksOnlyThatReleaseAlsoWithMonitoringOff(t *testing.T) {
+	t.Parallel()
+	f := checktest.NewFixture(t)
+	release, otherRelease := f.AddRelease(1), f.AddRelease(2)
+	f.UpdateSettings(func(artist *model.Artist) { artist.MonitoringOn = false })
+
+	requestCheck(t, f, release)
+	runQueuedJobs(t, f)
+
+	assert.Equal(t, 8, f.GetCoverage(release).LiveCount)
+	assert.Equal(t, 0, f.GetCoverage(otherRelease).LiveCount)
+}
+
+func TestRequestReleaseCheck_HidesAnotherAccountsRelease(t *testing.T) {
+	t.Parallel()
+	f := checktest.NewFixture(t)
+	otherRelease := f.WithNewAccount("Other Artist").AddRelease(1)
+
+	_, err := f.Checks.RequestReleaseCheck(t.Context(), f.Artist.AccountID, otherRelease.ID)
+
+	assert.ErrorIs(t, err, model.ErrNotFound)
+}

@@ -1,0 +1,130 @@
+package moves_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"stillspin.app/server/dev/fakeplatform"
+	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/moves"
+	"stillspin.app/server/internal/store"
+)
+
+func TestStart_FreezesKit(t *testing.T) {
+	t.Parallel()
+	f := startDistributorSwitch(t)
+	f.deliverNewUPCAndISRCs()
+	f.RunChecks(1)
+
+	f.finishMove()
+
+	assert.Equal(t, model.MoveKit{
+		Title: "Release 1", ArtistName: "Harbor Lanterns", UPC: f.release.UPC, OriginalDate: "2024-03-15", Recordings: f.release.Recordings(),
+	}, f.getProgress().Move.Kit)
+}
+
+func TestStart_RefusesSecondActiveMove(t *testing.T) {
+	t.Parallel()
+	f := startDistributorSwitch(t)
+
+	_, err := f.service.Start(t.Context(), f.Artist.AccountID, f.buildRequest(model.MoveReupload))
+
+	assert.ErrorIs(t, err, moves.ErrMoveActive)
+}
+
+func TestStart_RefusesExpectedDateThatIsNoDay(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	for _, date := range []model.ReleaseDate{"2027-13-45", "2027-03", ""} {
+		request := f.buildRequest(model.MoveReupload)
+		request.ExpectedDate = date
+
+		_, err := f.service.Start(t.Context(), f.Artist.AccountID, request)
+
+		assert.ErrorAs(t, err, new(*model.ValidationError), date)
+	}
+}
+
+func TestService_HidesAnotherAccountsMove(t *testing.T) {
+	t.Parallel()
+	f := startDistributorSwitch(t)
+	otherAccountID := f.WithNewAccount("Other Artist").Artist.AccountID
+
+	_, startErr := f.service.Start(t.Context(), otherAccountID, f.buildRequest(model.MoveReupload))
+	_, getErr := f.service.Get(t.Context(), otherAccountID, f.moveID)
+	_, listErr := f.service.List(t.Context(), otherAccountID, f.Artist.ID, store.PageRequest{})
+	_, cancelErr := f.service.Cancel(t.Context(), otherAccountID, f.moveID)
+
+	for _, err := range []error{startErr, getErr, listErr, cancelErr} {
+		assert.ErrorIs(t, err, model.ErrNotFound)
+	}
+}
+
+func TestList_PagesNewestFirst(t *testing.T) {
+	t.Parallel()
+	f := startDistributorSwitch(t)
+	f.cancelMove()
+	f.Clock.Advance(time.Hour)
+	f.startMove(model.MoveReupload)
+
+	firstPage, err := f.service.List(t.Context(), f.Artist.AccountID, f.Artist.ID, store.PageRequest{Limit: 1})
+	require.NoError(t, err)
+	secondPage, err := f.service.List(t.Context(), f.Artist.AccountID, f.Artist.ID, store.PageRequest{Limit: 1, Cursor: firstPage.NextCursor})
+	require.NoError(t, err)
+
+	assert.Equal(t, model.MoveWatching, firstPage.Items[0].Move.State)
+	assert.Equal(t, model.MoveCanceled, secondPage.Items[0].Move.State)
+	assert.Empty(t, secondPage.NextCursor)
+}
+
+func TestGet_SaysWhyPlatformIsWaiting(t *testing.T) {
+	t.Parallel()
+	f := startDistributorSwitch(t)
+	f.Apply(fakeplatform.ScenarioOutage, model.PlatformSpotify, f.release)
+
+	f.RunChecks(1)
+
+	assert.Equal(t, model.ReasonUnavailable, f.getProgress().Platforms[0].UnknownReason)
+}
+
+func TestConfirmPlatform_LeadsToReadyAfterFiveDaysOfOverlap(t *testing.T) {
+	t.Parallel()
+	f := startDistributorSwitch(t)
+	f.deliverSameCodes()
+	f.RunChecks(1)
+	require.Equal(t, model.VerdictWaiting, f.getProgress().Verdict)
+
+	f.confirmPlatforms(unverifiablePlatforms...)
+
+	progress := f.getProgress()
+	require.Equal(t, model.VerdictOverlapping, progress.Verdict)
+	assert.Equal(t, 5*24*time.Hour, progress.ReadyAt.Sub(f.Now()))
+	f.Clock.Advance(5 * 24 * time.Hour)
+	f.RunCheckNow()
+	assert.Equal(t, model.VerdictReady, f.getProgress().Verdict)
+}
+
+func TestConfirmPlatform_RefusesPlatformThatIsOff(t *testing.T) {
+	t.Parallel()
+	f := startDistributorSwitch(t)
+	f.SetMonitoredPlatforms(model.PlatformSpotify)
+
+	_, err := f.service.ConfirmPlatform(t.Context(), f.Artist.AccountID, f.moveID, model.PlatformDeezer)
+
+	assert.ErrorIs(t, err, model.ErrInvalidState)
+}
+
+func TestRefreshStates_CountsOnlyMonitoredPlatforms(t *testing.T) {
+	t.Parallel()
+	f := startDistributorSwitch(t)
+	f.Apply(fakeplatform.ScenarioMoveMatch, model.PlatformSpotify, f.release)
+	f.RunChecks(1)
+	require.Equal(t, model.MovePartlyMatched, f.getProgress().Move.State)
+
+	f.SetMonitoredPlatforms(model.PlatformSpotify)
+
+	assert.Equal(t, model.MoveMatched, f.getProgress().Move.State)
+}
