@@ -6,6 +6,7 @@ import (
 	"github.com/samber/lo"
 
 	"stillspin.app/server/internal/api/contract"
+	"stillspin.app/server/internal/detection"
 	"stillspin.app/server/internal/model"
 )
 
@@ -52,7 +53,7 @@ func convertListing(displayed model.DisplayedListing, artist model.Artist) contr
 	if listing.Edition != nil {
 		converted.URL = lo.EmptyableToPtr(listing.Edition.URL)
 		converted.MatchedBy = lo.EmptyableToPtr(listing.Edition.MatchedBy)
-		converted.Snapshot = listing.Baseline
+		converted.Snapshot = new(detection.NewSnapshot(*listing.Edition))
 	}
 	if displayed.UnknownReason == model.ReasonConfirming {
 		converted.RecheckAt = artist.ConfirmationAt

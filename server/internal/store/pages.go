@@ -23,11 +23,6 @@ type PageRequest struct {
 	Limit  int
 }
 
-// GetPageSize returns Limit, or the default for zero.
-func (request PageRequest) GetPageSize() int {
-	return cmp.Or(request.Limit, defaultPageSize)
-}
-
 // Page is part of a list. NextCursor is empty on the last page.
 type Page[Row any] struct {
 	Items      []Row
@@ -61,7 +56,7 @@ func (keys keyset[Row]) findPage(query *gorm.DB, request PageRequest) (Page[Row]
 	}
 
 	// One more row than requested shows whether a next page exists.
-	pageSize := request.GetPageSize()
+	pageSize := cmp.Or(request.Limit, defaultPageSize)
 	var rows []Row
 	if err := query.Order(keys.order).Limit(pageSize + 1).Find(&rows).Error; err != nil {
 		return Page[Row]{}, err

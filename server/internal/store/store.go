@@ -12,6 +12,9 @@ import (
 	"strings"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
@@ -38,7 +41,11 @@ type Store struct {
 // Open connects to PostgreSQL and verifies the connection. A log at debug level
 // receives every statement, without its parameters.
 func Open(databaseURL string, maxConnectionCount int, log *slog.Logger) (*Store, error) {
-	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
+	dialector := postgres.New(postgres.Config{
+		DSN:          databaseURL,
+		OptionOpenDB: []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(scanTimesInUTC)},
+	})
+	db, err := gorm.Open(dialector, &gorm.Config{
 		TranslateError:  true,
 		CreateBatchSize: insertBatchSize,
 		NowFunc:         func() time.Time { return time.Now().UTC() },
@@ -63,6 +70,14 @@ func Open(databaseURL string, maxConnectionCount int, log *slog.Logger) (*Store,
 	pool.SetMaxIdleConns(maxConnectionCount)
 	pool.SetConnMaxIdleTime(connectionMaxIdleTime)
 	return &Store{db: db, pool: pool}, nil
+}
+
+// scanTimesInUTC keeps the server's time zone out of responses.
+func scanTimesInUTC(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	return nil
 }
 
 func getLogLevel(log *slog.Logger) logger.LogLevel {

@@ -5,6 +5,8 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/samber/lo"
+
 	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/store"
 )
@@ -23,7 +25,7 @@ func claimForeignRelease(ctx context.Context, tx *store.Store, groupID string, c
 		if alert.Kind != model.KindForeignRelease {
 			return fmt.Errorf("claim alert %s of kind %s: %w", alert.ID, alert.Kind, model.ErrInvalidState)
 		}
-		for _, recording := range alert.Evidence.Recordings {
+		for _, recording := range listClaimableRecordings(alert.Evidence) {
 			claimed = append(claimed, model.ClaimedRecording{
 				ArtistID: alert.ArtistID, ISRC: recording.ISRC, Title: recording.Title, Claim: claim,
 			})
@@ -34,4 +36,9 @@ func claimForeignRelease(ctx context.Context, tx *store.Store, groupID string, c
 	}
 	_, err = tx.CloseSelectedAlerts(ctx, selection, model.AlertDismissed, now)
 	return err
+}
+
+// listClaimableRecordings includes the release's title, which is all that Pandora shows.
+func listClaimableRecordings(evidence model.Evidence) []model.Recording {
+	return lo.Compact(append([]model.Recording{{Title: evidence.FoundTitle}}, evidence.Recordings...))
 }

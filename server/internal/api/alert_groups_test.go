@@ -1,0 +1,80 @@
+package api_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"stillspin.app/server/dev/fakeplatform"
+	"stillspin.app/server/internal/api/contract"
+	"stillspin.app/server/internal/model"
+)
+
+func TestListAlertGroups_PagesUnreadFirstThenNewestFirst(t *testing.T) {
+	f := newFixture(t)
+	alerts := f.insertAlertsOfMixedReadState()
+
+	actual := f.listIDsByPage("/alert-groups?limit=1")
+
+	assert.Equal(t, [][]string{{alerts[0].GroupID}, {alerts[1].GroupID}, {alerts[2].GroupID}, {alerts[3].GroupID}}, actual)
+}
+
+func TestListAlertGroups_AppliesFiltersWithinAccount(t *testing.T) {
+	f := newFixture(t)
+	other := f.addAccount("other@example.test", "Static Orchard")
+	other.insertAlert(other.release, model.PlatformDeezer)
+	own, second := f.insertAlert(f.release, model.PlatformDeezer), f.insertSecondArtistAlert()
+	f.updateAlert(own.ID, object{"state": "resolved"})
+	tests := map[string][]string{
+		"":                        {second.GroupID, own.GroupID},
+		"artistId=" + f.artist.ID: {own.GroupID},
+		"state=open":              {second.GroupID},
+		"type=detail_change":      {},
+	}
+
+	for query, expectedIDs := range tests {
+		assert.Equal(t, [][]string{expectedIDs}, f.listIDsByPage("/alert-groups?"+query), query)
+	}
+}
+
+func TestListAlertGroups_TakedownEverywhereIsOneRow(t *testing.T) {
+	f := newFixture(t)
+	f.detectScenario(fakeplatform.ScenarioTakedown, fakeplatform.AllPlatforms)
+
+	group := f.getOnlyAlertGroup()
+
+	assert.Equal(t, 8, group.AlertCount)
+	assert.Equal(t, model.AllPlatforms, group.Platforms)
+	assert.Equal(t, 1, f.getArtist().OpenAlertCount)
+}
+
+func TestGetAlertGroup_AdviceNamesDistributor(t *testing.T) {
+	f := newFixture(t)
+	f.updateArtist(object{"distributorId": "cdbaby"})
+	f.detectScenario(fakeplatform.ScenarioTakedown, model.PlatformDeezer)
+
+	group := decodeBody[contract.AlertGroup](f.get("/alert-groups/" + f.getOnlyAlertGroup().ID))
+
+	assert.Contains(t, group.Advice, "CD Baby")
+}
+
+func TestUpdateAlertGroup_AppliesToEveryAlert(t *testing.T) {
+	f := newFixture(t)
+	f.detectScenario(fakeplatform.ScenarioTakedown, fakeplatform.AllPlatforms)
+
+	changes := object{"state": "dismissed", "readAt": f.getTime()}
+	group := decodeBody[contract.AlertGroup](f.patch("/alert-groups/"+f.getOnlyAlertGroup().ID, changes))
+
+	assert.Equal(t, model.AlertDismissed, group.State)
+	assert.Equal(t, 8, f.countRows("alerts WHERE state = 'dismissed' AND read_at IS NOT NULL"))
+}
+
+func TestUpdateAlertGroup_LeavesHiddenAlertOpen(t *testing.T) {
+	f := newFixture(t)
+	f.detectScenario(fakeplatform.ScenarioTakedown, fakeplatform.AllPlatforms)
+	f.turnDeezerOff()
+
+	f.patch("/alert-groups/"+f.getOnlyAlertGroup().ID, object{"state": "dismissed"}).requireSuccess()
+
+	assert.Equal(t, 1, f.countRows("alerts WHERE state = 'open' AND platform = 'deezer'"))
+}
