@@ -5,6 +5,8 @@ import type { FakeServices } from './fakes/createFakeServices';
 
 /** Long enough for storage reads, fake responses and the renders that follow them. */
 const SETTLE_TIME_MS = 50;
+/** React renders once per `act`, and a launch is a chain of renders that each start a request. */
+const RENDER_PASS_COUNT = 10;
 
 /**
  * Launches the whole app with its real navigation.
@@ -27,7 +29,11 @@ export async function restartApp(services: FakeServices, path?: string) {
 }
 
 export async function advanceTime(durationMs = SETTLE_TIME_MS) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  for (let pass = 0; pass < RENDER_PASS_COUNT; pass++) {
+    await act(() =>
+      jest.advanceTimersByTimeAsync(durationMs / RENDER_PASS_COUNT),
+    );
+  }
 }
 
 export async function setHasNetwork(
