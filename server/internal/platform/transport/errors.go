@@ -20,6 +20,9 @@ const MaxPageCount = 200
 // ErrTooManyPages means that a list had not ended after MaxPageCount pages.
 var ErrTooManyPages = NewError(model.ReasonInvalidResponse, "list has more than %d pages", MaxPageCount)
 
+// ErrNamesRequired means that a query has only a UPC, which the platform cannot search for.
+var ErrNamesRequired = NewError(model.ReasonUnverifiable, "lookup needs the artist's name and the release's title")
+
 var queryStringPattern = regexp.MustCompile(`\?[^"]*`)
 
 // Error is a failure that makes a lookup inconclusive.

@@ -102,5 +102,5 @@ func (client *Client) extendPause(ctx context.Context, reason model.UnknownReaso
 	if current.Until.After(until) {
 		return nil
 	}
-	return client.StoreValue(ctx, pauseKey, pause{Until: until, Reason: reason}, duration)
+	return client.StoreValue(ctx, pauseKey, pause{Until: until, Reason: reason}, maxPause)
 }
