@@ -72,7 +72,7 @@ func (source source) FindAlbumIDsByISRC(ctx context.Context, _ string, isrc mode
 		return nil, err
 	}
 	albumIDs := lo.UniqMap(tracks, func(item track, _ int) string { return item.Album.ID })
-	if slices.Contains(albumIDs, "") {
+	if slices.Contains(albumIDs, "") || (len(results) > 0 && len(albumIDs) == 0) {
 		return nil, albumlookup.NewShapeError("album.id")
 	}
 	return albumIDs, nil

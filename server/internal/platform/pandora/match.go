@@ -2,7 +2,6 @@ package pandora
 
 import (
 	"cmp"
-	"regexp"
 	"slices"
 
 	"github.com/samber/lo"
@@ -12,27 +11,20 @@ import (
 	"stillspin.app/server/internal/platform/titlematch"
 )
 
-// formatLabelPattern matches a label such as " (Single)" after an album's name.
-var formatLabelPattern = regexp.MustCompile(`(?i)( \((single|ep|explicit)\))+$`)
-
 // selectMatches returns the unclaimed albums that can be the release. Those on the
 // artist's profile come first, then those with the nearest track count.
 func (observer *observer) selectMatches(albums []*entity, query platform.ReleaseQuery) []*entity {
 	trackCount := cmp.Or(lo.FromPtr(query.StoredEdition).TrackCount, len(query.Recordings))
-	titleKeys := []string{getTitleKey(query.Title), getTitleKey(lo.FromPtr(query.StoredEdition).Title)}
+	titleKeys := []string{titlematch.GetKey(query.Title), titlematch.GetKey(lo.FromPtr(query.StoredEdition).Title)}
 	matches := lo.Filter(albums, func(album *entity, _ int) bool {
 		hasSameLength := trackCount == 0 || titlematch.IsSimilarLength(album.TrackCount, trackCount)
-		return hasSameLength && slices.Contains(titleKeys, getTitleKey(album.Name)) &&
+		return hasSameLength && slices.Contains(titleKeys, titlematch.GetKey(album.Name)) &&
 			!slices.Contains(observer.claimedIDs, album.ID) && !observer.isNamesakeSingle(album)
 	})
 
 	getDifference := func(album *entity) int { return max(album.TrackCount-trackCount, trackCount-album.TrackCount) }
 	slices.SortStableFunc(matches, func(a, b *entity) int { return getDifference(a) - getDifference(b) })
 	return slices.Concat(lo.FilterReject(matches, func(album *entity, _ int) bool { return observer.isOnProfile(album) }))
-}
-
-func getTitleKey(title string) string {
-	return titlematch.GetKey(formatLabelPattern.ReplaceAllString(title, ""))
 }
 
 func (observer *observer) isOnProfile(album *entity) bool {
@@ -48,4 +40,10 @@ func (observer *observer) creditsArtist(album *entity) bool {
 func (observer *observer) isNamesakeSingle(album *entity) bool {
 	isNamesake := model.IsSameText(album.Artist.Name, observer.request.ArtistName) && !observer.isOnProfile(album)
 	return album.TrackCount == 1 && isNamesake && len(observer.request.ProfileIDs) > 0
+}
+
+// isAmbiguous reports whether only the artist's profile ID could decide between matches.
+func (observer *observer) isAmbiguous(matches []*entity) bool {
+	artistIDs := lo.UniqMap(matches, func(album *entity, _ int) string { return album.Artist.ID })
+	return len(observer.request.ProfileIDs) == 0 && len(artistIDs) > 1
 }

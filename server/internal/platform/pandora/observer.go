@@ -15,6 +15,8 @@ import (
 
 const supportedMarket = "US"
 
+var errAmbiguous = transport.NewError(model.ReasonProfileRequired, "several artists of this name have an album with this title")
+
 // observer holds the state of one Observe call.
 type observer struct {
 	client  *Client
@@ -73,6 +75,9 @@ func (observer *observer) lookUpRelease(ctx context.Context, query platform.Rele
 	if len(albums) == 0 && searchErr != nil {
 		return transport.NewInconclusiveLookup(searchErr)
 	}
+	if query.StoredEdition == nil && observer.isAmbiguous(albums) {
+		return transport.NewInconclusiveLookup(errAmbiguous)
+	}
 	if len(albums) > 0 {
 		observer.claimedIDs = append(observer.claimedIDs, albums[0].ID)
 	}
@@ -94,6 +99,9 @@ func (observer *observer) recheckStoredAlbum(ctx context.Context, query platform
 
 // findAlbums starts with the search for the artist's name, which serves all releases at once.
 func (observer *observer) findAlbums(ctx context.Context, query platform.ReleaseQuery) ([]*entity, error) {
+	if observer.request.ArtistName == "" || query.Title == "" {
+		return nil, transport.ErrNamesRequired
+	}
 	byArtist := observer.searchArtistAlbums(ctx)
 	matches := observer.selectMatches(byArtist.albums, query)
 	if byArtist.err != nil || (len(matches) > 0 && !query.FindOtherEditions) {

@@ -15,9 +15,10 @@ import (
 
 const (
 	// The selections name documented fields only, because an unknown field fails the whole query.
-	albumFields  = "id ... on Album { name trackCount artist { id name } }"
-	artistFields = "id ... on Artist { name }"
-	pageSize     = 50
+	albumFields            = "id ... on Album { name trackCount artist { id name } }"
+	artistFields           = "id ... on Artist { name }"
+	pageSize               = 50
+	maxIrrelevantPageCount = 2
 	// entityBatchSize is low because the maximum is undocumented.
 	entityBatchSize = 20
 )
@@ -63,10 +64,10 @@ func (client *Client) getAlbumBatch(ctx context.Context, albumIDs []string) (map
 }
 
 // searchAlbums returns the relevant results. Results need not contain text and have no
-// documented end, so the first page without a relevant one ends the search too.
+// documented end, so maxIrrelevantPageCount pages without a relevant one end the search too.
 func (client *Client) searchAlbums(ctx context.Context, text string, isRelevant func(*entity) bool) ([]*entity, error) {
 	var albums []*entity
-	cursor := ""
+	cursor, irrelevantPageCount := "", 0
 	for range transport.MaxPageCount {
 		pagination := fmt.Sprintf("limit: %d", pageSize)
 		if cursor != "" {
@@ -82,7 +83,11 @@ func (client *Client) searchAlbums(ctx context.Context, text string, isRelevant 
 		}
 		relevantAlbums := lo.Filter(page.Items, func(item *entity, _ int) bool { return isRelevant(item) })
 		albums = append(albums, relevantAlbums...)
-		if len(relevantAlbums) == 0 || page.Cursor == "" || page.Cursor == cursor {
+		if len(relevantAlbums) == 0 {
+			irrelevantPageCount++
+		}
+		isLastPage := len(page.Items) == 0 || page.Cursor == "" || page.Cursor == cursor
+		if isLastPage || irrelevantPageCount == maxIrrelevantPageCount {
 			return albums, nil
 		}
 		cursor = page.Cursor

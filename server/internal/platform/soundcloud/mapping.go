@@ -87,6 +87,7 @@ func (observer *observer) buildEdition(tracks []track, previous model.Edition) m
 	if list, hasPlaylist := observer.content.findPlaylist(edition.ID); hasPlaylist {
 		edition.URL, edition.Title, edition.UPC = list.getPublicURL(), list.Title, list.getUPC()
 		edition.Date = cmp.Or(list.getDate(), edition.Date)
+		edition.TrackCount = max(list.TrackCount, edition.TrackCount)
 	} else if len(tracks) == 1 && previous.TrackCount <= 1 {
 		edition.Title = tracks[0].Title
 	}

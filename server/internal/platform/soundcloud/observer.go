@@ -45,6 +45,9 @@ func (observer *observer) lookUpRelease(ctx context.Context, query platform.Rele
 	if listing == nil {
 		listing = observer.findListing(query)
 	}
+	if listing == nil && query.Title == "" && len(query.Recordings) == 0 {
+		return transport.NewInconclusiveLookup(transport.ErrNamesRequired)
+	}
 	if listing == nil && query.StoredEdition == nil && len(observer.request.ProfileIDs) == 0 {
 		return transport.NewInconclusiveLookup(errProfileRequired)
 	}

@@ -28,7 +28,7 @@ func (observer *observer) refreshEdition(ctx context.Context, query platform.Rel
 	tracks, goneTracks = observer.replaceGoneTracks(query, tracks, goneTracks)
 	edition := observer.buildEdition(tracks, stored)
 	edition.Tracks = append(edition.Tracks, goneTracks...)
-	edition.TrackCount = len(edition.Tracks)
+	edition.TrackCount = max(edition.TrackCount, len(edition.Tracks))
 	return &edition, nil
 }
 

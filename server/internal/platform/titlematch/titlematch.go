@@ -14,13 +14,15 @@ import (
 
 var (
 	featuredArtistPattern  = regexp.MustCompile(` [(\[](feat\.?|ft\.?|featuring|with) [^)\]]*[)\]]| (feat\.|ft\.|featuring) [^(\[-]*`)
+	formatLabelPattern     = regexp.MustCompile(`( \((single|ep|explicit)\))+$`)
 	artistSeparatorPattern = regexp.MustCompile(`, | (&|x|feat\.|ft\.|featuring) `)
 )
 
-// GetKey returns the comparison key of a title. It ignores punctuation and featured
-// artists, which stores write differently: "Song - Live" equals "Song (feat. A) [Live]".
+// GetKey returns the comparison key of a title. It ignores punctuation, featured artists and
+// format labels, which stores write differently: "Song - Live" equals "Song (feat. A) [Live]".
 func GetKey(title string) string {
-	text := featuredArtistPattern.ReplaceAllString(model.NormalizeText(title), " ")
+	text := formatLabelPattern.ReplaceAllString(model.NormalizeText(title), "")
+	text = featuredArtistPattern.ReplaceAllString(text, " ")
 	words := strings.FieldsFunc(text, func(r rune) bool { return unicode.IsSpace(r) || unicode.IsPunct(r) })
 	return cmp.Or(strings.Join(words, " "), text)
 }

@@ -29,6 +29,9 @@ func (observer *observer) findEditions(ctx context.Context, query platform.Relea
 // discoverEditions looks for a release that has never been found. It searches when the
 // uploads lack it, because Art Tracks can be filed under a shared or a collaborator's channel.
 func (observer *observer) discoverEditions(ctx context.Context, query platform.ReleaseQuery) ([]model.Edition, error) {
+	if query.Title == "" {
+		return nil, transport.ErrNamesRequired
+	}
 	uploads, listedChannelIDs, err := observer.listUploads(ctx, observer.channelIDs)
 	if editions := observer.matchEditions(uploads, query); len(editions) > 0 || err != nil {
 		return editions, err

@@ -1,0 +1,112 @@
+package amazon_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"stillspin.app/server/dev/fakeplatform"
+	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/platform"
+	"stillspin.app/server/internal/platform/platformtest"
+)
+
+const (
+	storedAlbumID   = "B0064UPU4G"
+	storedAlbumPath = "/v1/albums/" + storedAlbumID
+	searchPath      = "/v1/search/tracks"
+	notFoundBody    = `{"error":{"status":"404","code":"RESOURCE_NOT_FOUND"}}`
+)
+
+// newStoredRequest returns a request for an album that the fake platform does not have.
+func newStoredRequest(fixture *platformtest.Fixture) platform.Request {
+	request := fixture.NewRequest(fakeplatform.GenerateRelease(platformtest.ArtistName, 77, 1))
+	request.Releases[0].StoredEdition = &model.Edition{ID: storedAlbumID}
+	return request
+}
+
+func TestObserve_OnlyANotFoundCodeIsAMiss(t *testing.T) {
+	cases := []struct {
+		name     string
+		status   int
+		body     string
+		expected model.Outcome
+	}{
+		{"not-found code", http.StatusNotFound, notFoundBody, model.OutcomeAbsent},
+		{"404 from a gateway", http.StatusNotFound, `{"message":"Not Found"}`, model.OutcomeInconclusive},
+		{"null album", http.StatusOK, `{"data":{"album":null}}`, model.OutcomeInconclusive},
+		{"no market list", http.StatusOK, `{"data":{"album":{"id":"B0064UPU4G","title":"Glass"}}}`, model.OutcomeInconclusive},
+	}
+	for _, testCase := range cases {
+		t.Run(testCase.name, func(t *testing.T) {
+			fixture := platformtest.NewFixture(t, adapter)
+			fixture.StubStatus(storedAlbumPath, testCase.status, testCase.body)
+
+			assert.Equal(t, testCase.expected, fixture.LookUp(newStoredRequest(fixture)).Outcome)
+		})
+	}
+}
+
+func TestObserve_MissNeedsACompleteSearch(t *testing.T) {
+	bodies := []string{`{"data":{"searchTracks":null}}`, `{"data":{"searchTracks":{}}}`, `{"data":{"searchTracks":{"edges":[],"pageInfo":{"hasNextPage":true}}}}`}
+	for _, body := range bodies {
+		t.Run(body, func(t *testing.T) {
+			fixture := platformtest.NewFixture(t, adapter)
+			fixture.Stub(searchPath, body)
+
+			platformtest.RequireInconclusive(t, fixture.LookUp(newStoredRequest(fixture)))
+		})
+	}
+}
+
+func TestObserve_SearchResultsWithoutDetailsAreInconclusive(t *testing.T) {
+	fixture := platformtest.NewFixture(t, adapter)
+	fixture.Stub("/v1/tracks", `{"data":{"tracks":[null]}}`)
+
+	platformtest.RequireInconclusive(t, fixture.LookUp(fixture.NewRequest(fixture.PublishRelease(1))))
+}
+
+func TestObserve_ReadsAlbumsSinglyWhenTheBatchHasNone(t *testing.T) {
+	for status, body := range map[int]string{http.StatusNotFound: notFoundBody, http.StatusOK: `{"data":{"albumList":[]}}`} {
+		t.Run(body, func(t *testing.T) {
+			fixture := platformtest.NewFixture(t, adapter)
+			request := fixture.NewRepeatRequest(fixture.PublishReleases(2, 1)...)
+			fixture.StubStatus("/v1/albums/", status, body)
+
+			platformtest.RequireFound(t, fixture.LookUp(request))
+		})
+	}
+}
+
+func TestObserve_LongerEditionDoesNotReplaceARemovedAlbum(t *testing.T) {
+	fixture := platformtest.NewFixture(t, adapter)
+	request := fixture.NewRepeatRequest(fixture.PublishRelease(4))
+	fixture.Platforms.Publish(fakeplatform.GenerateRelease(platformtest.ArtistName, 1, 5))
+
+	platformtest.RequireAbsent(t, fixture.LookUp(request))
+}
+
+func TestObserve_FirstLookupAcceptsABonusTrack(t *testing.T) {
+	fixture := platformtest.NewFixture(t, adapter)
+	fixture.PublishRelease(5)
+
+	lookup := fixture.LookUp(fixture.NewRequest(fakeplatform.GenerateRelease(platformtest.ArtistName, 1, 4)))
+
+	assert.Equal(t, model.MatchedByISRC, platformtest.RequireFound(t, lookup).MatchedBy)
+}
+
+func TestObserve_NormalizesTitleAndISRC(t *testing.T) {
+	fixture := platformtest.NewFixture(t, adapter)
+	fixture.Stub(storedAlbumPath, `{"data":{"album":{"id":"B0064UPU4G","title":"Glass [Explicit]","trackCount":1.0,"availableMarkets":[{"id":"US"}],"tracks":[{"id":"B1"}]}}}`)
+	fixture.Stub("/v1/tracks", `{"data":{"tracks":[{"id":"B1","isrc":"qzg000001001"}]}}`)
+
+	edition := platformtest.RequireFound(t, fixture.LookUp(newStoredRequest(fixture)))
+
+	assert.Equal(t, "Glass", edition.Title)
+	assert.Equal(t, []model.ISRC{"QZG000001001"}, edition.ISRCs())
+}
+
+func TestClient_IsNoImportSource(t *testing.T) {
+	assert.NotImplements(t, (*platform.EditionFinder)(nil), platformtest.NewFixture(t, adapter).Client)
+}

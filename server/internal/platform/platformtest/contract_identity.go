@@ -1,0 +1,86 @@
+package platformtest
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"stillspin.app/server/dev/fakeplatform"
+	"stillspin.app/server/internal/model"
+)
+
+func (contract Contract) testSingleBesideAlbum(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	single, album := fixture.PublishSingleAndAlbum()
+
+	lookups := fixture.Observe(fixture.NewRequest(single, album)).Lookups
+
+	assert.Equal(t, 1, RequireFound(t, lookups[string(single.UPC)]).TrackCount)
+	assert.Equal(t, 4, RequireFound(t, lookups[string(album.UPC)]).TrackCount)
+}
+
+// testTakedownBesideSharedRecording requests only the removed release, as "Check now" does.
+func (contract Contract) testTakedownBesideSharedRecording(t *testing.T) {
+	for index, name := range []string{"single", "album"} {
+		t.Run(name, func(t *testing.T) {
+			fixture := NewFixture(t, contract.Adapter)
+			single, album := fixture.PublishSingleAndAlbum()
+			request := fixture.NewRepeatRequest(single, album)
+			request.Releases = request.Releases[index : index+1]
+			fixture.Apply(fakeplatform.ScenarioTakedown, []fakeplatform.Release{single, album}[index])
+
+			RequireAbsent(t, fixture.LookUp(request))
+		})
+	}
+}
+
+func (contract Contract) testStrangerWithSameTitle(t *testing.T) {
+	for _, strangerName := range []string{"Other Artist", ArtistName} {
+		t.Run(strangerName, func(t *testing.T) {
+			fixture := NewFixture(t, contract.Adapter)
+			release := fixture.PublishRelease(1)
+			request := fixture.NewRepeatRequest(release)
+			foreignRelease := fakeplatform.GenerateRelease(strangerName, 77, 1)
+			foreignRelease.Title, foreignRelease.Tracks[0].Title = release.Title, release.Tracks[0].Title
+			fixture.Platforms.Publish(foreignRelease, contract.Platform)
+			fixture.Apply(fakeplatform.ScenarioNamesakeProfile, foreignRelease)
+			fixture.Apply(fakeplatform.ScenarioTakedown, release)
+
+			RequireAbsent(t, fixture.LookUp(request))
+			RequireAbsent(t, fixture.LookUp(fixture.NewRequest(release)))
+		})
+	}
+}
+
+func (contract Contract) testNamesakeProfile(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	release := fixture.PublishRelease(2)
+	request := fixture.NewRepeatRequest(release)
+	fixture.Apply(fakeplatform.ScenarioNamesakeProfile, release)
+
+	edition := RequireFound(t, fixture.LookUp(request))
+
+	assert.Equal(t, []string{fixture.Catalog.EnsureNamesakeProfile(ArtistName).ID}, ListProfileIDs(edition))
+}
+
+func (contract Contract) testLookupWithoutProfile(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	request := fixture.NewRequest(fixture.PublishRelease(2))
+	request.ProfileIDs = nil
+
+	edition := RequireFound(t, fixture.LookUp(request))
+
+	require.Equal(t, []string{fixture.ProfileID()}, ListProfileIDs(edition))
+	assert.Equal(t, ArtistName, edition.Profiles[0].Name)
+}
+
+func (contract Contract) testLookupWithOnlyUPC(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+
+	lookup := fixture.LookUp(fixture.NewRequest(fakeplatform.Release{UPC: fixture.PublishRelease(2).UPC}))
+	unknownLookup := fixture.LookUp(fixture.NewRequest(fakeplatform.Release{UPC: "036000291452"}))
+
+	assert.NotEqual(t, model.OutcomeAbsent, lookup.Outcome)
+	assert.Equal(t, fixture.Client.Capabilities().HasUPC, unknownLookup.Outcome == model.OutcomeAbsent)
+}
