@@ -4,16 +4,25 @@ package main
 import (
 	"context"
 	"encoding/json"
+	"fmt"
+	"log/slog"
 	"os"
 	"os/signal"
 	"syscall"
 
-	"github.com/gin-gonic/gin"
+	"github.com/redis/go-redis/v9"
 	"github.com/spf13/cobra"
 )
 
+// redisLogger keeps go-redis's retry messages out of the log at the default level. Callers report the final error.
+type redisLogger struct{}
+
+func (redisLogger) Printf(ctx context.Context, format string, arguments ...any) {
+	slog.DebugContext(ctx, fmt.Sprintf(format, arguments...))
+}
+
 func main() {
-	gin.SetMode(gin.ReleaseMode)
+	redis.SetLogger(redisLogger{})
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	// A second signal ends a graceful shutdown immediately.
 	context.AfterFunc(ctx, stop)

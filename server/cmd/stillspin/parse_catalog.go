@@ -1,7 +1,6 @@
 package main
 
 import (
-	"encoding/json"
 	"os"
 
 	"github.com/spf13/cobra"
@@ -11,11 +10,10 @@ import (
 
 func newParseCatalogCommand() *cobra.Command {
 	return &cobra.Command{
-		Use:          "parse-catalog FILE",
-		Short:        "Print the releases and row errors that an import reads from a file",
-		Args:         cobra.ExactArgs(1),
-		SilenceUsage: true,
-		RunE:         runParseCatalog,
+		Use:   "parse-catalog FILE",
+		Short: "Print the releases and row errors that an import reads from a file",
+		Args:  cobra.ExactArgs(1),
+		RunE:  runParseCatalog,
 	}
 }
 
@@ -29,8 +27,5 @@ func runParseCatalog(command *cobra.Command, arguments []string) error {
 	if err != nil {
 		return err
 	}
-	encoder := json.NewEncoder(command.OutOrStdout())
-	encoder.SetIndent("", "  ")
-	encoder.SetEscapeHTML(false)
-	return encoder.Encode(catalog)
+	return printJSON(command, catalog)
 }

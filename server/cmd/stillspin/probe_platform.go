@@ -118,7 +118,11 @@ func buildProbeRequest(flags probeFlags) (platform.Request, error) {
 	for _, text := range flags.isrcs {
 		isrc, isrcErr := model.ParseISRC(text)
 		err = errors.Join(err, isrcErr)
-		query.Recordings = append(query.Recordings, model.Recording{Title: flags.title, ISRC: isrc})
+		query.Recordings = append(query.Recordings, model.Recording{ISRC: isrc})
+	}
+	// Only a single's track shares the release's title.
+	if len(query.Recordings) == 1 {
+		query.Recordings[0].Title = flags.title
 	}
 	return platform.Request{
 		Market:     strings.ToUpper(flags.market),

@@ -32,7 +32,6 @@ func ListEvidence(alert model.Alert) []EvidenceRow {
 			{Label: "Credited to", Value: CollapseWhitespace(evidence.FoundArtistName), URL: evidence.FoundProfileURL},
 			{Label: "UPC", Value: string(evidence.FoundUPC)},
 		},
-		lo.Map(evidence.Recordings, describeRecording),
 		listTimeRows(alert),
 	)
 	if evidence.Market != "" {
@@ -50,6 +49,8 @@ func ListEvidence(alert model.Alert) []EvidenceRow {
 	if evidence.URL != "" {
 		rows = append(rows, EvidenceRow{Label: "Release page", Value: "Open on " + platformName, URL: evidence.URL})
 	}
+	// Tracks come last, because an email shortens a long list from its end.
+	rows = append(rows, lo.Map(evidence.Recordings, describeRecording)...)
 	return slices.DeleteFunc(rows, func(row EvidenceRow) bool { return row.Value == "" })
 }
 

@@ -38,6 +38,8 @@ type Options struct {
 	ImageTransport http.RoundTripper
 	// PlatformTransport's zero value selects the production delays. Open sets its Redis.
 	PlatformTransport transport.Options
+	// FrameOrigins can show the website in a frame.
+	FrameOrigins []string
 }
 
 // App holds one process's connections and services.

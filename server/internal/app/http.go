@@ -39,7 +39,8 @@ func (app *App) NewHandler(middleware ...gin.HandlerFunc) (http.Handler, error) 
 	}
 	app.Covers.RegisterRoutes(engine, log)
 	website.Register(engine, website.Config{
-		PublicURL: app.settings.PublicURL, Secret: []byte(app.settings.SecretKey), SupportEmail: app.settings.SupportEmail,
+		PublicURL: app.settings.PublicURL, Secret: []byte(app.settings.SecretKey),
+		SupportEmail: app.settings.SupportEmail, FrameOrigins: app.options.FrameOrigins,
 	}, website.Dependencies{
 		Store: app.Store, Auth: app.auth, Accounts: app.Accounts, Triage: app.Triage,
 		Catalog: app.catalog, Imports: app.imports, Covers: app.Covers, Now: now, Log: log,

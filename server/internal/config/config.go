@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"net/url"
 	"strings"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 
@@ -55,7 +56,13 @@ func Load(environment []string) (Config, error) {
 	config.PublicURL = strings.TrimSuffix(config.PublicURL, "/")
 	config.Auth.PublicURL = config.PublicURL
 	config.Auth.Secret = config.SecretKey
-	return config, errors.Join(validatePublicURL(config.PublicURL), validateSecretKey(config.SecretKey))
+	return config, errors.Join(
+		validatePublicURL(config.PublicURL),
+		validateSecretKey(config.SecretKey),
+		validatePositive("CHECK_INTERVAL", config.Check.Interval),
+		validatePositive("CONFIRMATION_DELAY", config.Check.ConfirmationDelay),
+		validatePositive("DATABASE_MAX_CONNECTIONS", config.Database.MaxConnectionCount),
+	)
 }
 
 // Parse reads one group of settings, for a command that needs no others.
@@ -86,6 +93,13 @@ func validatePublicURL(publicURL string) error {
 func validateSecretKey(secretKey string) error {
 	if len(secretKey) < minSecretKeyBytes {
 		return fmt.Errorf("SECRET_KEY has %d bytes, expected at least %d", len(secretKey), minSecretKeyBytes)
+	}
+	return nil
+}
+
+func validatePositive[Number int | time.Duration](variableName string, value Number) error {
+	if value <= 0 {
+		return fmt.Errorf("%s is %v, expected a positive value", variableName, value)
 	}
 	return nil
 }

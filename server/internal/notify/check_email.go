@@ -89,7 +89,7 @@ func buildSection(publicURL string, artist model.Artist, item digestItem) emailS
 	if item.IsProblem {
 		section.Label = alerttext.GetTypeLabel(item.Group.Type) + " · " + alerttext.GetSeverityLabel(item.Group.Severity)
 		section.Tone = lo.Ternary(item.Group.Severity == model.SeverityHigh, "danger", "warning")
-		section.Advice = alerttext.GetAdvice(item.Group, reference.GetDistributorName(item.getDistributorID(artist)))
+		section.Advice = alerttext.GetAdvice(item.Group, reference.GetGroupDistributorName(item.Group, artist.DistributorID))
 	}
 	heading, rows := listSectionRows(item)
 	section.RowsHeading = heading

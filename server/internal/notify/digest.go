@@ -1,7 +1,6 @@
 package notify
 
 import (
-	"cmp"
 	"context"
 	"slices"
 
@@ -96,8 +95,4 @@ func buildLaunchItem(release model.Release, _ int) digestItem {
 
 func (item digestItem) isLaunch() bool {
 	return len(item.Alerts) == 0
-}
-
-func (item digestItem) getDistributorID(artist model.Artist) *string {
-	return cmp.Or(lo.FromPtr(item.Release).DistributorID, artist.DistributorID)
 }
