@@ -9,15 +9,12 @@ import (
 	"os/signal"
 	"syscall"
 
-	"github.com/gin-gonic/gin"
-
 	"stillspin.app/server/dev/devserver"
 	"stillspin.app/server/dev/seed"
 	"stillspin.app/server/internal/config"
 )
 
 func main() {
-	gin.SetMode(gin.ReleaseMode)
 	if err := runServer(); err != nil {
 		fmt.Fprintln(os.Stderr, "Error:", err)
 		os.Exit(1)
@@ -31,6 +28,7 @@ func runServer() error {
 	if err != nil {
 		return err
 	}
+	fmt.Println("Starting the server. Seeding a new database takes a few seconds.")
 	return devserver.Run(ctx, settings, printAddresses)
 }
 

@@ -17,6 +17,7 @@ import (
 const (
 	maintenanceDatabaseName = "postgres"
 	unknownDatabaseCode     = "3D000"
+	lockNotAvailableCode    = "55P03"
 )
 
 const createStandInTablesSQL = `
@@ -66,7 +67,7 @@ func (database *Database) Close() {
 
 func acquireSession(ctx context.Context, pool *pgxpool.Pool) (*pgxpool.Conn, error) {
 	session, err := pool.Acquire(ctx)
-	if pgError, isPgError := errors.AsType[*pgconn.PgError](err); !isPgError || pgError.Code != unknownDatabaseCode {
+	if !hasErrorCode(err, unknownDatabaseCode) {
 		return session, err
 	}
 	if err := createDatabase(ctx, pool.Config().ConnConfig); err != nil {
@@ -105,4 +106,9 @@ func (database *Database) claimSchema(ctx context.Context) error {
 	}
 	_, err = database.session.Exec(ctx, createStandInTablesSQL)
 	return err
+}
+
+func hasErrorCode(err error, code string) bool {
+	pgError, isPgError := errors.AsType[*pgconn.PgError](err)
+	return isPgError && pgError.Code == code
 }

@@ -4,10 +4,13 @@ import (
 	"context"
 	"fmt"
 	"strings"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/samber/lo"
 )
+
+const lockRetryDelay = 5 * time.Millisecond
 
 // DeleteAllRows empties every table except the migration history.
 func (database *Database) DeleteAllRows(ctx context.Context) error {
@@ -35,8 +38,15 @@ func (database *Database) RestoreSnapshot(ctx context.Context) error {
 	// end of a statement, so one statement can fill the tables in any order.
 	deletions := database.formatPerTable("DELETE FROM %s", "; ")
 	insertions := database.formatPerTable("restored_%[1]s AS (INSERT INTO %[1]s TABLE snapshot_%[1]s)", ", ")
-	_, err := database.session.Exec(ctx, deletions+"; WITH "+insertions+" SELECT")
-	return err
+	// Retrying instead of waiting for a lock rules out a deadlock with a worker's transaction.
+	lock := "LOCK TABLE " + database.formatPerTable("%s", ", ") + " IN EXCLUSIVE MODE NOWAIT"
+	for {
+		_, err := database.session.Exec(ctx, lock+"; "+deletions+"; WITH "+insertions+" SELECT")
+		if !hasErrorCode(err, lockNotAvailableCode) {
+			return err
+		}
+		time.Sleep(lockRetryDelay)
+	}
 }
 
 func (database *Database) formatPerTable(format, separator string) string {

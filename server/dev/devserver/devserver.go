@@ -89,6 +89,7 @@ func (server *server) openApp(ctx context.Context, settings Settings) (*app.App,
 		Log:               server.log,
 		ImageTransport:    coverart.Transport{},
 		PlatformTransport: fakeplatform.NewTransportOptions(),
+		FrameOrigins:      previewFrameOrigins,
 	})
 }
 

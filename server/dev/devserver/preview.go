@@ -12,6 +12,9 @@ const (
 	previewCookieName = "stillspin_preview_token"
 )
 
+// The preview's in-app browser is an iframe.
+var previewFrameOrigins = []string{"http://localhost:*", "http://127.0.0.1:*"}
+
 var loopbackOriginPattern = regexp.MustCompile(`^http://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$`)
 
 // newLoopbackCORS admits a preview on any loopback port and answers other origins with 403.

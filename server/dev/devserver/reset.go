@@ -59,20 +59,21 @@ func (server *server) seedDatabase(ctx context.Context) error {
 	return nil
 }
 
-// resetState restores the seed state while no request or worker runs.
+// resetState restores the seed state while no other request runs.
 func (server *server) resetState(ctx context.Context) error {
 	server.resetLock.Lock()
 	defer server.resetLock.Unlock()
-	server.stopWorkers()
-	defer server.startWorkers()
+	defer server.fakes.inbox.Clear()
+	return errors.Join(server.closeSockets(ctx), server.restoreSeedData(ctx), server.clearPlatformLimits(ctx))
+}
 
-	server.fakes.inbox.Clear()
-	if err := errors.Join(server.closeSockets(ctx), server.clearPlatformLimits(ctx)); err != nil {
-		return err
-	}
+func (server *server) restoreSeedData(ctx context.Context) error {
 	if time.Since(server.seededAt) > snapshotLifetime {
+		server.stopWorkers()
+		defer server.startWorkers()
 		return server.seedDatabase(ctx)
 	}
+	// The workers keep running: a job whose row the snapshot lacks changes nothing.
 	if err := server.database.RestoreSnapshot(ctx); err != nil {
 		return fmt.Errorf("restore snapshot: %w", err)
 	}

@@ -20,7 +20,7 @@ var harborLanterns = artistSpec{
 		{"Slack Water", "2024-05-17", 1, "sails", "glacier"},
 		{"Foghorn Lullaby", "2023-12-01", 2, "crescent", "forest"},
 		{"The Long Pier", "2023-04-14", 8, "stairs", "blush"},
-		{"Gull Season", "2022-08-26", 1, "rays", "ember"},
+		{"Gull Season", "2022-08-26", 1, "dunes", "ember"},
 		{"Tin Roof Choir", "2022-02-04", 2, "equalizer", "graphite"},
 		{"First Crossing", "2021-06-18", 4, "arches", "mint"},
 	},

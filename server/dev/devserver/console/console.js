@@ -20,7 +20,9 @@ function postJson(path, body) {
 }
 
 function renderTemplate(name, fields) {
-  const element = getElement(`${name}-template`).content.firstElementChild.cloneNode(true);
+  const element = getElement(
+    `${name}-template`,
+  ).content.firstElementChild.cloneNode(true);
   for (const slot of element.querySelectorAll('[data-field]')) {
     slot.textContent = fields[slot.dataset.field];
   }
@@ -42,8 +44,13 @@ function replaceOptions(select, options) {
 
 async function loadArtistOptions() {
   releases = await sendRequest('/releases');
-  const namesById = new Map(releases.map(release => [release.artistId, release.artistName]));
-  replaceOptions(artistSelect, [...namesById].map(([id, name]) => new Option(name, id)));
+  const namesById = new Map(
+    releases.map(release => [release.artistId, release.artistName]),
+  );
+  replaceOptions(
+    artistSelect,
+    [...namesById].map(([id, name]) => new Option(name, id)),
+  );
   renderReleaseOptions();
 }
 
@@ -62,10 +69,14 @@ function updateReleaseDayButton() {
 
 function renderMessage(message) {
   const time = new Date(message.receivedAt).toLocaleTimeString();
-  const element = renderTemplate('message', { subject: message.subject, caption: `${message.to} · ${time}` });
+  const element = renderTemplate('message', {
+    subject: message.subject,
+    caption: `${message.to} · ${time}`,
+  });
   element.id = message.id;
   element.addEventListener('toggle', () => {
-    element.querySelector('iframe').srcdoc = `${message.html}<base target="_blank">`;
+    element.querySelector('iframe').srcdoc =
+      `${message.html}<base target="_blank">`;
   });
   return element;
 }
@@ -75,13 +86,19 @@ async function loadInbox() {
   const messages = await sendRequest('/mail');
   const messageIds = new Set(messages.map(message => message.id));
   const inbox = getElement('inbox');
-  [...inbox.children].filter(element => !messageIds.has(element.id)).forEach(element => element.remove());
-  inbox.prepend(...messages.filter(message => !getElement(message.id)).map(renderMessage));
+  [...inbox.children]
+    .filter(element => !messageIds.has(element.id))
+    .forEach(element => element.remove());
+  inbox.prepend(
+    ...messages.filter(message => !getElement(message.id)).map(renderMessage),
+  );
 }
 
 async function loadLogins() {
   const logins = await sendRequest('/logins');
-  getElement('logins').append(...logins.map(login => renderTemplate('login', login)));
+  getElement('logins').append(
+    ...logins.map(login => renderTemplate('login', login)),
+  );
 }
 
 async function loadAddresses() {

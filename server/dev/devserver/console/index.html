@@ -98,7 +98,7 @@
     <template id="message-template">
       <details name="message">
         <summary><strong data-field="subject"></strong><span class="secondary" data-field="caption"></span></summary>
-        <iframe title="Email" sandbox="allow-popups allow-popups-to-escape-sandbox"></iframe>
+        <iframe title="Email" sandbox="allow-same-origin allow-popups allow-popups-to-escape-sandbox"></iframe>
       </details>
     </template>
     <template id="link-template">
