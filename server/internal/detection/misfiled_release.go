@@ -13,10 +13,10 @@ import (
 func (e *evaluator) detectMisfiling(listing model.Listing) {
 	edition := *listing.Edition
 	alert := newListingAlert(model.KindMisfiledRelease, listing)
-	if e.creditsArtist(edition) {
-		e.findings.addEnded(alert)
-	}
 	if !e.isMisfiled(edition) {
+		if e.creditsArtist(edition) {
+			e.findings.addEnded(alert)
+		}
 		return
 	}
 	foundProfile := lo.FindOrElse(edition.Profiles, edition.Profiles[0], e.hasArtistName)
@@ -29,7 +29,7 @@ func (e *evaluator) detectMisfiling(listing model.Listing) {
 }
 
 func (e *evaluator) isMisfiled(edition model.Edition) bool {
-	if len(e.state.ArtistPlatform.Profiles) == 0 || len(edition.Profiles) == 0 || e.creditsArtist(edition) {
+	if len(e.state.ArtistPlatform.Profiles) == 0 || len(edition.Profiles) == 0 || e.includesArtistProfile(listProfileIDs(edition)) {
 		return false
 	}
 	if slices.ContainsFunc(edition.Profiles, func(profile model.Profile) bool { return profile.IsShared }) {
@@ -40,7 +40,7 @@ func (e *evaluator) isMisfiled(edition model.Edition) bool {
 	}
 	// A collaboration can be under a joint profile, or under its first artist on a
 	// platform that shows one credit. Platforms that match by UPC show them all.
-	return edition.MatchedBy == model.MatchedByUPC && !titlematch.CreditsArtist(edition.ArtistName, e.state.Artist.Name)
+	return edition.MatchedBy == model.MatchedByUPC && !e.creditsArtist(edition) && !titlematch.CreditsArtist(edition.ArtistName, e.state.Artist.Name)
 }
 
 // creditsArtist reports whether the edition or one of its tracks credits one of the artist's profiles.

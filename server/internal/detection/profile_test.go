@@ -59,13 +59,14 @@ func TestApplyObservation_ReportsListingOnAnotherProfile(t *testing.T) {
 		lookup         model.Lookup
 		expectedAlerts []string
 	}{
-		"namesake":                {buildChangedLookup(setCredit("Harbor Lanterns", namesakeProfile)), []string{"open misfiled_release"}},
-		"unrelated artist":        {buildChangedLookup(setCredit("Mira Voss", otherProfile)), []string{"open misfiled_release"}},
-		"Various Artists":         {buildChangedLookup(setCredit("Various Artists", sharedProfile)), nil},
-		"no profile shown":        {buildChangedLookup(setCredit("Harbor Lanterns")), nil},
-		"joint profile":           {buildChangedLookup(setCredit(jointProfile.Name, jointProfile)), nil},
-		"credited on a track":     {buildChangedLookup(setCredit("Mira Voss", otherProfile), creditOnTrack), nil},
-		"only first credit shown": {buildChangedLookup(setCredit("Mira Voss", otherProfile), matchByTitle), nil},
+		"namesake":                   {buildChangedLookup(setCredit("Harbor Lanterns", namesakeProfile)), []string{"open misfiled_release"}},
+		"namesake on the album only": {buildChangedLookup(setCredit("Harbor Lanterns", namesakeProfile), creditOnTrack), []string{"open misfiled_release"}},
+		"unrelated artist":           {buildChangedLookup(setCredit("Mira Voss", otherProfile)), []string{"open misfiled_release"}},
+		"Various Artists":            {buildChangedLookup(setCredit("Various Artists", sharedProfile)), nil},
+		"no profile shown":           {buildChangedLookup(setCredit("Harbor Lanterns")), nil},
+		"joint profile":              {buildChangedLookup(setCredit(jointProfile.Name, jointProfile)), nil},
+		"credited on a track":        {buildChangedLookup(setCredit("Mira Voss", otherProfile), creditOnTrack), nil},
+		"only first credit shown":    {buildChangedLookup(setCredit("Mira Voss", otherProfile), matchByTitle), nil},
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {
