@@ -6,8 +6,12 @@ export type PrefsUpdate = Schemas['PrefsUpdate'];
 export type ThemePreference = Schemas['ThemePreference'];
 export type WebPage = Schemas['WebPage'];
 
+export function countReleases({ artists }: Workspace): number {
+  return artists.reduce((sum, artist) => sum + artist.releaseCount, 0);
+}
+
 export function hasReleases(workspace: Workspace): boolean {
-  return workspace.artists.some(artist => artist.releaseCount > 0);
+  return countReleases(workspace) > 0;
 }
 
 /** Prefers the artist selected on this phone, then the account's pref, then the first artist. */

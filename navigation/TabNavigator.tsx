@@ -13,7 +13,7 @@ import { SettingsScreen } from '../components/settings/SettingsScreen';
 import { ToolsScreen } from '../components/tools/ToolsScreen';
 import { useCurrentArtist } from '../contexts/WorkspaceContext';
 import { useOfflineData } from '../hooks/useOfflineData';
-import { usePushMessages } from '../hooks/usePushMessages';
+import { usePushDelivery, usePushNavigation } from '../hooks/usePushMessages';
 import type { TabParamList } from './routes';
 
 const TAB_BAR_HEIGHT = 56;
@@ -26,7 +26,8 @@ export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
   const artist = useCurrentArtist();
   useOfflineData(artist.id);
-  usePushMessages();
+  usePushDelivery();
+  usePushNavigation();
 
   return (
     <Tab.Navigator

@@ -8,8 +8,6 @@ export interface UiState {
   currentArtistId: string | null;
   /** The user chose the read-only tabs over Finish setup. */
   hasChosenReadOnly: boolean;
-  /** The user turned push alerts on for this installation. */
-  isPushRegistered: boolean;
 }
 
 export function loadUiStore(
@@ -19,6 +17,5 @@ export function loadUiStore(
   return createPersistedStore<UiState>(storage, key, {
     currentArtistId: null,
     hasChosenReadOnly: false,
-    isPushRegistered: false,
   });
 }

@@ -14,6 +14,10 @@ export const WrappingRow = styled(Row)`
   flex-wrap: wrap;
 `;
 
+export const CenteredRow = styled(WrappingRow)`
+  justify-content: center;
+`;
+
 /** Takes the remaining space of a row or column. */
 export const Fill = styled(Column)`
   flex: 1;

@@ -40,7 +40,9 @@ export function StatusBanners({ query }: StatusBannersProps): ReactElement {
   );
 }
 
-function DataAgeBanner({ query }: StatusBannersProps): ReactElement | null {
+export function DataAgeBanner({
+  query,
+}: StatusBannersProps): ReactElement | null {
   const isOnline = useIsOnline();
   const workspaceQuery = useWorkspaceQuery();
   const { dataUpdatedAt, isRefetchError, refetch } = query?.dataUpdatedAt

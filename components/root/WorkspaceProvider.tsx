@@ -8,8 +8,10 @@ import {
 } from '../../contexts/WorkspaceContext';
 import { useWorkspaceQuery } from '../../hooks/useWorkspaceQuery';
 import { findCurrentArtist } from '../../model/workspace';
+import { CenteredRow } from '../../theme/layout';
 import { QueryFallback } from '../common/QueryFallback';
 import { HeaderBar, ScreenContainer } from '../layout/ScreenContainer';
+import { SignOutControl } from '../settings/SignOutControl';
 
 /** Renders its children once the workspace is available from the cache or the server. */
 export function WorkspaceProvider({
@@ -35,6 +37,9 @@ export function WorkspaceProvider({
       <ScreenContainer>
         <HeaderBar />
         <QueryFallback query={query} subject="your workspace" />
+        <CenteredRow>
+          <SignOutControl variant="link" />
+        </CenteredRow>
       </ScreenContainer>
     );
   }

@@ -9,6 +9,7 @@
   </head>
   <body>
     <main id="root"></main>
+    <aside id="dev-panel" aria-label="Dev panel"></aside>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -18,6 +18,7 @@ export const queryKeys = {
   moves: (artistId: string) => ['moves', { artistId }] as const,
   move: (moveId: string) => ['move', { moveId }] as const,
   passkeys: () => ['passkeys', {}] as const,
+  pushPermission: () => ['pushPermission', {}] as const,
   distributors: () => ['distributors', {}] as const,
   platforms: () => ['platforms', {}] as const,
 };

@@ -1,4 +1,4 @@
-import { workspacePlanService } from '../../services/planService';
+import { FakePushService } from '../../dev/FakePushService';
 import type { Services } from '../../services/types';
 import { buildPage } from '../fixtures/page';
 import { DISTRIBUTORS, PLATFORMS } from '../fixtures/referenceData';
@@ -9,6 +9,7 @@ import { FakeApi } from './FakeApi';
 import { FakeDatePicker } from './FakeDatePicker';
 import { FakeEventSocket } from './FakeEventSocket';
 import { FakeNetworkStatus } from './FakeNetworkStatus';
+import { FakePlanService } from './FakePlanService';
 import { FakeKeyValueStorage, FakeTokenStorage } from './FakeStorage';
 import { FakeWebView } from './FakeWebView';
 
@@ -34,13 +35,8 @@ export function createFakeServices() {
     shareSheet: { shareText: jest.fn().mockResolvedValue(undefined) },
     splashScreen: { hide: jest.fn() },
     crashReporter: { reportError: jest.fn() },
-    push: {
-      register: async () => null,
-      permission: async () => 'denied' as const,
-      onMessage: () => () => {},
-      displayMessage: async () => {},
-    },
-    plan: workspacePlanService,
+    push: new FakePushService(),
+    plan: new FakePlanService(),
     passkeys: {
       isSupported: jest.fn(() => true),
       createCredential: jest.fn(),

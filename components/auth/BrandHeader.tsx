@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { PLATFORM_CODES } from '../../model/platform';
+import { Column } from '../../theme/layout';
+import { spacing } from '../../theme/metrics';
+import { Body, Heading } from '../../theme/typography';
+import { StatusIndicator, type RimArc } from '../common/StatusIndicator';
+
+const LOGO_ARCS = PLATFORM_CODES.map((): RimArc => ({ color: 'accent' }));
+
+export function BrandHeader(): ReactElement {
+  return (
+    <Layout $gap="sm">
+      <StatusIndicator
+        accessibilityLabel="Stillspin logo"
+        color="accent"
+        arcs={LOGO_ARCS}
+        size={240}
+      />
+      <Wordmark>Stillspin</Wordmark>
+      <Tagline $color="textSecondary" $isCentered>
+        Know when your music goes missing, before your listeners do.
+      </Tagline>
+    </Layout>
+  );
+}
+
+const Layout = styled(Column)`
+  flex-grow: 1;
+  align-items: center;
+  justify-content: center;
+  padding-bottom: ${spacing.lg}px;
+`;
+
+const Wordmark = styled(Heading)`
+  font-size: 40px;
+  line-height: 48px;
+`;
+
+const Tagline = styled(Body)`
+  max-width: 280px;
+`;
