@@ -21,8 +21,6 @@ func (change correction) discardFindings(ctx context.Context, tx *store.Store, n
 	newListings := lo.FilterMap(change.before.Listings, func(previous model.Listing, _ int) (model.Listing, bool) {
 		listing := model.NewListing(change.after, previous.Platform)
 		listing.IsNotDelivered = previous.IsNotDelivered
-		// A check in progress has looked up the previous UPC, and this makes it discard that result.
-		listing.ObservedAt = &now
 		return listing, change.invalidatesListing(previous)
 	})
 	if err := tx.ReplaceListings(ctx, change.after.ID, newListings); err != nil {

@@ -27,7 +27,7 @@ func ParseLink(text string) (link.Link, error) {
 	case errors.Is(err, link.ErrShortLink):
 		return parsedLink, newLinkError("That's a short link, which doesn't say where it leads. Open it in a browser, then paste the full address from the address bar.")
 	case errors.Is(err, link.ErrPandoraToken):
-		return parsedLink, newLinkError("Pandora's links can't be looked up. Checks find your Pandora profile from your releases.")
+		return parsedLink, newLinkError("Pandora's share links can't be looked up. Checks find your Pandora profile from your releases, or you can paste its ID, such as AR:12345.")
 	case err != nil:
 		return parsedLink, newLinkError("That isn't a link to an artist or album page. Open the page, choose Share, and copy its link.")
 	default:
