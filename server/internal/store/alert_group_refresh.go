@@ -43,22 +43,37 @@ SET alert_count = summaries.alert_count, release_count = summaries.release_count
 FROM summaries
 WHERE alert_groups.id = summaries.id`
 
-// RefreshAlertGroups recomputes the summaries of groupIDs. Call it in every
-// transaction that inserts or changes their alerts.
+const refreshAlertCountsSQL = `
+UPDATE artists SET (open_alert_count, open_high_alert_count, open_takedown_count, unread_alert_count) = (
+    SELECT count(*), count(*) FILTER (WHERE severity = 'high'),
+           count(*) FILTER (WHERE type = 'takedown'), count(*) FILTER (WHERE read_at IS NULL)
+    FROM alert_groups WHERE artist_id = artists.id AND state = 'open' AND alert_count > 0
+)
+WHERE %s`
+
+// RefreshAlertGroups recomputes the summaries of groupIDs and their artists' alert
+// counts. Call it in every transaction that inserts or changes their alerts.
 func (s *Store) RefreshAlertGroups(ctx context.Context, groupIDs []string) error {
 	if len(groupIDs) == 0 {
 		return nil
 	}
-	err := s.refreshAlertGroups(ctx, "alert_groups.id = ANY(?)", formatIDArray(groupIDs))
+	const groupCondition = "alert_groups.id = ANY(?)"
+	const artistCondition = "artists.id IN (SELECT artist_id FROM alert_groups WHERE " + groupCondition + ")"
+	err := s.refreshAlertGroups(ctx, groupCondition, artistCondition, formatIDArray(groupIDs))
 	return wrapError(err, "refresh %d alert groups", len(groupIDs))
 }
 
-// RefreshArtistAlertGroups recomputes every summary of an artist. Call it after a
-// change of monitored platforms or the removal of a release.
+// RefreshArtistAlertGroups recomputes an artist's alert counts and every summary. Call
+// it after a change of monitored platforms or the removal of a release.
 func (s *Store) RefreshArtistAlertGroups(ctx context.Context, artistID string) error {
-	return wrapError(s.refreshAlertGroups(ctx, "alert_groups.artist_id = ?", artistID), "refresh alert groups of artist %s", artistID)
+	err := s.refreshAlertGroups(ctx, "alert_groups.artist_id = ?", "artists.id = ?", artistID)
+	return wrapError(err, "refresh alert groups of artist %s", artistID)
 }
 
-func (s *Store) refreshAlertGroups(ctx context.Context, condition string, value any) error {
-	return s.db.WithContext(ctx).Exec(fmt.Sprintf(refreshAlertGroupsSQL, condition), value, value).Error
+// refreshAlertGroups binds value to the single parameter of both conditions.
+func (s *Store) refreshAlertGroups(ctx context.Context, groupCondition, artistCondition, value string) error {
+	if err := s.db.WithContext(ctx).Exec(fmt.Sprintf(refreshAlertGroupsSQL, groupCondition), value, value).Error; err != nil {
+		return err
+	}
+	return s.db.WithContext(ctx).Exec(fmt.Sprintf(refreshAlertCountsSQL, artistCondition), value).Error
 }

@@ -20,6 +20,7 @@ var (
 
 // alertGroupFixture holds two alerts of one group, which a test changes before it inserts them.
 type alertGroupFixture struct {
+	databaseURL               string
 	database                  *store.Store
 	artist                    model.Artist
 	spotifyAlert, deezerAlert model.Alert
@@ -28,7 +29,8 @@ type alertGroupFixture struct {
 func newAlertGroupFixture(t *testing.T) *alertGroupFixture {
 	t.Helper()
 	t.Parallel()
-	f := &alertGroupFixture{database: storetest.NewStore(t)}
+	f := &alertGroupFixture{databaseURL: storetest.CreateSchema(t)}
+	f.database = storetest.OpenStore(t, f.databaseURL)
 	account := storetest.CreateAccount(t, f.database, "owner@example.test")
 	f.artist = storetest.CreateArtist(t, f.database, account.ID, "Harbor Lanterns")
 	release := storetest.CreateRelease(t, f.database, f.artist.ID, "Undertow", 1)
@@ -120,4 +122,16 @@ func TestRefreshArtistAlertGroups_LeavesOutUnmonitoredPlatforms(t *testing.T) {
 	group, err := f.database.GetAlertGroup(t.Context(), f.artist.AccountID, f.deezerAlert.GroupID)
 	require.NoError(t, err)
 	assert.Equal(t, []model.PlatformCode{"deezer"}, group.Platforms)
+}
+
+func TestRefreshArtistAlertGroups_ClearsCountsAfterLastGroupIsDeleted(t *testing.T) {
+	f := newAlertGroupFixture(t)
+	f.insertAndRefresh(t)
+	storetest.ExecuteSQL(t, f.databaseURL, "DELETE FROM alert_groups")
+
+	require.NoError(t, f.database.RefreshArtistAlertGroups(t.Context(), f.artist.ID))
+
+	summary, err := f.database.GetArtistSummary(t.Context(), f.artist.AccountID, f.artist.ID)
+	require.NoError(t, err)
+	assert.Zero(t, summary.OpenAlertCount)
 }

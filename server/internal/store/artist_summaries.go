@@ -8,7 +8,8 @@ import (
 	"stillspin.app/server/internal/model"
 )
 
-const artistSummaryColumns = `artists.*, alert_counts.*,
+// The alert counts are columns of artists, which RefreshAlertGroups maintains.
+const artistSummaryColumns = `artists.*,
 (SELECT count(*) FROM releases WHERE artist_id = artists.id) AS release_count,
 (SELECT cover_key FROM releases WHERE artist_id = artists.id AND cover_key <> ''
  ORDER BY original_date DESC, id DESC LIMIT 1) AS cover_key,
@@ -16,15 +17,6 @@ const artistSummaryColumns = `artists.*, alert_counts.*,
  WHERE artist_id = artists.id AND release_id IS NULL AND finished_at IS NULL) AS checking_since,
 (SELECT count(*) FROM reports WHERE artist_id = artists.id AND state <> 'closed') AS open_report_count,
 (SELECT count(*) FROM moves WHERE artist_id = artists.id AND ended_at IS NULL) AS active_move_count`
-
-const alertCountsJoin = `CROSS JOIN LATERAL (
-    SELECT count(*) AS open_alert_count,
-           count(*) FILTER (WHERE severity = 'high') AS open_high_alert_count,
-           count(*) FILTER (WHERE type = 'takedown') AS open_takedown_count,
-           count(*) FILTER (WHERE read_at IS NULL) AS unread_alert_count
-    FROM alert_groups
-    WHERE artist_id = artists.id AND state = 'open' AND alert_count > 0
-) AS alert_counts`
 
 const listPlatformSummariesSQL = `
 SELECT platform, scan_failure_reason, profiles -> 0 IS NOT NULL AS has_profile,
@@ -54,7 +46,7 @@ func (s *Store) GetArtistSummary(ctx context.Context, accountID, artistID string
 }
 
 func (s *Store) selectArtistSummaries(ctx context.Context, accountID string) *gorm.DB {
-	return s.db.WithContext(ctx).Table("artists").Select(artistSummaryColumns).Joins(alertCountsJoin).Where("account_id = ?", accountID)
+	return s.db.WithContext(ctx).Table("artists").Select(artistSummaryColumns).Where("account_id = ?", accountID)
 }
 
 // ListPlatformSummaries returns a summary for each of the artist's monitored platforms.
