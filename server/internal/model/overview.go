@@ -44,6 +44,9 @@ func BuildOverview(account Account, artist ArtistSummary, platforms []PlatformSu
 	overview := Overview{ReleaseCount: len(releases), Platforms: make([]PlatformOverview, len(platforms))}
 	for index, summary := range platforms {
 		overview.Platforms[index].PlatformSummary = summary
+		if len(releases) == 0 {
+			overview.Platforms[index].UnknownReason = ReasonNotCheckedYet
+		}
 	}
 	for _, release := range releases {
 		coverage := release.GetCoverage(artist.Artist, now)
