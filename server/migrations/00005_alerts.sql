@@ -23,8 +23,6 @@ CREATE TABLE alert_groups (
 );
 CREATE INDEX alert_groups_account_idx ON alert_groups (account_id, (read_at IS NULL), detected_at, id);
 CREATE INDEX alert_groups_artist_idx ON alert_groups (artist_id, (read_at IS NULL), detected_at, id);
-CREATE INDEX alert_groups_open_idx ON alert_groups (account_id, (read_at IS NULL), detected_at, id)
-    WHERE state = 'open' AND alert_count > 0;
 CREATE INDEX alert_groups_cause_idx ON alert_groups (artist_id, cause_key);
 
 CREATE TABLE alerts (
