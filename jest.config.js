@@ -17,7 +17,6 @@ function createProject(platform) {
       defaultPlatform: platform,
       platforms: ['android', 'ios', 'native'],
     },
-    fakeTimers: { enableGlobally: true },
     testMatch: ['**/*.test.{js,ts,tsx}'],
     setupFiles: [
       'react-native-gesture-handler/jestSetup',

@@ -12,7 +12,7 @@ jest.mock(
 configure({ asyncUtilTimeout: 5_000 });
 
 beforeEach(() => {
-  jest.clearAllTimers();
-  jest.setSystemTime(new Date(NOW));
+  // Not enabled in the config: React's scheduler keeps the timer functions that it finds on import.
+  jest.useFakeTimers({ now: new Date(NOW) });
   onlineManager.setOnline(true);
 });
