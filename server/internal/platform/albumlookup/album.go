@@ -39,17 +39,23 @@ func (album *Album) creditsAny(profileIDs []string) bool {
 	return lo.Some(listProfileIDs(album.Profiles), profileIDs)
 }
 
+func (album *Album) hasSameProfiles(previous model.Edition) bool {
+	return lo.ElementsMatch(listProfileIDs(album.Profiles), listProfileIDs(previous.Profiles))
+}
+
 // copyTrackDetails reuses the ISRCs and credits of the previous result, and reports whether
 // every track is unchanged, so that no track request is needed.
 func (album *Album) copyTrackDetails(previous model.Edition) (isComplete bool) {
 	previousTracks := lo.KeyBy(previous.Tracks, func(track model.EditionTrack) string { return track.ID })
-	isComplete = true
+	// Track credits can change together with those of the album.
+	hasSameProfiles := album.hasSameProfiles(previous)
+	isComplete = hasSameProfiles
 	for index, track := range album.Tracks {
 		previousTrack := previousTracks[track.ID]
 		isUnchanged := previousTrack.ISRC != "" && previousTrack.Title == track.Title && previousTrack.Playability == track.Playability
 		isComplete = isComplete && (track.ISRC != "" || isUnchanged)
 		album.Tracks[index].ISRC = cmp.Or(track.ISRC, previousTrack.ISRC)
-		if track.ProfileIDs == nil {
+		if track.ProfileIDs == nil && hasSameProfiles {
 			album.Tracks[index].ProfileIDs = previousTrack.ProfileIDs
 		}
 	}
@@ -87,7 +93,7 @@ func (album *Album) keepArtistName(previous model.Edition) {
 	isNameOmitted := slices.ContainsFunc(slices.Concat(album.Profiles, previous.Profiles), func(profile model.Profile) bool {
 		return profile.Name == ""
 	})
-	if isNameOmitted && lo.ElementsMatch(listProfileIDs(album.Profiles), listProfileIDs(previous.Profiles)) {
+	if isNameOmitted && album.hasSameProfiles(previous) {
 		album.ArtistName, album.Profiles = previous.ArtistName, previous.Profiles
 	}
 }

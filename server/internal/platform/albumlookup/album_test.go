@@ -38,3 +38,14 @@ func TestAddOmittedTracks_NamesNoTrackWhenOthersWereReplaced(t *testing.T) {
 
 	assert.Equal(t, []model.EditionTrack{{ID: "3"}}, album.Tracks)
 }
+
+func TestCopyTrackDetails_DiscardsTrackCreditsWhenAlbumCreditsChange(t *testing.T) {
+	previousTrack := model.EditionTrack{ID: "1", ISRC: "QZG000001001", ProfileIDs: []string{"artist"}}
+	previous := model.Edition{Profiles: []model.Profile{{ID: "artist"}}, Tracks: []model.EditionTrack{previousTrack}}
+	album := Album{Edition: model.Edition{Profiles: []model.Profile{{ID: "namesake"}}, Tracks: []model.EditionTrack{{ID: "1"}}}}
+
+	isComplete := album.copyTrackDetails(previous)
+
+	assert.False(t, isComplete)
+	assert.Empty(t, album.Tracks[0].ProfileIDs)
+}
