@@ -27,14 +27,13 @@ export const CHECK_PROBLEM_LABELS: Record<CheckProblem, string> = {
   check_overdue: 'Checks are overdue',
 };
 
-/** "1 takedown · 2 other alerts · 1 active move" */
+/** "1 takedown · 2 other alerts · 1 move" */
 export function formatArtistSummary(artist: Artist): string {
   const checkProblem = getCheckProblem(artist);
   return [
     formatAlertSummary(artist),
     checkProblem && CHECK_PROBLEM_LABELS[checkProblem].toLowerCase(),
-    artist.activeMoveCount > 0 &&
-      formatCount(artist.activeMoveCount, 'active move'),
+    artist.activeMoveCount > 0 && formatCount(artist.activeMoveCount, 'move'),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -1,5 +1,6 @@
 import type { PartialListing } from '../model/release';
 import { formatDayAndTime, formatTime } from './dates';
+import { formatCountry } from './markets';
 import { UNKNOWN_REASON_LABELS } from './platforms';
 import { formatCount } from './text';
 
@@ -13,11 +14,11 @@ export function formatListingNotes(
   }
   const { unplayableTrackCount, isBlockedInMarket, matchedBy } = listing;
   return [
-    isBlockedInMarket && `Blocked in ${market}`,
+    formatLastSeenTime(listing),
+    isBlockedInMarket && `Blocked in ${formatCountry(market)}`,
     unplayableTrackCount &&
       `${formatCount(unplayableTrackCount, 'track')} won't play`,
     formatUnknownReason(listing),
-    formatLastSeenTime(listing),
     matchedBy === 'title' && 'Matched by title',
   ].filter(note => typeof note === 'string');
 }

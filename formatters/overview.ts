@@ -3,6 +3,7 @@ import {
   countReleased,
   getOverviewCondition,
   listConfirmingPlatforms,
+  listMissingPlatforms,
   listUncheckedPlatforms,
   type Overview,
   type OverviewFacts,
@@ -10,7 +11,11 @@ import {
 } from '../model/overview';
 import { CHECK_PROBLEM_LABELS } from './artistStatus';
 import { formatTime } from './dates';
-import { formatPlatformSummary, UNKNOWN_REASON_LABELS } from './platforms';
+import {
+  formatPlatformSummary,
+  formatUncheckedPlatforms,
+  UNKNOWN_REASON_LABELS,
+} from './platforms';
 import { formatCount } from './text';
 
 interface Headline {
@@ -79,7 +84,10 @@ export function describeOverview(facts: OverviewFacts): Headline {
         detail: 'This may have changed since',
       };
     case 'all_live':
-      return { title: 'All releases are live', detail };
+      return {
+        title: 'All releases are live',
+        detail: formatWatchedCounts(overview),
+      };
   }
 }
 
@@ -93,13 +101,18 @@ function formatCoverageDetail({ artist, overview }: OverviewFacts): string {
     return `${CHECK_PROBLEM_LABELS[checkProblem]}, so there may be more`;
   }
   const uncheckedPlatforms = listUncheckedPlatforms(overview);
-  return uncheckedPlatforms.length > 0
-    ? `No current result from ${formatPlatformSummary(uncheckedPlatforms)}`
-    : formatLiveEverywhereCount(overview);
+  if (uncheckedPlatforms.length === 0) {
+    return `${overview.liveEverywhereCount} of ${formatReleasesAre(countReleased(overview))} live everywhere`;
+  }
+  const missingPlatforms = listMissingPlatforms(overview);
+  const uncheckedText = `No current result from ${formatUncheckedPlatforms(uncheckedPlatforms, overview.platforms.length)}`;
+  return missingPlatforms.length > 0
+    ? `Missing on ${formatPlatformSummary(missingPlatforms)}\n${uncheckedText}`
+    : uncheckedText;
 }
 
-function formatLiveEverywhereCount(overview: Overview): string {
-  const text = `${overview.liveEverywhereCount} of ${formatReleasesAre(countReleased(overview))} live everywhere`;
+function formatWatchedCounts(overview: Overview): string {
+  const text = `Watching ${formatCount(countReleased(overview), 'release')} on ${formatCount(overview.platforms.length, 'platform')}`;
   return overview.upcomingCount > 0
     ? `${text}\n${overview.upcomingCount} more upcoming`
     : text;

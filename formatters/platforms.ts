@@ -47,3 +47,13 @@ export function formatPlatformSummary(
     ? formatCount(platforms.length, 'platform')
     : formatPlatformNames(platforms);
 }
+
+/** Completes "couldn't check …" with every name, or with "any platform" when that is all of them. */
+export function formatUncheckedPlatforms(
+  platforms: readonly PlatformCode[],
+  monitoredCount: number,
+): string {
+  return platforms.length > 1 && platforms.length === monitoredCount
+    ? 'any platform'
+    : formatPlatformNames(platforms);
+}

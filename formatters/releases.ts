@@ -9,7 +9,7 @@ import {
 } from '../model/release';
 import type { ColorName } from '../theme/palettes';
 import { formatReleaseDate } from './dates';
-import { formatPlatformNames, formatPlatformSummary } from './platforms';
+import { formatPlatformSummary, formatUncheckedPlatforms } from './platforms';
 
 export const RELEASE_TYPE_LABELS: Record<ReleaseType, string> = {
   single: 'Single',
@@ -43,7 +43,7 @@ const COVERAGE_NOTES: CoverageNote[] = [
   {
     appliesTo: ({ unknownReason }) => unknownReason === 'not_checked_yet',
     format: (platforms, release) =>
-      `not checked yet on ${formatUncheckedPlatforms(platforms, release)}`,
+      `not checked yet on ${formatUncheckedPlatforms(platforms, release.monitoredCount)}`,
   },
   {
     appliesTo: ({ unknownReason }) =>
@@ -51,18 +51,9 @@ const COVERAGE_NOTES: CoverageNote[] = [
       unknownReason !== 'confirming' &&
       unknownReason !== 'not_checked_yet',
     format: (platforms, release) =>
-      `couldn't check ${formatUncheckedPlatforms(platforms, release)}`,
+      `couldn't check ${formatUncheckedPlatforms(platforms, release.monitoredCount)}`,
   },
 ];
-
-function formatUncheckedPlatforms(
-  platforms: PlatformCode[],
-  { monitoredCount }: Release,
-): string {
-  return platforms.length > 1 && platforms.length === monitoredCount
-    ? 'any platform'
-    : formatPlatformNames(platforms);
-}
 
 /** "Album · 18 Sep 2026" */
 export function formatTypeAndDate(release: Release): string {

@@ -93,6 +93,12 @@ export function listConfirmingPlatforms(overview: Overview): PlatformCode[] {
     .map(({ platform }) => platform);
 }
 
+export function listMissingPlatforms(overview: Overview): PlatformCode[] {
+  return overview.platforms
+    .filter(({ missingCount }) => missingCount > 0)
+    .map(({ platform }) => platform);
+}
+
 export function listUncheckedPlatforms(overview: Overview): PlatformCode[] {
   return overview.platforms
     .filter(({ unknownReason }) => unknownReason !== undefined)

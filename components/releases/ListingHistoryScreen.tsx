@@ -15,7 +15,7 @@ import { Section } from '../common/Section';
 import { SkeletonRows } from '../common/Skeleton';
 import { StackScreen } from '../layout/StackScreen';
 import { DeliveryControl } from './DeliveryControl';
-import { ListingStatus } from './ListingRow';
+import { ListingStatus } from './ListingStatus';
 import { ListingTimeline } from './ListingTimeline';
 
 export function ListingHistoryScreen({

@@ -6,14 +6,14 @@ import { formatListingNotes } from '../../formatters/listings';
 import { PLATFORM_NAMES } from '../../formatters/platforms';
 import { useOpenMusicLink } from '../../hooks/useOpenMusicLink';
 import type { PartialListing } from '../../model/release';
-import { Fill, Row, WrappingRow } from '../../theme/layout';
+import { Column } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
-import { Body, Caption } from '../../theme/typography';
 import { IconButton } from '../common/IconButton';
-import { PlatformTile } from '../common/PlatformMark';
-import { StateLabel } from '../common/StateLabel';
 import { Touchable } from '../common/Touchable';
+import { ListingStatus } from './ListingStatus';
 import { getListingStyle } from './listingStyles';
+
+const LINK_INSET = 36;
 
 interface ListingRowProps {
   releaseId: string;
@@ -36,58 +36,35 @@ export function ListingRow({
   ].join(', ');
 
   return (
-    <Row $gap="md">
-      <Fill>
-        <Touchable
-          aria-label={label}
-          accessibilityHint="Opens its history"
-          onPress={() =>
-            navigation.navigate('ListingHistory', { releaseId, platform })
-          }
-        >
-          <ListingStatus listing={listing} />
-        </Touchable>
-      </Fill>
+    <Column>
+      <Touchable
+        aria-label={label}
+        accessibilityHint="Opens its history"
+        onPress={() =>
+          navigation.navigate('ListingHistory', { releaseId, platform })
+        }
+      >
+        <ListingStatus listing={listing} trailingInset={LINK_INSET} />
+      </Touchable>
       {url ? (
-        <IconButton
-          icon="open-in-new"
-          label={`Open on ${PLATFORM_NAMES[platform]}`}
-          color="textSecondary"
-          size={20}
-          onPress={() => openMusicLink(url)}
-        />
+        <LinkPosition>
+          <IconButton
+            icon="open-in-new"
+            label={`Open on ${PLATFORM_NAMES[platform]}`}
+            color="textSecondary"
+            size={20}
+            onPress={() => openMusicLink(url)}
+          />
+        </LinkPosition>
       ) : null}
-    </Row>
+    </Column>
   );
 }
 
-export function ListingStatus({
-  listing,
-}: {
-  listing: PartialListing;
-}): ReactElement {
-  const { market } = useCurrentArtist();
-  return (
-    <Layout $gap="md">
-      <PlatformTile platform={listing.platform} />
-      <Fill>
-        <TitleRow>
-          <Body>{PLATFORM_NAMES[listing.platform]}</Body>
-          <StateLabel {...getListingStyle(listing).state} />
-        </TitleRow>
-        {formatListingNotes(listing, market).map(note => (
-          <Caption key={note}>{note}</Caption>
-        ))}
-      </Fill>
-    </Layout>
-  );
-}
-
-const Layout = styled(Row)`
-  padding: ${spacing.sm}px 0;
-`;
-
-const TitleRow = styled(WrappingRow)`
-  justify-content: space-between;
-  column-gap: ${spacing.sm}px;
+// The link lies over the row, because a screen reader cannot reach a nested control.
+const LinkPosition = styled.View`
+  position: absolute;
+  top: ${spacing.xs}px;
+  right: -${spacing.md}px;
+  padding: 0 ${spacing.md}px;
 `;

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { formatReleaseDate } from '../../formatters/dates';
-import {
-  formatLiveCount,
-  RELEASE_TYPE_LABELS,
-} from '../../formatters/releases';
+import { formatCoverage, RELEASE_TYPE_LABELS } from '../../formatters/releases';
 import { formatCount } from '../../formatters/text';
 import { useDistributor } from '../../hooks/useReferenceData';
 import type { Release } from '../../model/release';
@@ -37,7 +34,7 @@ export function ReleaseHeader({ release }: { release: Release }): ReactElement {
         </Column>
         <Column $gap="xs">
           <CoverageBar release={release} />
-          <Caption $color="textPrimary">{formatLiveCount(release)}</Caption>
+          <Caption $color="textPrimary">{formatCoverage(release)}</Caption>
         </Column>
       </Fill>
     </Row>

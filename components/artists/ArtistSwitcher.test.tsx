@@ -1,0 +1,141 @@
+import { screen } from '@testing-library/react-native';
+import type { Artist } from '../../model/artist';
+import { createFakeServices } from '../../test/fakes/createFakeServices';
+import { buildAlert, buildAlertGroup } from '../../test/fixtures/alerts';
+import { buildOverview } from '../../test/fixtures/overview';
+import { buildPage } from '../../test/fixtures/page';
+import { buildRelease } from '../../test/fixtures/releases';
+import { buildArtist, buildWorkspace } from '../../test/fixtures/workspace';
+import { advanceTime, renderApp } from '../../test/renderApp';
+
+const ARTISTS = [
+  buildArtist({ status: 'amber', openAlertCount: 1 }),
+  buildArtist({
+    id: 'artist-2',
+    name: 'Vélvet Atlas',
+    status: 'red',
+    openAlertCount: 1,
+    openTakedownCount: 1,
+    activeMoveCount: 1,
+  }),
+];
+const RELEASES = [
+  buildRelease(),
+  buildRelease({ id: 'release-2', artistId: 'artist-2', title: 'Half Light' }),
+];
+const GROUPS = [
+  buildAlertGroup(),
+  buildAlertGroup({
+    firstAlert: buildAlert({
+      groupId: 'group-2',
+      artistId: 'artist-2',
+      releaseTitle: 'Half Light',
+      title: 'Half Light is gone from TIDAL',
+    }),
+  }),
+];
+
+async function openSwitcher(path?: string, artists: Artist[] = ARTISTS) {
+  const services = createFakeServices();
+  const { api } = services;
+  api.respond('get', '/workspace', buildWorkspace({ artists }));
+  api.respond('get', '/artists/{id}/overview', request =>
+    buildOverview({ takenDownCount: request.path.id === 'artist-2' ? 1 : 0 }),
+  );
+  api.respond('get', '/artists/{id}/releases', request =>
+    buildPage(RELEASES.filter(({ artistId }) => artistId === request.path.id)),
+  );
+  api.respond('get', '/alert-groups', ({ query }) =>
+    buildPage(
+      GROUPS.filter(
+        ({ artistId }) => !query?.artistId || artistId === query.artistId,
+      ),
+    ),
+  );
+  const user = await renderApp(services, path);
+  await user.press(await screen.findByLabelText(/^Switch artist/));
+  return { api, user };
+}
+
+async function switchToSecondArtist(path: string) {
+  const app = await openSwitcher(path);
+  await app.user.press(screen.getByRole('radio', { name: /^Vélvet Atlas/ }));
+  await advanceTime();
+  return app;
+}
+
+describe('switching artists on the Alerts tab', () => {
+  it.each([
+    ['Alerts', 'Half Light is gone from TIDAL'],
+    ['Releases', 'Half Light'],
+    ['Overview', '1 release is down'],
+  ])("shows only the second artist's data on %s", async (tab, expectedText) => {
+    const { user } = await switchToSecondArtist('alerts');
+
+    await user.press(screen.getByLabelText(tab));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(screen.queryByText(/Low Tide Radio/)).toBeNull();
+  });
+
+  it("saves the choice in the account's prefs", async () => {
+    const { api } = await switchToSecondArtist('alerts');
+
+    expect(api.getRequests('patch', '/prefs')).toMatchObject([
+      { body: { currentArtistId: 'artist-2' } },
+    ]);
+  });
+});
+
+it('returns to the tab after a switch on a pushed screen', async () => {
+  await switchToSecondArtist('releases/release-1');
+
+  expect(screen.queryByLabelText('Go back')).toBeNull();
+  expect(
+    screen.getByLabelText('Switch artist, Vélvet Atlas, Needs action'),
+  ).toBeOnTheScreen();
+});
+
+it('lists the most severe artist first', async () => {
+  await openSwitcher();
+
+  const [first, second] = screen.getAllByRole('radio');
+  expect(first).toHaveAccessibleName('Vélvet Atlas, 1 takedown · 1 move');
+  expect(second).toHaveAccessibleName('Harbor Lanterns, 1 open alert');
+});
+
+it('finds an artist by a name typed without diacritics', async () => {
+  const { user } = await openSwitcher();
+
+  await user.paste(screen.getByLabelText('Search artists'), 'velvet');
+
+  expect(screen.getByRole('radio')).toHaveAccessibleName(/^Vélvet Atlas/);
+});
+
+it('renders only the visible rows of 200 artists', async () => {
+  const artists = Array.from({ length: 200 }, (_, index) =>
+    buildArtist({ id: `artist-${index}`, name: `Artist ${index}` }),
+  );
+
+  await openSwitcher(undefined, artists);
+
+  expect(screen.getAllByRole('radio').length).toBeLessThan(30);
+});
+
+it('opens the alerts of all artists, naming each artist', async () => {
+  const { user } = await openSwitcher();
+
+  await user.press(
+    screen.getByLabelText('Alerts for all artists, 2 open across 2 artists'),
+  );
+
+  expect(await screen.findByText(/^Vélvet Atlas · Missing/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Harbor Lanterns · Missing/)).toBeOnTheScreen();
+});
+
+it('offers no search for a single artist', async () => {
+  await openSwitcher(undefined, [buildArtist()]);
+
+  expect(screen.getByRole('radio')).toBeChecked();
+  expect(screen.queryByLabelText('Search artists')).toBeNull();
+});

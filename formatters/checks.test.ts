@@ -1,0 +1,55 @@
+import { buildCheck } from '../test/fixtures/checks';
+import { buildRelease } from '../test/fixtures/releases';
+import { describeCheckResult } from './checks';
+
+const ABSENT = { foundCount: 0, absentCount: 1 };
+
+describe('describeCheckResult', () => {
+  it.each([
+    {
+      name: 'found everywhere',
+      check: buildCheck(),
+      release: buildRelease(),
+      expected: { tone: 'success', detail: 'Found on 8 of 8.' },
+    },
+    {
+      name: 'absent from a platform',
+      check: buildCheck({ platformOverrides: { deezer: ABSENT } }),
+      release: buildRelease(),
+      expected: {
+        tone: 'warning',
+        detail: 'Found on 7 of 8. Not found on Deezer.',
+      },
+    },
+    {
+      name: 'whose lookup failed on a platform',
+      check: buildCheck({
+        platformOverrides: { tidal: { state: 'failed', foundCount: 0 } },
+      }),
+      release: buildRelease(),
+      expected: {
+        tone: 'warning',
+        detail: "Found on 7 of 8. Couldn't check TIDAL.",
+      },
+    },
+    {
+      name: 'absent where it is not delivered',
+      check: buildCheck({ platformOverrides: { pandora: ABSENT } }),
+      release: buildRelease({
+        listingOverrides: { pandora: { state: 'not_delivered' } },
+      }),
+      expected: { tone: 'success', detail: 'Found on 7 of 7.' },
+    },
+    {
+      name: 'absent before its date',
+      check: buildCheck({ platformOverrides: { deezer: ABSENT } }),
+      release: buildRelease({ isUpcoming: true }),
+      expected: {
+        tone: 'neutral',
+        detail: "Found on 7 of 8. It isn't out yet.",
+      },
+    },
+  ])('describes a release $name', ({ check, release, expected }) => {
+    expect(describeCheckResult(check, release)).toMatchObject(expected);
+  });
+});
