@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { pressButton } from '../../test/pressButton';
 import { advanceTime } from '../../test/renderApp';
 import {
@@ -11,7 +11,7 @@ async function enterCode(
   text = '482913',
 ) {
   await renderAndRequestCode(services);
-  await userEvent.paste(screen.getByLabelText('Sign-in code'), text);
+  fireEvent.changeText(screen.getByLabelText('Sign-in code'), text);
   await advanceTime();
 }
 
