@@ -89,7 +89,7 @@ function describeWaitingPlatform(
   }
   return {
     summary: row.isOldVersionLive
-      ? 'Only the old version so far'
+      ? 'Only the old version seen'
       : 'No new version yet',
     explanation: `We haven't seen the new version on ${name}. A platform can reuse the old page for it, so confirm it if that page already names your new distributor or label.`,
   };

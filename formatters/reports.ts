@@ -88,8 +88,8 @@ export function formatReportProgress(report: Report): {
       };
     case 'follow_up_due':
       return {
-        title: `It has been ${waitingTime}. Time to follow up.`,
-        detail: problem,
+        title: 'Time to follow up.',
+        detail: `You sent this ${waitingTime} ago. ${problem}`,
       };
     default:
       return {

@@ -1,12 +1,11 @@
-import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import type { Move } from '../../model/move';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { buildMove } from '../../test/fixtures/moves';
 import { buildPage } from '../../test/fixtures/page';
 import { pressButton } from '../../test/pressButton';
 import { renderApp, setHasNetwork } from '../../test/renderApp';
+import { selectPickerValue } from '../../test/selectPickerValue';
 
 async function openFormFromRelease(moves: Move[] = []) {
   const services = createFakeServices();
@@ -18,20 +17,9 @@ async function openFormFromRelease(moves: Move[] = []) {
   return services;
 }
 
-async function chooseDistributor(distributorId: string) {
-  const hasWheelSheet = Platform.OS === 'ios';
-  if (hasWheelSheet) {
-    await pressButton('New distributor');
-  }
-  fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', distributorId);
-  if (hasWheelSheet) {
-    await pressButton('Done');
-  }
-}
-
 it('creates a move with the chosen values', async () => {
   const { api } = await openFormFromRelease();
-  await chooseDistributor('routenote');
+  await selectPickerValue('New distributor', 'routenote');
   await pressButton('Expected date, 22 Jan 2027');
   fireEvent(screen.getByLabelText('Date picker'), 'select', '2027-02-01');
 
@@ -51,7 +39,7 @@ it('creates a move with the chosen values', async () => {
 
 it('opens the started move', async () => {
   await openFormFromRelease();
-  await chooseDistributor('routenote');
+  await selectPickerValue('New distributor', 'routenote');
 
   await pressButton('Start move');
 
@@ -60,7 +48,7 @@ it('opens the started move', async () => {
 
 it('opens a move whose response was lost', async () => {
   const { api } = await openFormFromRelease();
-  await chooseDistributor('routenote');
+  await selectPickerValue('New distributor', 'routenote');
   api.respondWithTimeout('post', '/moves');
   api.respond('get', '/artists/{id}/moves', buildPage([buildMove()]));
 
@@ -81,7 +69,7 @@ it('asks for a distributor', async () => {
 
 it('says that a failed start changed nothing', async () => {
   const { api } = await openFormFromRelease();
-  await chooseDistributor('routenote');
+  await selectPickerValue('New distributor', 'routenote');
   api.respondWithError('post', '/moves');
 
   await pressButton('Start move');

@@ -88,14 +88,16 @@ function PlatformRow({
       onPress={onPress}
     >
       <PlatformTile platform={row.platform} />
-      <RowText>
+      <Fill>
         <FirstLine>
           <Body>{name}</Body>
-          <StateLabel {...stateLabel} />
+          <Row>
+            <StateLabel {...stateLabel} />
+            <Icon name="chevron-right" size={20} />
+          </Row>
         </FirstLine>
         {summary ? <Caption>{summary}</Caption> : null}
-      </RowText>
-      <Icon name="chevron-right" size={20} />
+      </Fill>
     </RowTarget>
   );
 }
@@ -112,13 +114,11 @@ function getStateLabel({
 const RowTarget = styled(Touchable)`
   flex-direction: row;
   align-items: center;
+  gap: ${spacing.md}px;
   padding: ${spacing.sm}px 0;
-`;
-
-const RowText = styled(Fill)`
-  padding: 0 ${spacing.xs}px 0 ${spacing.md}px;
 `;
 
 const FirstLine = styled(WrappingRow)`
   justify-content: space-between;
+  column-gap: ${spacing.xs}px;
 `;

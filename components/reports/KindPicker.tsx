@@ -11,7 +11,7 @@ import { REPORT_KIND_ICONS } from './reportAppearance';
 const KIND_CHOICES: { kind: ReportKind; description: string }[] = [
   {
     kind: 'missing_release',
-    description: "It's gone, won't play or never went live.",
+    description: "My release is gone, won't play or never went live.",
   },
   {
     kind: 'copy',
@@ -38,7 +38,7 @@ export function KindPicker({
       <Column $gap="xs">
         <Heading>What went wrong?</Heading>
         <Body $color="textSecondary">
-          We'll write the draft in four short steps. You send it yourself.
+          We write the draft. You send it yourself.
         </Body>
       </Column>
       {KIND_CHOICES.map(({ kind, description }) => (

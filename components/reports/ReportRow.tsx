@@ -26,6 +26,7 @@ import { SAVE_STATE_LABELS } from './SaveStatus';
 import { SwipeToDelete } from './SwipeToDelete';
 
 const COVER_SIZE = 56;
+const NO_BREAK_SPACE = '\u00a0';
 
 export function ReportRow({
   report,
@@ -70,7 +71,11 @@ function ReportLink({ report }: { report: Report }): ReactElement {
       : undefined;
   const title = formatReportTitle(report);
   const status = formatReportStatus(report);
-  const summary = `${formatReportSummary(report)} · ${formatDay(report.sentAt ?? report.updatedAt)}`;
+  const date = formatDay(report.sentAt ?? report.updatedAt).replace(
+    / /g,
+    NO_BREAK_SPACE,
+  );
+  const summary = `${formatReportSummary(report)} · ${date}`;
 
   return (
     <Link

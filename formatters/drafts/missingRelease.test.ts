@@ -21,7 +21,7 @@ Please tell me the reason for the removal and deliver it again with the same UPC
 
 Artist: Harbor Lanterns
 Account: owner@example.test
-Country checked: United States
+Availability was checked in the United States.
 
 Release: Low Tide Radio
 UPC: 198704112335
@@ -50,7 +50,7 @@ it('says that no takedown was requested once the user has confirmed it', () => {
 
 it.each([
   ['release_removed', 'is no longer on Deezer'],
-  ['market_blocked', 'is blocked in my market on Deezer'],
+  ['market_blocked', 'is blocked in my country on Deezer'],
   ['track_unplayable', "can't be played in full on Deezer"],
   ['release_no_show', 'is past its release date but not live on Deezer'],
 ] as const)('a %s alert gives the subject "%s"', (kind, expectedProblem) => {
@@ -74,7 +74,7 @@ it.each<[Partial<Listing>, string]>([
   [{ state: 'missing', hasBeenLive: false }, 'is missing from Deezer'],
   [
     { state: 'missing', isBlockedInMarket: true },
-    'is blocked in my market on Deezer',
+    'is blocked in my country on Deezer',
   ],
   [{ unplayableTrackCount: 1 }, "can't be played in full on Deezer"],
   [{ state: 'live' }, 'is missing from Deezer'],

@@ -9,6 +9,7 @@ import {
   listReportedReleases,
   type ReportSources,
 } from '../../model/reportSources';
+import { formatCountry } from '../markets';
 import {
   formatPlatformNames,
   formatPlatformSummary,
@@ -40,10 +41,10 @@ export const ABSENCE_WORDING: Record<AbsenceType, AbsenceWording> = {
       `Please tell me the reason for the removal and deliver ${object} again with the same UPC and ISRCs.`,
   },
   blocked: {
-    label: 'Blocked in the country checked',
-    predicate: 'is blocked in my market on',
+    label: 'Blocked in my country',
+    predicate: 'is blocked in my country on',
     formatRequest: object =>
-      `Please check the territories in the delivery and make ${object} available in that country.`,
+      `Please check the territories in the delivery and make ${object} available in the country below.`,
   },
   unplayable: {
     label: 'Listed, but not every track plays',
@@ -92,7 +93,7 @@ export function draftMissingRelease(
       joinLines(
         formatFact('Artist', artist.name),
         formatFact('Account', facts.distributorAccount),
-        formatFact('Country checked', artist.market),
+        `Availability was checked in ${formatCountry(artist.market)}.`,
       ),
       details,
     ),
