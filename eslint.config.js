@@ -65,9 +65,11 @@ module.exports = [
     ['components', 'hooks'],
   ),
   restrictImports(['services/native/**'], ['components', 'hooks'], []),
+  // An injected component is built from the common components.
+  restrictImports(['services/native/*.tsx'], ['hooks'], []),
   restrictImports(
     ['model/**'],
     ['components', 'hooks', 'formatters', 'stores'],
   ),
-  restrictImports(['index.js'], [], []),
+  restrictImports(['index.js', 'registerApp.tsx'], [], []),
 ];

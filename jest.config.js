@@ -2,6 +2,7 @@ process.env.TZ = 'UTC';
 
 const UNTRANSPILED_PACKAGES = [
   'react-native',
+  '@notifee',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',

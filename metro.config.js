@@ -1,11 +1,24 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const IGNORED_DIRECTORIES = [
+  'server',
+  'out',
+  'vendor',
+  'android/.gradle',
+  'android/build',
+  'android/app/.cxx',
+  'android/app/build',
+  'ios/build',
+  'ios/Pods',
+];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+/** Anchored at the project root, because packages have directories with the same names. */
+function createDirectoryPattern(directory) {
+  const escapedPath = path.join(__dirname, directory).replace(/\W/g, '\\$&');
+  return new RegExp(`^${escapedPath}([\\\\/]|$)`);
+}
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern) },
+});

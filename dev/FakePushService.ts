@@ -5,6 +5,7 @@ import type {
   PushService,
   Unsubscribe,
 } from '../services/types';
+import { createSampleAlert } from './sampleAlert';
 
 interface FakePushState {
   permission: PushPermission;
@@ -43,14 +44,8 @@ export class FakePushService implements PushService {
     }));
   }
 
-  /** The sample belongs to no artist, so a tap only dismisses it. */
   emitSampleAlert(): Promise<void> {
-    return this.displayMessage({
-      id: `sample-${Date.now()}`,
-      artistId: '',
-      title: 'Low Tide Radio is gone from Deezer',
-      body: 'Sample alert. Missing on two checks in a row.',
-    });
+    return this.displayMessage(createSampleAlert());
   }
 
   tapMessage(message: PushMessage): void {
