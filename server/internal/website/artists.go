@@ -7,7 +7,6 @@ import (
 	"github.com/samber/lo"
 
 	"stillspin.app/server/internal/accounts"
-	"stillspin.app/server/internal/catalog"
 	"stillspin.app/server/internal/model"
 )
 
@@ -101,27 +100,6 @@ func (s *server) setDistributor(c *gin.Context, artist model.Artist) error {
 	}
 	s.setNotice(c, toneGreen, "Distributor saved.")
 	return redirectTo(c, lo.Ternary(hasReleases, setupPath, getArtistPath(artist.ID)+"/import"))
-}
-
-func (s *server) addProfile(c *gin.Context, artist model.Artist) error {
-	err := s.Catalog.AddProfileLink(c.Request.Context(), artist, getFormValue(c, catalog.FieldLink))
-	if rejected, isRejected := asRejectedForm(c, err); isRejected {
-		return s.renderArtist(c, artist, rejected)
-	}
-	if err != nil {
-		return err
-	}
-	s.setNotice(c, toneGreen, "Profile added.")
-	return redirectTo(c, getArtistPath(artist.ID))
-}
-
-func (s *server) removeProfile(c *gin.Context, artist model.Artist) error {
-	platform := model.PlatformCode(getFormValue(c, "platform"))
-	if err := s.Catalog.RemoveProfile(c.Request.Context(), artist, platform, getFormValue(c, "profileId")); err != nil {
-		return err
-	}
-	s.setNotice(c, toneGreen, "Profile removed.")
-	return redirectTo(c, getArtistPath(artist.ID))
 }
 
 func (s *server) showArtistRemoval(c *gin.Context, artist model.Artist) error {

@@ -108,6 +108,7 @@ func (s *server) addAccountRoutes(signedIn *gin.RouterGroup) {
 	readable.GET("/artists/:artistID", s.handleArtist(s.showArtist))
 	readable.GET("/artists/:artistID/distributor", s.handleArtist(s.showDistributorForm))
 	readable.GET("/artists/:artistID/remove", s.handleArtist(s.showArtistRemoval))
+	readable.GET("/artists/:artistID/profiles/remove", s.handleArtist(s.showProfileRemoval))
 	readable.GET("/artists/:artistID/import", s.handleArtist(s.showImportForm))
 	readable.GET("/artists/:artistID/import/:method", s.handleArtist(s.showImportForm))
 	readable.GET("/artists/:artistID/releases", s.handleArtist(s.listReleases))

@@ -24,7 +24,7 @@
 /* Elements */
 *, ::before, ::after { box-sizing: border-box; }
 * { margin: 0; }
-html { scrollbar-gutter: stable; -webkit-text-size-adjust: 100%; }
+html { -webkit-text-size-adjust: 100%; }
 body { display: flex; flex-direction: column; min-height: 100vh; background: var(--background); color: var(--text-primary);
   font: 400 1rem/1.375 -apple-system, BlinkMacSystemFont, Roboto, 'Segoe UI', system-ui, sans-serif; overflow-wrap: anywhere; }
 h1 { font-size: 1.875rem; font-weight: 300; line-height: 1.2; }
@@ -46,6 +46,7 @@ details[open] > summary > .icon-chevron-down { transform: rotate(180deg); }
 .brand { display: flex; flex: none; align-items: center; gap: 12px; min-width: 48px; min-height: 60px; color: inherit; font-size: 1.375rem; font-weight: 300; text-decoration: none; }
 .brand .disc { width: 34px; }
 .brand .disc-rim { stroke-width: 10; }
+.brand .disc > :not(.disc-rim) { transform: scale(0.92); transform-origin: center; }
 .tabs { display: flex; flex: 1; flex-wrap: wrap; max-width: 28rem; }
 .tabs a { display: flex; flex: 1; flex-direction: column; align-items: center; justify-content: center; gap: 2px; min-height: 60px; color: var(--text-secondary); font-size: 0.75rem; text-decoration: none; white-space: nowrap; }
 .tabs a[aria-current] { box-shadow: inset 0 -2px var(--accent); color: var(--link); font-weight: 500; }
@@ -56,6 +57,7 @@ main.narrow { max-width: 26rem; }
 @media (max-width: 39.99rem) { .brand span { display: none; } }
 @media (min-width: 40rem) {
   .tabs a { flex-direction: row; gap: 8px; font-size: 0.9375rem; }
+  html { scrollbar-gutter: stable; }
   main { padding-top: 40px; }
   main.narrow { justify-content: center; padding-bottom: 12vh; }
 }
@@ -69,6 +71,8 @@ main.narrow { max-width: 26rem; }
 .panel { padding: 0 16px; border-radius: 8px; background: var(--surface); }
 .panel.stack { padding: 16px; }
 .hero { align-items: center; padding: 32px 0 16px; text-align: center; }
+.hero > .disc, .hero > .icon { margin-bottom: 12px; }
+.hero > .chips { gap: 12px; margin-top: 4px; }
 .hero > p { max-width: 24rem; }
 .hero > .icon { width: 80px; height: 80px; padding: 20px; border-radius: 50%; background: var(--surface); color: var(--tone, var(--link)); }
 .wordmark { font-size: 2.625rem; }
@@ -155,7 +159,11 @@ html:has(.action-bar) { scroll-padding-bottom: 96px; }
 .file-area > .icon { width: 40px; height: 40px; color: var(--link); }
 .file-area input { width: 17rem; max-width: 100%; color: var(--text-secondary); }
 .file-area input::file-selector-button { min-height: 48px; margin-right: 12px; padding: 0 16px; border: 2px solid var(--accent); border-radius: 4px; background: none; color: var(--text-primary); font: inherit; font-weight: 500; cursor: pointer; }
-input[type='checkbox'] { flex: none; width: 24px; height: 24px; accent-color: var(--accent); }
+input[type='checkbox'] { display: grid; flex: none; place-content: center; width: 24px; height: 24px; border: 2px solid var(--neutral); border-radius: 4px; appearance: none; cursor: pointer; }
+input[type='checkbox']:checked { border-color: var(--accent); background: var(--accent); }
+input[type='checkbox']:checked::before { content: ''; width: 13px; height: 7px; border: solid var(--on-accent); border-width: 0 0 2px 2px; transform: translateY(-2px) rotate(-45deg); }
+/* An unticked release needs no title or date. */
+label.row:not(:has(:checked)) + .row-details { display: none; }
 .track-fields { display: grid; grid-template-columns: minmax(0, 1fr) min(9.5rem, 50%); gap: 8px; }
 
 /* Messages */
@@ -163,6 +171,8 @@ input[type='checkbox'] { flex: none; width: 24px; height: 24px; accent-color: va
 .message > .icon { width: 22px; height: 22px; color: var(--tone); }
 .message > div { flex: 1; }
 .bullets { padding-left: 20px; list-style: disc; }
+.bullets.row-details { font-size: 0.875rem; }
+.bullets a { white-space: nowrap; }
 .bullets > li + li { margin-top: 8px; }
 
 /* Lists */

@@ -44,3 +44,11 @@ id="{{.Name}}" name="{{.Name}}" {{if .Error}}aria-invalid="true" aria-describedb
   {{template "field-error" .}}
 </div>
 {{end}}
+
+{{define "artist-name-field"}}
+<div class="field">
+  <label for="{{.Name}}">Artist name</label>
+  <input class="input" dir="auto" value="{{.Value}}" placeholder="As it appears on the platforms" autocomplete="off" required {{template "field-attributes" .}}>
+  {{template "field-error" .}}
+</div>
+{{end}}

@@ -14,13 +14,7 @@
 <form class="stack" method="post" action="{{$path}}">
   <h2 class="section-label">Details</h2>
   <fieldset class="panel stack" {{if .IsReadOnly}}disabled{{end}}>
-    {{with .Form.GetField "name"}}
-    <div class="field">
-      <label for="{{.Name}}">Artist name</label>
-      <input class="input" dir="auto" value="{{.Value}}" autocomplete="off" required {{template "field-attributes" .}}>
-      {{template "field-error" .}}
-    </div>
-    {{end}}
+    {{template "artist-name-field" .Form.GetField "name"}}
     {{template "distributor-field" .Form.GetField "distributorId"}}
     <div class="actions"><button class="button button-filled">Save</button></div>
   </fieldset>
@@ -48,10 +42,9 @@
         <span>{{$platform.DisplayName}}</span>
         <span class="caption">{{if .URL}}<a href="{{.URL}}" target="_blank" rel="noreferrer"><bdi>{{or .Name .ID}}</bdi></a>{{else}}<bdi>{{or .Name .ID}}</bdi>{{end}}</span>
       </span>
-      <form method="post" action="{{$path}}/profiles/remove">
-        <input type="hidden" name="platform" value="{{$platform}}">
-        <button class="button button-text" name="profileId" value="{{.ID}}" aria-label="Remove {{$platform.DisplayName}} profile {{.Name}}" {{if $.IsReadOnly}}disabled{{end}}>Remove</button>
-      </form>
+      {{if not $.IsReadOnly}}
+      <a class="button button-text" href="{{$path}}/profiles/remove?platform={{$platform}}&amp;profile={{.ID}}" aria-label="Remove {{$platform.DisplayName}} profile {{.Name}}">Remove</a>
+      {{end}}
     </li>
     {{else}}
     <li class="row">

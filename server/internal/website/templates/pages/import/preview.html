@@ -38,7 +38,7 @@
         <div class="spread">
           <button hidden></button>
           <button class="button button-text" formaction="{{$path}}/selection" name="select" value="all" formnovalidate>Tick all</button>
-          <button class="button button-text" formaction="{{$path}}/selection" name="select" value="none" formnovalidate>Untick all</button>
+          <button class="button button-text" formaction="{{$path}}/selection" name="select" value="none" formnovalidate>Clear</button>
         </div>
       </div>
       <ul class="list">{{range .}}{{template "candidate" .}}{{end}}</ul>
@@ -81,14 +81,14 @@
 </form>
 {{end}}
 {{with .Data.ProblemCount}}
-<details class="panel" {{if le . 3}}open{{end}}>
+<details class="panel" {{if or (eq . 1) (not $.Data.Selectable)}}open{{end}}>
   <summary class="row"><span class="row-body">{{template "warning" print (formatCount . "problem") " to look at"}}</span>{{template "icon" "chevron-down"}}</summary>
   <ul class="bullets row-details">
     {{range $.Data.Import.RowErrors}}<li>{{.}}</li>{{end}}
     {{range $.Data.UnidentifiedRecordings}}
     {{$track := index .Tracks 0}}
     <li>
-      Row {{.RowNumber}}: <bdi>{{or $track.Title $track.ISRC}}</bdi> has no UPC in the file, and
+      Row {{.RowNumber}}: “<bdi>{{or $track.Title $track.ISRC}}</bdi>” has no usable UPC, and
       {{with .ListPlatforms "inconclusive"}}we couldn’t ask {{joinPlatformNames .}} for it.{{else}}we found no release with its ISRC.{{end}}
       <a href="{{getArtistPath $.Data.Artist.ID}}/releases/new?title={{or .Title $track.Title}}&amp;track-title-1={{$track.Title}}&amp;track-isrc-1={{$track.ISRC}}">Add it by hand</a>
     </li>
@@ -119,7 +119,7 @@
         {{template "icon" "help-circle"}}
         <span>
           {{with .ListPlatforms "inconclusive"}}Couldn’t ask {{joinPlatformNames .}}.{{end}}
-          {{with .ListPlatforms "absent"}}Not found on {{joinPlatformNames .}}.{{end}}
+          {{with .ListPlatforms "absent"}}We searched {{joinPlatformNames .}} without finding it.{{end}}
           {{if .Tracks}}Check its track list after importing.{{else}}You can add its tracks after importing.{{end}}
         </span>
       </span>

@@ -1,0 +1,81 @@
+package website_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"stillspin.app/server/dev/fakeplatform"
+	"stillspin.app/server/internal/catalog/catalogtest"
+	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/triage"
+)
+
+func TestAlert_OpeningMarksItReadForTheApp(t *testing.T) {
+	f := newFixture(t)
+	group := f.raiseTakedown(t)
+
+	f.openPage(t, "/web/alerts/"+group.ID)
+
+	assert.NotNil(t, f.GetAlertGroup(t, group.ID).FirstAlert.ReadAt)
+	f.Recorder.WaitForEvent(t, f.Account.ID, model.Event{Topic: model.TopicAlerts, ArtistID: f.Artist.ID})
+}
+
+func TestAlerts_ShowTheAppsReadMark(t *testing.T) {
+	f := newFixture(t)
+	alertID := f.raiseTakedown(t).FirstAlert.ID
+	require.Equal(t, "Unread", f.openPage(t, "/web/alerts").getText("h2"))
+
+	require.NoError(t, triage.NewService(f.Store, f.Events, f.Now).UpdateAlert(t.Context(), f.Account.ID, alertID, triage.Update{ReadAt: new(f.Now())}))
+
+	assert.Equal(t, "Read", f.openPage(t, "/web/alerts").getText("h2"))
+}
+
+func TestAlerts_CanBeMarkedReadWithoutAPlan(t *testing.T) {
+	f := newFixture(t)
+	group := f.raiseTakedown(t)
+	require.NoError(t, f.accounts.SetPlan(t.Context(), catalogtest.Email, "Artist", model.PlanCanceled))
+
+	f.submitForm(t, f.openPage(t, "/web/alerts"), "Mark all read", nil)
+
+	assert.NotNil(t, f.GetAlertGroup(t, group.ID).ReadAt)
+}
+
+func TestAlert_ShowsValueBeforeChange(t *testing.T) {
+	f := newFixture(t)
+	group := f.RaiseAlert(t, fakeplatform.ScenarioTitleChange, model.PlatformSpotify, f.CreateRelease(t, f.PublishRelease(1, 1)).UPC)
+
+	assert.Equal(t, "Release 1", f.openPage(t, "/web/alerts/"+group.ID).getText("del"))
+}
+
+func TestAlert_ButtonClosesIt(t *testing.T) {
+	tests := map[string]model.AlertState{"Mark resolved": "resolved", "Dismiss": "dismissed", "This is mine": "dismissed"}
+	for label, expected := range tests {
+		t.Run(label, func(t *testing.T) {
+			f := newFixture(t)
+			group := f.RaiseAlert(t, fakeplatform.ScenarioWrongCredit, model.PlatformSpotify, f.CreateRelease(t, f.PublishRelease(1, 1)).UPC)
+
+			f.submitForm(t, f.openPage(t, "/web/alerts/"+group.ID), label, nil)
+
+			assert.Equal(t, expected, f.GetAlertGroup(t, group.ID).State)
+		})
+	}
+}
+
+func TestAlertLink_LeadsSignedInUserToTheAlert(t *testing.T) {
+	f := newFixture(t)
+	group := f.raiseTakedown(t)
+
+	assert.Equal(t, "Release 1 is gone from Deezer", f.openPage(t, "/open/alert-groups/"+group.ID).getText("h1"))
+}
+
+func TestAlertLink_OffersTheAppWithoutASession(t *testing.T) {
+	const groupID = "01900000-0000-7000-8000-000000000001"
+	f := newFixture(t)
+	f.signOut(t)
+
+	result := f.openPage(t, "/open/alert-groups/"+groupID)
+
+	assert.Equal(t, "stillspin://alert-groups/"+groupID, result.getAttribute(`a:contains("Open in the app")`, "href"))
+}

@@ -1,0 +1,141 @@
+package website_test
+
+import (
+	"fmt"
+	"net/url"
+	"testing"
+
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/assert"
+
+	"stillspin.app/server/internal/catalog/catalogtest"
+	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/store/storetest"
+)
+
+func TestArtist_SavesNameAndDistributor(t *testing.T) {
+	f := newFixture(t)
+
+	result := f.submitForm(t, f.openPage(t, f.artistPath), "Save", url.Values{"name": {"The Lanterns"}, "distributorId": {"cdbaby"}})
+
+	assert.Equal(t, []string{"The Lanterns", "CD Baby"}, result.listTexts("h1, option[selected]"))
+}
+
+func TestArtist_ListsAddedProfile(t *testing.T) {
+	f := newFixture(t)
+
+	result := f.submitForm(t, f.openPage(t, f.artistPath), "Add profile", url.Values{"link": {f.GetSpotifyLink(catalogtest.ArtistName)}})
+
+	assert.Equal(t, "Harbor Lanterns", result.getText(`#profiles li:contains("Spotify") a[target]`))
+}
+
+func TestArtist_ProfileIsRemovedAfterConfirmation(t *testing.T) {
+	f := newFixture(t)
+	artistPage := f.postValues(t, f.artistPath+"/profiles", url.Values{"link": {f.GetSpotifyLink(catalogtest.ArtistName)}})
+	confirmation := f.openPage(t, artistPage.getAttribute(`a[aria-label="Remove Spotify profile Harbor Lanterns"]`, "href"))
+
+	f.submitForm(t, confirmation, "Remove profile", nil)
+
+	assert.Empty(t, f.ListSpotifyProfileNames(t))
+}
+
+func TestArtist_IsRemovedAfterConfirmation(t *testing.T) {
+	f := newFixture(t)
+
+	f.submitForm(t, f.openPage(t, f.artistPath+"/remove"), "Remove artist", nil)
+
+	assert.Empty(t, lo.Must(f.Store.ListArtists(t.Context(), f.Account.ID)))
+}
+
+func TestReleases_NameWhereTheyAreMissing(t *testing.T) {
+	f := newFixture(t)
+	f.raiseTakedown(t)
+
+	assert.Contains(t, f.openPage(t, "/web/releases").getText("main li"), "Live on 7 of 8 · missing on Deezer")
+}
+
+func TestReleases_SearchTitlesAndCodes(t *testing.T) {
+	f := newFixture(t)
+	f.CreateRelease(t, f.PublishRelease(1, 1))
+	second := f.CreateRelease(t, f.PublishRelease(2, 1))
+	storetest.CreateRelease(t, f.Store, storetest.CreateArtist(t, f.Store, f.Account.ID, "Other").ID, "Song 2.1", 1)
+	tests := map[string]string{
+		"RELEASE 1":        "Release 1",
+		"song 2.1":         "Release 2",
+		string(second.UPC): "Release 2",
+		"qz-g00-00-01001":  "Release 1",
+		"%":                "",
+	}
+	for query, expected := range tests {
+		t.Run(query, func(t *testing.T) {
+			assert.Equal(t, expected, f.openPage(t, f.artistPath+"/releases?q="+url.QueryEscape(query)).getText(".row-title"))
+		})
+	}
+}
+
+func TestReleases_NextPageKeepsTheSearch(t *testing.T) {
+	f := newFixture(t)
+	storetest.CreateRelease(t, f.Store, f.Artist.ID, "Other", 1)
+	for index := range 26 {
+		storetest.CreateRelease(t, f.Store, f.Artist.ID, fmt.Sprintf("Tide %d", index), 1)
+	}
+
+	secondPage := f.openPage(t, f.openPage(t, f.artistPath+"/releases?q=tide").getAttribute("a[rel=next]", "href"))
+
+	assert.Equal(t, []string{"Tide 0"}, secondPage.listTexts(".row-title"))
+}
+
+func TestReleaseForm_AddsReleaseWithAnExtraTrack(t *testing.T) {
+	f := newFixture(t)
+	values := url.Values{"title": {"Next"}, "upc": {"036000291452"}, "originalDate": {"2027-03-01"}, "track-title-1": {"One"}}
+	twoTrackForm := f.submitForm(t, f.openPage(t, f.artistPath+"/releases/new"), "Add a track", values)
+
+	f.submitForm(t, twoTrackForm, "Add release", url.Values{"track-title-2": {"Two"}, "track-isrc-2": {"us-abc-26-00002"}})
+
+	assert.Equal(t, []model.Recording{{Title: "One"}, {Title: "Two", ISRC: "USABC2600002"}}, f.ListReleases(t)[0].Recordings())
+}
+
+func TestReleaseForm_SavesCorrection(t *testing.T) {
+	f := newFixture(t)
+	release := f.CreateRelease(t, f.PublishRelease(1, 2))
+
+	f.submitForm(t, f.openPage(t, "/web/releases/"+release.ID), "Save changes", url.Values{"title": {"Low Tide"}})
+
+	assert.Equal(t, []string{"Low Tide"}, f.ListReleaseTitles(t))
+	assert.Equal(t, release.Tracks, f.ListReleases(t)[0].Tracks)
+}
+
+func TestReleaseForm_ShowsEveryErrorBesideItsField(t *testing.T) {
+	f := newFixture(t)
+
+	result := f.submitForm(t, f.openPage(t, f.artistPath+"/releases/new"), "Add release", url.Values{"upc": {"123"}})
+
+	assert.Equal(t, []string{"Enter the title.", "A UPC has 12 or 13 digits."}, result.listTexts("#title-error, #upc-error"))
+	assert.Equal(t, "123", result.getAttribute("#upc[aria-invalid]", "value"))
+}
+
+func TestRelease_IsRemovedAfterConfirmation(t *testing.T) {
+	f := newFixture(t)
+	release := f.CreateRelease(t, f.PublishRelease(1, 1))
+
+	f.submitForm(t, f.openPage(t, "/web/releases/"+release.ID+"/remove"), "Remove release", nil)
+
+	assert.Empty(t, f.ListReleases(t))
+}
+
+func TestLists_StatementCountDoesNotGrowWithRows(t *testing.T) {
+	f := newFixture(t)
+	storetest.CreateRelease(t, f.Store, f.Artist.ID, "First", 1)
+	openLists := func() {
+		for _, path := range []string{"/web/setup", "/web/artists", f.artistPath + "/releases"} {
+			f.openPage(t, path)
+		}
+	}
+	expectedCount := f.Counter.CountStatements(openLists)
+	for range 5 {
+		storetest.CreateRelease(t, f.Store, f.Artist.ID, "More", 1)
+		storetest.CreateArtist(t, f.Store, f.Account.ID, "Other")
+	}
+
+	assert.Equal(t, expectedCount, f.Counter.CountStatements(openLists))
+}
