@@ -17,6 +17,11 @@ CREATE TABLE artists (
     next_check_at timestamptz,
     confirmation_at timestamptz,
     has_check_failed boolean NOT NULL,
+    -- These count the artist's open, visible alert groups, so that the workspace reads no alerts.
+    open_alert_count integer NOT NULL DEFAULT 0,
+    open_high_alert_count integer NOT NULL DEFAULT 0,
+    open_takedown_count integer NOT NULL DEFAULT 0,
+    unread_alert_count integer NOT NULL DEFAULT 0,
     created_at timestamptz NOT NULL
 );
 CREATE INDEX artists_account_idx ON artists (account_id);
@@ -54,6 +59,7 @@ CREATE TABLE releases (
     UNIQUE (artist_id, upc)
 );
 CREATE INDEX releases_date_idx ON releases (artist_id, original_date DESC, id DESC);
+CREATE INDEX releases_cover_idx ON releases (artist_id, original_date DESC, id DESC) WHERE cover_key <> '';
 
 CREATE TABLE tracks (
     id uuid PRIMARY KEY,

@@ -24,6 +24,9 @@ CREATE TABLE alert_groups (
 CREATE INDEX alert_groups_account_idx ON alert_groups (account_id, (read_at IS NULL), detected_at, id);
 CREATE INDEX alert_groups_artist_idx ON alert_groups (artist_id, (read_at IS NULL), detected_at, id);
 CREATE INDEX alert_groups_cause_idx ON alert_groups (artist_id, cause_key);
+-- Without these, a filter that matches few groups reads all of the account's.
+CREATE INDEX alert_groups_type_idx ON alert_groups (account_id, type, (read_at IS NULL), detected_at, id);
+CREATE INDEX alert_groups_state_idx ON alert_groups (account_id, state, (read_at IS NULL), detected_at, id);
 
 CREATE TABLE alerts (
     id uuid PRIMARY KEY,
