@@ -74,13 +74,13 @@ function AlertDetail({ group }: { group: AlertGroup }): ReactElement {
             <AlertEvidence alert={group.firstAlert} />
           </Section>
         )}
+        {group.kind === 'foreign_release' && group.state === 'open' && (
+          <ClaimButtons closeGroup={closeGroup} />
+        )}
         <Section title="Next step">
           <Body>{group.advice}</Body>
           <SentReportLink group={group} />
         </Section>
-        {group.kind === 'foreign_release' && group.state === 'open' && (
-          <ClaimButtons closeGroup={closeGroup} />
-        )}
       </ScrollContent>
       <AlertFooter group={group} closeGroup={closeGroup} />
     </>

@@ -45,23 +45,26 @@ export function GroupEvidence({ group }: { group: AlertGroup }): ReactElement {
       <Section title="Evidence">
         {group.releaseCount > 1 && (
           <Caption>
-            For {firstAlert.releaseTitle}. Open another release for its own
-            history.
+            For {firstAlert.releaseTitle} on{' '}
+            {PLATFORM_NAMES[selectedAlert.platform]}. Open another release for
+            its own history.
           </Caption>
         )}
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-          <Row $gap="sm" role="radiogroup" aria-label="Platform">
-            {platformAlerts.map(({ id, platform }) => (
-              <Chip
-                key={id}
-                role="radio"
-                label={PLATFORM_NAMES[platform]}
-                isSelected={id === selectedAlert.id}
-                onPress={() => setSelectedId(id)}
-              />
-            ))}
-          </Row>
-        </ScrollView>
+        {platformAlerts.length > 1 && (
+          <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+            <Row $gap="sm" role="radiogroup" aria-label="Platform">
+              {platformAlerts.map(({ id, platform }) => (
+                <Chip
+                  key={id}
+                  role="radio"
+                  label={PLATFORM_NAMES[platform]}
+                  isSelected={id === selectedAlert.id}
+                  onPress={() => setSelectedId(id)}
+                />
+              ))}
+            </Row>
+          </ScrollView>
+        )}
         <AlertEvidence alert={selectedAlert} />
       </Section>
     </>

@@ -3,11 +3,11 @@ import styled from 'styled-components/native';
 import { useCurrentArtist } from '../../contexts/WorkspaceContext';
 import { formatListingNotes } from '../../formatters/listings';
 import { PLATFORM_NAMES } from '../../formatters/platforms';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import type { PartialListing } from '../../model/release';
-import { Column } from '../../theme/layout';
+import { Fill, Row } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
-import { Caption } from '../../theme/typography';
-import { ListRow } from '../common/ListRow';
+import { Body, Caption } from '../../theme/typography';
 import { PlatformTile } from '../common/PlatformMark';
 import { StateLabel } from '../common/StateLabel';
 import { getListingStyle } from './listingStyles';
@@ -26,35 +26,37 @@ export function ListingStatus({
   trailingInset = 0,
 }: ListingStatusProps): ReactElement {
   const { market } = useCurrentArtist();
-  const [firstNote, ...otherNotes] = formatListingNotes(listing, market);
+  const isNarrow = useIsNarrowLayout();
+  const notes = formatListingNotes(listing, market);
+  const state = <StateLabel {...getListingStyle(listing).state} />;
+  // Below the name is the first note or, without room beside the name, the state.
+  const firstNote = notes[0] ? <Caption>{notes[0]}</Caption> : null;
+  const otherNotes = isNarrow ? notes : notes.slice(1);
   return (
-    <Column>
-      <ListRow
-        title={PLATFORM_NAMES[listing.platform]}
-        subtitle={firstNote}
-        leading={<PlatformTile platform={listing.platform} />}
-        trailing={
-          <State $inset={trailingInset}>
-            <StateLabel {...getListingStyle(listing).state} />
-          </State>
-        }
-      />
-      {otherNotes.length > 0 && (
-        <Notes>
-          {otherNotes.map(note => (
-            <Caption key={note}>{note}</Caption>
-          ))}
-        </Notes>
-      )}
-    </Column>
+    <Layout>
+      <Summary $gap="md" $inset={trailingInset}>
+        <PlatformTile platform={listing.platform} />
+        <Fill>
+          <Body>{PLATFORM_NAMES[listing.platform]}</Body>
+          {isNarrow ? state : firstNote}
+        </Fill>
+        {!isNarrow && state}
+      </Summary>
+      {otherNotes.map(note => (
+        <Note key={note}>{note}</Note>
+      ))}
+    </Layout>
   );
 }
 
-const State = styled.View<{ $inset: number }>`
-  max-width: 40%;
-  margin-right: ${({ $inset }) => $inset}px;
+const Layout = styled.View`
+  padding: ${spacing.sm}px 0;
 `;
 
-const Notes = styled.View`
-  margin: -${spacing.sm}px 0 ${spacing.sm}px ${NOTE_INDENT}px;
+const Summary = styled(Row)<{ $inset: number }>`
+  padding-right: ${({ $inset }) => $inset}px;
+`;
+
+const Note = styled(Caption)`
+  margin-left: ${NOTE_INDENT}px;
 `;

@@ -36,7 +36,7 @@ export function ReleaseFilters({
   return (
     <Frame $gap="xs">
       <SearchInput
-        label="Search title, track, UPC or ISRC"
+        label="Search title, track, UPC, ISRC"
         value={selection.searchText}
         onChangeText={searchText => onChange({ ...selection, searchText })}
       />

@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import { formatReleaseDate } from '../../formatters/dates';
 import { formatCoverage, RELEASE_TYPE_LABELS } from '../../formatters/releases';
 import { formatCount } from '../../formatters/text';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useDistributor } from '../../hooks/useReferenceData';
 import type { Release } from '../../model/release';
 import { Column, Fill, Panel, Row } from '../../theme/layout';
@@ -17,8 +18,10 @@ const MAX_HEADING_LENGTH = 30;
 
 export function ReleaseHeader({ release }: { release: Release }): ReactElement {
   const distributor = useDistributor(release.distributorId);
+  const isNarrow = useIsNarrowLayout();
   const trackCount = release.recordings.length;
-  const TitleText = release.title.length > MAX_HEADING_LENGTH ? Title : Heading;
+  const TitleText =
+    isNarrow || release.title.length > MAX_HEADING_LENGTH ? Title : Heading;
   const facts = [
     RELEASE_TYPE_LABELS[release.type],
     trackCount > 0 && formatCount(trackCount, 'track'),
@@ -26,7 +29,7 @@ export function ReleaseHeader({ release }: { release: Release }): ReactElement {
   ];
   return (
     <Row $gap="lg">
-      <CoverArt coverUrl={release.coverUrl} size={120} />
+      <CoverArt coverUrl={release.coverUrl} size={isNarrow ? 88 : 120} />
       <Fill $gap="md">
         <Column>
           <TitleText role="heading">{release.title}</TitleText>

@@ -6,7 +6,7 @@ import { buildPage } from '../../test/fixtures/page';
 import { buildRelease } from '../../test/fixtures/releases';
 import { advanceTime, renderApp } from '../../test/renderApp';
 
-const SEARCH_LABEL = 'Search title, track, UPC or ISRC';
+const SEARCH_LABEL = 'Search title, track, UPC, ISRC';
 const TYPING_PAUSE_MS = 500;
 const RELEASES = [
   buildRelease({ id: 'release-1', title: 'Paper Mountains' }),
