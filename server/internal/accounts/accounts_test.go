@@ -45,7 +45,7 @@ type fixture struct {
 func newFixture(t *testing.T) *fixture {
 	t.Helper()
 	t.Parallel()
-	f := &fixture{databaseURL: storetest.CreateSchema(t), events: eventstest.NewRecorder(t), bucket: &fakeBucket{}, now: startTime}
+	f := &fixture{databaseURL: storetest.AcquireSchema(t), events: eventstest.NewRecorder(t), bucket: &fakeBucket{}, now: startTime}
 	f.database = storetest.OpenStore(t, f.databaseURL)
 	f.service = accounts.NewService(f.database, f.events.Bus, f.bucket, func() time.Time { return f.now })
 	account := model.NewAccount("owner@example.test")
@@ -131,7 +131,8 @@ func TestRequestDeletion_QueuesOneConfirmationAndKeepsFirstTime(t *testing.T) {
 func TestRequestDeletion_FailureChangesNothing(t *testing.T) {
 	f := newFixture(t)
 	storetest.CreateSession(t, f.database, f.accountID)
-	storetest.ExecuteSQL(t, f.databaseURL, "ALTER TABLE outbox_entries ADD CHECK (false)")
+	storetest.ExecuteSQL(t, f.databaseURL, "ALTER TABLE outbox_entries ADD CONSTRAINT rejects_rows CHECK (false)")
+	defer storetest.ExecuteSQL(t, f.databaseURL, "ALTER TABLE outbox_entries DROP CONSTRAINT rejects_rows")
 
 	require.Error(t, f.service.RequestDeletion(t.Context(), f.accountID))
 

@@ -50,7 +50,7 @@ type testServer struct {
 
 func newTestServer(t testing.TB) *testServer {
 	t.Helper()
-	server := &testServer{t: t, databaseURL: storetest.CreateSchema(t), platforms: fakeplatform.Start()}
+	server := &testServer{t: t, databaseURL: storetest.AcquireSchema(t), platforms: fakeplatform.Start()}
 	t.Cleanup(server.platforms.Close)
 	server.database, server.statements = storetest.OpenCountingStore(t, server.databaseURL)
 	log := slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError}))

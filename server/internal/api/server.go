@@ -5,6 +5,7 @@ package api
 import (
 	"fmt"
 	"net/http"
+	"sync"
 	"time"
 
 	"github.com/gin-contrib/gzip"
@@ -24,6 +25,9 @@ import (
 )
 
 const minCompressedByteCount = 1024
+
+// loadSpec parses the embedded contract once per process.
+var loadSpec = sync.OnceValues(contract.GetSpec)
 
 // Dependencies are the collaborators of the handlers.
 type Dependencies struct {
@@ -47,7 +51,7 @@ type server struct {
 
 // Register mounts every operation and the app association files on an engine from NewEngine.
 func Register(engine *gin.Engine, dependencies Dependencies) error {
-	spec, err := contract.GetSpec()
+	spec, err := loadSpec()
 	if err != nil {
 		return fmt.Errorf("load API contract: %w", err)
 	}

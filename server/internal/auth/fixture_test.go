@@ -60,7 +60,7 @@ func newConfig() auth.Config {
 func newFixture(t *testing.T) *fixture {
 	t.Helper()
 	t.Parallel()
-	f := &fixture{t: t, databaseURL: storetest.CreateSchema(t), mailer: &fakeMailer{}, now: startTime}
+	f := &fixture{t: t, databaseURL: storetest.AcquireSchema(t), mailer: &fakeMailer{}, now: startTime}
 	f.database, f.statements = storetest.OpenCountingStore(t, f.databaseURL)
 	f.account = storetest.CreateAccount(t, f.database, email)
 	service, err := auth.NewService(newConfig(), auth.Dependencies{

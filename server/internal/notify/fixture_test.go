@@ -35,7 +35,7 @@ type fixture struct {
 
 func createFixture(t *testing.T) *fixture {
 	f := &fixture{
-		t: t, databaseURL: storetest.CreateSchema(t), events: eventstest.NewRecorder(t),
+		t: t, databaseURL: storetest.AcquireSchema(t), events: eventstest.NewRecorder(t),
 		now: time.Date(2027, time.January, 8, 13, 15, 0, 0, time.UTC),
 	}
 	f.store = storetest.OpenStore(t, f.databaseURL)

@@ -41,7 +41,7 @@ type fixture struct {
 
 func TestMain(m *testing.M) {
 	gin.SetMode(gin.TestMode)
-	m.Run()
+	storetest.RunTests(m)
 }
 
 func newFixture(t *testing.T) *fixture {

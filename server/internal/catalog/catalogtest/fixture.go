@@ -51,7 +51,7 @@ func NewFixture(t testing.TB) *Fixture {
 	t.Helper()
 	f := &Fixture{Platforms: fakeplatform.Start(), Recorder: eventstest.NewRecorder(t)}
 	t.Cleanup(f.Platforms.Close)
-	f.Store, f.Counter = storetest.OpenCountingStore(t, storetest.CreateSchema(t))
+	f.Store, f.Counter = storetest.OpenCountingStore(t, storetest.AcquireSchema(t))
 	f.Clients = lo.Must(registry.NewClients(f.Platforms.Config(), fakeplatform.NewTransportOptions()))
 	f.Covers, f.Storage = coverstest.NewBucket(t, coverstest.ServeContent(coverstest.PNG))
 	f.Events = f.Recorder.Bus

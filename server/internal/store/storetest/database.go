@@ -3,30 +3,23 @@
 package storetest
 
 import (
-	"cmp"
 	"context"
+	"fmt"
 	"log/slog"
-	"net/url"
-	"os"
-	"strings"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
-	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/store"
 )
 
-const (
-	defaultDatabaseURL = "postgres:///postgres"
-	maxConnectionCount = 5
-)
+const maxConnectionCount = 5
 
-// NewStore returns a store on a new, migrated schema.
+// NewStore returns a store on a schema from AcquireSchema.
 func NewStore(t testing.TB) *store.Store {
 	t.Helper()
-	return OpenStore(t, CreateSchema(t))
+	return OpenStore(t, AcquireSchema(t))
 }
 
 // OpenStore opens and migrates databaseURL until the test ends.
@@ -44,34 +37,22 @@ func openLoggingStore(t testing.TB, databaseURL string, logHandler slog.Handler)
 	return database
 }
 
-// CreateSchema creates an empty schema on the server at DATABASE_URL, drops it
-// when the test ends, and returns a URL that selects it.
-func CreateSchema(t testing.TB) string {
-	t.Helper()
-	serverURL := cmp.Or(os.Getenv("DATABASE_URL"), defaultDatabaseURL)
-	schemaName := "stillspin_test_" + strings.ReplaceAll(model.NewID(), "-", "")
-	ExecuteSQL(t, serverURL, "CREATE SCHEMA "+schemaName)
-	t.Cleanup(func() { ExecuteSQL(t, serverURL, "DROP SCHEMA "+schemaName+" CASCADE") })
-
-	schemaURL, err := url.Parse(serverURL)
-	require.NoError(t, err)
-	parameters := schemaURL.Query()
-	parameters.Set("search_path", schemaName)
-	parameters.Set("synchronous_commit", "off")
-	schemaURL.RawQuery = parameters.Encode()
-	return schemaURL.String()
-}
-
 // ExecuteSQL runs one statement on its own connection to databaseURL.
 func ExecuteSQL(t testing.TB, databaseURL, statement string, args ...any) {
 	t.Helper()
-	// Cleanup functions run after t.Context is canceled.
+	require.NoError(t, executeStatement(databaseURL, statement, args...))
+}
+
+// executeStatement takes no context, because it also runs after t.Context is canceled.
+func executeStatement(databaseURL, statement string, args ...any) error {
 	ctx := context.Background()
 	connection, err := pgx.Connect(ctx, databaseURL)
-	require.NoError(t, err, "start PostgreSQL, or set DATABASE_URL to its address")
+	if err != nil {
+		return fmt.Errorf("start PostgreSQL, or set DATABASE_URL to its address: %w", err)
+	}
 	defer connection.Close(ctx)
 	_, err = connection.Exec(ctx, statement, args...)
-	require.NoError(t, err)
+	return err
 }
 
 // CountRows returns the number of rows in source, which is a table name with an optional WHERE clause.

@@ -1,0 +1,11 @@
+package catalogimport
+
+import (
+	"testing"
+
+	"stillspin.app/server/internal/store/storetest"
+)
+
+func TestMain(m *testing.M) {
+	storetest.RunTests(m)
+}
