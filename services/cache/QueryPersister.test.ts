@@ -4,10 +4,21 @@ import { createQueryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { QueryPersister } from './QueryPersister';
 
-async function persistReleases(dataByArtistId: Record<string, unknown>) {
+function startPersister() {
   const storage = new FakeKeyValueStorage();
   const queryClient = createQueryClient();
   new QueryPersister(queryClient, storage, 'query/').start(jest.fn());
+  return { storage, queryClient };
+}
+
+function listStoredQueryKeys(storage: FakeKeyValueStorage) {
+  return [...storage.values.values()].map(row => JSON.parse(row).queryKey);
+}
+
+async function persistReleases(
+  dataByArtistId: Record<string, unknown>,
+  { storage, queryClient } = startPersister(),
+) {
   for (const [artistId, data] of Object.entries(dataByArtistId)) {
     queryClient.setQueryData(queryKeys.releases(artistId), data);
     await jest.advanceTimersByTimeAsync(0);
@@ -69,26 +80,40 @@ describe('QueryPersister', () => {
     },
   );
 
-  it("skips a query whose UTF-8 size exceeds Android's row limit", async () => {
-    const storage = await persistReleases({ first: '夜'.repeat(700_000) });
+  it('restores a catalog of 3 MB', async () => {
+    const storage = await persistReleases({ first: 'x'.repeat(3_000_000) });
 
-    expect(storage.values.size).toBe(0);
+    const state = await restoreReleases(storage, 'first');
+
+    expect(state?.data).toHaveLength(3_000_000);
   });
 
-  it('evicts the oldest row when the total size exceeds the limit', async () => {
-    const data = 'x'.repeat(1_800_000);
+  it('skips a query that alone exceeds the total size', async () => {
+    const storage = await persistReleases({ a: [], b: 'x'.repeat(16_000_000) });
 
-    const storage = await persistReleases({
-      a: data,
-      b: data,
-      c: data,
-      d: data,
-      e: data,
+    expect(listStoredQueryKeys(storage)).toEqual([
+      ['releases', { artistId: 'a' }],
+    ]);
+  });
+
+  describe('when the total size exceeds the limit', () => {
+    const data = 'x'.repeat(9_000_000);
+
+    it('evicts the oldest query', async () => {
+      const storage = await persistReleases({ a: data, b: data });
+
+      expect(listStoredQueryKeys(storage)).toEqual([
+        ['releases', { artistId: 'b' }],
+      ]);
     });
 
-    const artistIds = [...storage.values.values()].map(
-      row => JSON.parse(row).queryKey[1].artistId,
-    );
-    expect(artistIds).toEqual(['b', 'c', 'd', 'e']);
+    it('keeps the workspace', async () => {
+      const persister = startPersister();
+      persister.queryClient.setQueryData(queryKeys.workspace(), {});
+
+      const storage = await persistReleases({ a: data, b: data }, persister);
+
+      expect(listStoredQueryKeys(storage)).toContainEqual(['workspace', {}]);
+    });
   });
 });

@@ -1,13 +1,15 @@
 import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import type { KeyValueStorage, Unsubscribe } from '../types';
+import type { ResourceName } from './queryKeys';
 
 const FORMAT_VERSION = 1;
-/** Android cannot read back a storage row of more than about 2 MB. */
-const MAX_ENTRY_BYTE_COUNT = 1_900_000;
-const MAX_TOTAL_BYTE_COUNT = 8_000_000;
-
-// Hermes provides TextEncoder, but React Native's types omit it.
-declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+const MAX_TOTAL_CHARACTER_COUNT = 16_000_000;
+/** Never evicted, because no screen or draft opens offline without them. */
+const PINNED_RESOURCES: ResourceName[] = [
+  'workspace',
+  'distributors',
+  'platforms',
+];
 
 interface StoredQuery {
   version: number;
@@ -16,10 +18,10 @@ interface StoredQuery {
   data: unknown;
 }
 
-/** Keeps each query's data in its own storage row, without expiry and within a total size. */
+/** Keeps each query's data under its own storage key, without expiry and within a total size. */
 export class QueryPersister {
-  /** By storage key, least recently written first. */
-  private readonly byteCounts = new Map<string, number>();
+  /** Of the entries that can be evicted, by storage key, least recently written first. */
+  private readonly characterCounts = new Map<string, number>();
 
   constructor(
     private readonly queryClient: QueryClient,
@@ -39,7 +41,7 @@ export class QueryPersister {
       .sort((a, b) => a.query.updatedAt - b.query.updatedAt);
 
     for (const { key, text, query } of entries) {
-      this.byteCounts.set(key, countBytes(text));
+      this.recordEntry(key, query.queryKey, text);
       if (query.version === FORMAT_VERSION) {
         this.queryClient.setQueryData(query.queryKey, query.data, {
           updatedAt: query.updatedAt,
@@ -71,34 +73,38 @@ export class QueryPersister {
       data: state.data,
     };
     const text = JSON.stringify(stored);
-    const byteCount = countBytes(text);
 
-    this.byteCounts.delete(key);
-    if (byteCount > MAX_ENTRY_BYTE_COUNT) {
+    if (text.length > MAX_TOTAL_CHARACTER_COUNT) {
+      this.characterCounts.delete(key);
       await this.storage.removeItem(key);
       return;
     }
-    this.byteCounts.set(key, byteCount);
+    this.recordEntry(key, queryKey, text);
     await this.storage.setItem(key, text);
     await this.evictOldestEntries();
   }
 
-  private async evictOldestEntries(): Promise<void> {
-    let totalByteCount = [...this.byteCounts.values()].reduce(
-      (sum, byteCount) => sum + byteCount,
-      0,
-    );
-    for (const [key, byteCount] of this.byteCounts) {
-      if (totalByteCount <= MAX_TOTAL_BYTE_COUNT) {
-        return;
-      }
-      totalByteCount -= byteCount;
-      this.byteCounts.delete(key);
-      await this.storage.removeItem(key);
+  private recordEntry(key: string, [resource]: QueryKey, text: string): void {
+    this.characterCounts.delete(key);
+    if (!PINNED_RESOURCES.includes(resource)) {
+      this.characterCounts.set(key, text.length);
     }
   }
-}
 
-function countBytes(text: string): number {
-  return new TextEncoder().encode(text).length;
+  private async evictOldestEntries(): Promise<void> {
+    let totalCharacterCount = [...this.characterCounts.values()].reduce(
+      (sum, characterCount) => sum + characterCount,
+      0,
+    );
+    const evictedKeys: string[] = [];
+    for (const [key, characterCount] of this.characterCounts) {
+      if (totalCharacterCount <= MAX_TOTAL_CHARACTER_COUNT) {
+        break;
+      }
+      totalCharacterCount -= characterCount;
+      this.characterCounts.delete(key);
+      evictedKeys.push(key);
+    }
+    await Promise.all(evictedKeys.map(key => this.storage.removeItem(key)));
+  }
 }

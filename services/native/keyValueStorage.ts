@@ -1,4 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import type { KeyValueStorage } from '../types';
+import { ChunkedStorage } from './ChunkedStorage';
 
-export const keyValueStorage: KeyValueStorage = createAsyncStorage('stillspin');
+export const keyValueStorage = new ChunkedStorage(
+  createAsyncStorage('stillspin'),
+);
