@@ -33,9 +33,20 @@ export function invalidateChangedQueries(
   queryClient: QueryClient,
   changes: DataChange[],
 ): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: query => changes.some(change => isAffected(query, change)),
+  return invalidateMatchingQueries(queryClient, query =>
+    changes.some(change => isAffected(query, change)),
+  );
+}
+
+export function invalidateMatchingQueries(
+  queryClient: QueryClient,
+  predicate: (query: Query) => boolean,
+): Promise<void> {
+  // `invalidateQueries` does not restart a first fetch, whose response can predate the change.
+  queryClient.cancelQueries({
+    predicate: query => query.state.data === undefined && predicate(query),
   });
+  return queryClient.invalidateQueries({ predicate });
 }
 
 function isAffected(query: Query, change: DataChange): boolean {

@@ -12,6 +12,7 @@ import {
 } from '../../model/queuedWrite';
 import type { Report } from '../../model/report';
 import type { Workspace } from '../../model/workspace';
+import { invalidateMatchingQueries } from '../cache/invalidation';
 import type { ResourceName } from '../cache/queryKeys';
 
 const RESOURCES_BY_WRITE_TYPE: Record<QueuedWrite['type'], ResourceName[]> = {
@@ -34,16 +35,15 @@ export function applyWriteToCache(
     if (!RESOURCES_BY_WRITE_TYPE[write.type].includes(resource)) {
       return;
     }
-    for (const { queryKey, state } of queryClient
+    const queries = queryClient
       .getQueryCache()
-      .findAll({ queryKey: [resource] })) {
+      .findAll({ queryKey: [resource] });
+    for (const { queryKey, state } of queries) {
       // The offline banner shows the time of the last fetch, not of a local write.
       queryClient.setQueryData<Data>(
         queryKey,
         data => data && update(data, queryKey),
-        {
-          updatedAt: state.dataUpdatedAt,
-        },
+        { updatedAt: state.dataUpdatedAt },
       );
     }
   }
@@ -71,8 +71,7 @@ export function invalidateWrittenQueries(
   queryClient: QueryClient,
   write: QueuedWrite,
 ): void {
-  queryClient.invalidateQueries({
-    predicate: ({ queryKey: [resource] }) =>
-      RESOURCES_BY_WRITE_TYPE[write.type].includes(resource),
-  });
+  invalidateMatchingQueries(queryClient, ({ queryKey: [resource] }) =>
+    RESOURCES_BY_WRITE_TYPE[write.type].includes(resource),
+  );
 }
