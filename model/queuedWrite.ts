@@ -1,6 +1,6 @@
 import type { AlertGroup } from './alert';
 import type { Artist } from './artist';
-import type { Report } from './report';
+import { isReportUnsent, type Report } from './report';
 import type { Schemas } from './schemas';
 import type { PrefsUpdate, Workspace } from './workspace';
 
@@ -25,6 +25,24 @@ export function getWrittenReportId(write: QueuedWrite): string | undefined {
     default:
       return undefined;
   }
+}
+
+/**
+ * Drops the earlier saves of the same draft, except a first write, which may be in flight.
+ * The save of a sent report stays, because the server closes only a sent report.
+ */
+export function appendWrite(
+  pendingWrites: QueuedWrite[],
+  write: QueuedWrite,
+): QueuedWrite[] {
+  const isReplaced = (pending: QueuedWrite): boolean =>
+    pending.type === 'saveReport' &&
+    pending.report.id === getWrittenReportId(write) &&
+    isReportUnsent(pending.report);
+  const keptWrites = pendingWrites.filter(
+    (pending, index) => index === 0 || !isReplaced(pending),
+  );
+  return [...keptWrites, write];
 }
 
 export function applyWriteToWorkspace(

@@ -1,12 +1,25 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { buildReport, COPY_FACTS } from '../../test/fixtures/reports';
+import type { FakeServices } from '../../test/fakes/createFakeServices';
+import { buildWorkspace } from '../../test/fixtures/workspace';
 import { pressButton } from '../../test/pressButton';
 import { advanceTime, restartApp, setHasNetwork } from '../../test/renderApp';
 import { renderReport, renderReportList } from '../../test/renderReports';
 
 function fillField(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+async function expireAndRenewSession(services: FakeServices) {
+  const { api, eventSocket, tokenStorage } = services;
+  api.respondWithError('get', '/workspace', 401, { code: 'unauthorized' });
+  eventSocket.sendEvent({ topic: 'workspace' });
+  await advanceTime();
+
+  api.respond('get', '/workspace', buildWorkspace());
+  await tokenStorage.save({ accountId: 'account-1', token: 'token-2' });
+  await restartApp(services, 'tools');
 }
 
 describe('a copy notice', () => {
@@ -66,6 +79,17 @@ describe('a copy notice', () => {
 
     expect(screen.getByText(/A notice needs this statement/)).toBeVisible();
   });
+
+  it('announces a missing sworn statement to screen readers', async () => {
+    const facts = { ...COPY_FACTS, hasGoodFaithBelief: false };
+    await renderReport(buildReport({ kind: 'copy', step: 2, facts }));
+
+    await pressButton('Continue');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Check 1 field to continue',
+    );
+  });
 });
 
 describe('saving', () => {
@@ -105,6 +129,27 @@ describe('saving', () => {
     await advanceTime();
 
     expect(listStoredReports()).toMatchObject([{ body: 'Typed body' }]);
+  });
+
+  it('keeps typed text when the session expires', async () => {
+    const { services, listStoredReports } = await renderReport(buildReport());
+    fillField('Message', 'Typed body');
+
+    await expireAndRenewSession(services);
+
+    expect(listStoredReports()).toMatchObject([{ body: 'Typed body' }]);
+  });
+
+  it('shows the text kept from an expired session before it has synced', async () => {
+    const { services } = await renderReport(buildReport());
+    fillField('Message', 'Typed body');
+    services.api.withholdResponse('patch', '/reports/{id}');
+    services.api.withholdResponse('get', '/artists/{id}/reports');
+
+    await expireAndRenewSession(services);
+    await pressButton(/^Low Tide Radio/);
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Typed body');
   });
 
   it('leaves no draft when closed on the first step of a new report', async () => {

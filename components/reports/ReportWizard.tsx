@@ -56,12 +56,17 @@ export function ReportWizard({
   const isLastStep = report.step === REPORT_STEPS.send;
   const errorCount = Object.keys(wizard.stepProps.errors).length;
 
+  const errorSummary =
+    errorCount > 0
+      ? `Check ${formatCount(errorCount, 'field')} to continue`
+      : undefined;
   const leaveFirstStep = savedReport ? undefined : onChangeKind;
   const goBack =
     report.step === REPORT_STEPS.scope
       ? leaveFirstStep
       : wizard.goToPreviousStep;
   useAnnouncement(title);
+  useAnnouncement(errorSummary);
   useAndroidBack(goBack !== undefined, () => goBack?.());
 
   function finishReport(): void {
@@ -91,12 +96,8 @@ export function ReportWizard({
         <Content {...wizard.stepProps} />
       </ScrollContent>
       <ScreenFooter>
-        {errorCount > 0 && (
-          <StateLabel
-            icon="alert-circle"
-            color="danger"
-            label={`Check ${formatCount(errorCount, 'field')} to continue`}
-          />
+        {errorSummary !== undefined && (
+          <StateLabel icon="alert-circle" color="danger" label={errorSummary} />
         )}
         {/* Sending cannot be undone, so a second tap on Continue must not reach this button. */}
         {isLastStep && (

@@ -1,6 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
-import { getWrittenReportId, type QueuedWrite } from '../../model/queuedWrite';
+import {
+  appendWrite,
+  getWrittenReportId,
+  type QueuedWrite,
+} from '../../model/queuedWrite';
 import {
   getErrorBody,
   hasErrorCode,
@@ -10,7 +14,7 @@ import {
 import { getRetryDelayMs } from '../retryDelay';
 import type { Unsubscribe } from '../types';
 
-export interface RejectedWrite {
+interface RejectedWrite {
   write: QueuedWrite;
   errorCode?: ErrorCode;
 }
@@ -51,13 +55,11 @@ export class WriteQueue {
     };
   }
 
+  /** A stopped queue stores the write too, because a 401 ends the session before an open draft is saved. */
   enqueue(write: QueuedWrite): void {
-    if (!this.isStarted) {
-      return;
-    }
     const reportId = getWrittenReportId(write);
     this.store.setState(({ pendingWrites, rejectedWrites }) => ({
-      pendingWrites: [...pendingWrites, write],
+      pendingWrites: appendWrite(pendingWrites, write),
       // A newer write of a report replaces its rejected one.
       rejectedWrites: rejectedWrites.filter(
         rejected =>

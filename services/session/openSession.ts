@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
+import { getWrittenReportId } from '../../model/queuedWrite';
 import { createPersistedStore } from '../../stores/createPersistedStore';
 import { loadUiStore, type UiState } from '../../stores/uiStore';
 import type { ApiClient } from '../api/client';
@@ -60,6 +61,12 @@ export async function openSession(
     onEnqueued: write => applyWriteToCache(queryClient, write),
     onSettled: write => invalidateWrittenQueries(queryClient, write),
   });
+  // A draft that was saved after its session ended is only in the queue.
+  writeQueue
+    .getUnsyncedWrites()
+    .filter(write => getWrittenReportId(write) !== undefined)
+    .forEach(write => applyWriteToCache(queryClient, write));
+
   const liveUpdates = new LiveUpdates(services, token, queryClient);
   const stopCallbacks = [
     persister.start(crashReporter.reportError),
