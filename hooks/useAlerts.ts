@@ -1,11 +1,11 @@
 import {
   useInfiniteQuery,
   useQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 import { useSession } from '../contexts/SessionContext';
 import type {
   Alert,
@@ -17,16 +17,13 @@ import type {
 import { applyWriteToAlertGroup } from '../model/queuedWrite';
 import type { ApiClient } from '../services/api/client';
 import { fetchAllPages } from '../services/api/fetchAllPages';
+import {
+  findCachedGroup,
+  flattenPages,
+  listCachedGroups,
+} from '../services/cache/alertLists';
 import { queryKeys } from '../services/cache/queryKeys';
 import { useWrite, type Write } from './useWrite';
-
-/** A group that is read between two page requests is on both pages, and is returned once. */
-function flattenPages(
-  data: InfiniteData<AlertGroupPage> | undefined,
-): AlertGroup[] {
-  const groups = data?.pages.flatMap(page => page.items) ?? [];
-  return [...new Map(groups.map(group => [group.id, group])).values()];
-}
 
 export function useAlertGroups(
   filter: AlertFilter,
@@ -52,29 +49,18 @@ export function useAlertGroups(
   });
 }
 
+/** Answers a filter offline, when only a queued read mark can change the result. */
+export function useCachedAlertGroups(filter: AlertFilter): AlertGroup[] {
+  const { queryClient, writeQueue } = useSession();
+  const writes = useStore(writeQueue.store, state => state.pendingWrites);
+  return listCachedGroups(queryClient, filter).map(group =>
+    writes.reduce(applyWriteToAlertGroup, group),
+  );
+}
+
 /** Starts from the group's row in a cached list, so that it opens at once and offline. */
 export function useAlertGroup(groupId: string): UseQueryResult<AlertGroup> {
   const { api, queryClient, writeQueue } = useSession();
-
-  function findListedGroup():
-    { group: AlertGroup; updatedAt: number } | undefined {
-    const lists = queryClient.getQueriesData<InfiniteData<AlertGroupPage>>({
-      queryKey: ['alertGroups'],
-    });
-    return lists
-      .flatMap(([queryKey, data]) => {
-        const group = flattenPages(data).find(({ id }) => id === groupId);
-        return group
-          ? {
-              group,
-              updatedAt:
-                queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0,
-            }
-          : [];
-      })
-      .sort((a, b) => b.updatedAt - a.updatedAt)[0];
-  }
-
   return useQuery({
     queryKey: queryKeys.alertGroup(groupId),
     queryFn: async () => {
@@ -85,8 +71,9 @@ export function useAlertGroup(groupId: string): UseQueryResult<AlertGroup> {
         .getUnsyncedWrites()
         .reduce(applyWriteToAlertGroup, group);
     },
-    initialData: () => findListedGroup()?.group,
-    initialDataUpdatedAt: () => findListedGroup()?.updatedAt,
+    initialData: () => findCachedGroup(queryClient, groupId)?.group,
+    initialDataUpdatedAt: () =>
+      findCachedGroup(queryClient, groupId)?.updatedAt,
     refetchOnMount: 'always',
   });
 }

@@ -36,7 +36,7 @@ export const DEFAULT_ALERT_SELECTION: AlertSelection = {
 
 export type AlertSection = 'unread' | 'read';
 
-export interface AffectedRelease {
+interface AffectedRelease {
   id: string;
   title: string;
   coverUrl: string | undefined;
@@ -58,6 +58,14 @@ export function createAlertFilter(
     state: state === 'all' ? undefined : state,
     type: type === 'all' ? undefined : type,
   };
+}
+
+export function matchesFilter(group: AlertGroup, filter: AlertFilter): boolean {
+  return (
+    (!filter.artistId || filter.artistId === group.artistId) &&
+    (!filter.type || filter.type === group.type) &&
+    (!filter.state || filter.state === group.state)
+  );
 }
 
 /** Whether the filter lists every open alert. */

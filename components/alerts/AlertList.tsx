@@ -1,24 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
-import { useWorkspace } from '../../contexts/WorkspaceContext';
-import { capitalizeText } from '../../formatters/text';
-import { useRefreshControl } from '../../hooks/useRefreshControl';
-import {
-  arrangeInSections,
-  type AlertGroup,
-  type AlertSection,
-} from '../../model/alert';
-import { Divider, listContentStyle } from '../../theme/layout';
-import { spacing } from '../../theme/metrics';
-import { SectionLabel } from '../../theme/typography';
+import { useCachedAlertGroups } from '../../hooks/useAlerts';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { AlertGroup } from '../../model/alert';
+import { Footnote } from '../common/Footnote';
 import { QueryFallback, QueryStatus } from '../common/QueryFallback';
 import { SkeletonRows } from '../common/Skeleton';
-import { AlertRow } from './AlertRow';
+import { AlertSections } from './AlertSections';
 import { NoAlerts, type NoAlertsProps } from './NoAlerts';
-
-type ListItem = AlertSection | AlertGroup;
 
 interface AlertListProps extends NoAlertsProps {
   query: UseInfiniteQueryResult<AlertGroup[]>;
@@ -29,21 +18,8 @@ export function AlertList({
   query,
   onSelect,
 }: AlertListProps): ReactElement {
-  const { artists } = useWorkspace();
-  const refreshControl = useRefreshControl();
-
   if (!query.data) {
-    return <QueryFallback query={query} subject="your alerts" />;
-  }
-
-  function renderItem({ item }: { item: ListItem }): ReactElement {
-    if (isSection(item)) {
-      return <SectionHeader>{capitalizeText(item)}</SectionHeader>;
-    }
-    const artist = filter.artistId
-      ? undefined
-      : artists.find(({ id }) => id === item.artistId);
-    return <AlertRow group={item} artistName={artist?.name} />;
+    return <AlertListFallback filter={filter} query={query} />;
   }
 
   async function loadNextPage(): Promise<void> {
@@ -65,39 +41,34 @@ export function AlertList({
     />
   );
   return (
-    <FlashList
-      key={JSON.stringify(filter)}
-      data={arrangeInSections(query.data)}
-      keyExtractor={item => (isSection(item) ? item : item.id)}
-      getItemType={item => (isSection(item) ? 'section' : 'group')}
-      renderItem={renderItem}
-      ItemSeparatorComponent={RowSeparator}
+    <AlertSections
+      filter={filter}
+      groups={query.data}
       ListEmptyComponent={<NoAlerts filter={filter} onSelect={onSelect} />}
       ListFooterComponent={query.hasNextPage ? nextPageStatus : null}
       onEndReached={loadNextPage}
-      contentContainerStyle={listContentStyle}
-      refreshControl={refreshControl}
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }
 
-function isSection(item: ListItem): item is AlertSection {
-  return typeof item === 'string';
-}
+/** Offline, other cached lists can supply rows, but they cannot show that there is none. */
+function AlertListFallback({
+  filter,
+  query,
+}: Omit<AlertListProps, 'onSelect'>): ReactElement {
+  const isOnline = useIsOnline();
+  const groups = useCachedAlertGroups(filter);
 
-interface RowSeparatorProps {
-  leadingItem: ListItem;
-  trailingItem: ListItem;
+  if (isOnline || groups.length === 0) {
+    return <QueryFallback query={query} subject="your alerts" />;
+  }
+  return (
+    <AlertSections
+      filter={filter}
+      groups={groups}
+      ListHeaderComponent={
+        <Footnote text="These alerts are saved on this phone. There may be more." />
+      }
+    />
+  );
 }
-
-function RowSeparator({
-  leadingItem,
-  trailingItem,
-}: RowSeparatorProps): ReactElement | null {
-  return isSection(leadingItem) || isSection(trailingItem) ? null : <Divider />;
-}
-
-const SectionHeader = styled(SectionLabel)`
-  padding: ${spacing.md}px 0 ${spacing.xs}px;
-`;

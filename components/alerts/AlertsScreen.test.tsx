@@ -129,6 +129,34 @@ it('says that the alerts could not be loaded', async () => {
   ).toBeOnTheScreen();
 });
 
+describe('a filter that was never loaded, offline', () => {
+  async function selectTypeOffline(label: string) {
+    const user = await renderAlerts([NEWEST]);
+    await setHasNetwork(services, false);
+    await user.press(screen.getByLabelText(/^Type/));
+    await user.press(screen.getByLabelText(label));
+    await advanceTime();
+  }
+
+  it('lists the cached alerts that match', async () => {
+    await selectTypeOffline('Takedown');
+
+    expect(screen.getByText('Newest alert')).toBeOnTheScreen();
+  });
+
+  it('says that the list can be incomplete', async () => {
+    await selectTypeOffline('Takedown');
+
+    expect(screen.getByText(/There may be more/)).toBeOnTheScreen();
+  });
+
+  it('does not claim that no alert matches', async () => {
+    await selectTypeOffline('Wrong credit');
+
+    expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  });
+});
+
 describe('Mark all read', () => {
   async function markAllReadOffline() {
     const user = await renderAlerts([NEWEST, OLDEST]);
