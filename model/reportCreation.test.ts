@@ -1,6 +1,11 @@
 import { buildAlert, buildAlertGroup } from '../test/fixtures/alerts';
 import { buildRelease } from '../test/fixtures/releases';
-import { buildReport, buildReportSources } from '../test/fixtures/reports';
+import {
+  buildReport,
+  buildReportSources,
+  COPY_FACTS,
+} from '../test/fixtures/reports';
+import type { ReportScope } from './report';
 import {
   changeScope,
   getAlertOrigin,
@@ -74,5 +79,18 @@ it('reopens a draft at step 1 when its release has left the catalog', () => {
     releaseIds: [],
     step: 1,
     state: 'draft',
+  });
+});
+
+it.each<[Partial<ReportScope>, boolean]>([
+  [{ releaseIds: ['release-2'] }, false],
+  [{ platforms: ['tidal'] }, false],
+  [{ platforms: ['deezer'] }, true],
+])('after the change %j, the sworn statements are %s', (changes, expected) => {
+  const report = buildReport({ kind: 'copy', facts: COPY_FACTS });
+
+  expect(changeScope(report, changes, catalog).facts).toMatchObject({
+    hasGoodFaithBelief: expected,
+    isAccurateAndAuthorized: expected,
   });
 });

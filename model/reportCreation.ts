@@ -19,6 +19,12 @@ const REPORT_KINDS_BY_ALERT_TYPE: Partial<Record<AlertType, ReportKind>> = {
   detail_change: 'wrong_details',
 };
 
+/** The user swears to the notice about one release on one platform, not to a later one. */
+const UNSWORN_FACTS: Report['facts'] = {
+  hasGoodFaithBelief: false,
+  isAccurateAndAuthorized: false,
+};
+
 type ReportOrigin = ReportScope &
   Pick<Report, 'alertGroupId'> &
   Partial<Pick<Report, 'facts'>>;
@@ -130,6 +136,9 @@ export function changeScope(
       listReportedReleases(changed, catalog),
     );
   }
+  if (report.kind === 'copy' && !hasSameSubject(report, changed)) {
+    changed.facts = { ...report.facts, ...UNSWORN_FACTS };
+  }
   const previous = getDestination(report, catalog);
   const next = getDestination(changed, catalog);
   const isSameDestination =
@@ -140,6 +149,12 @@ export function changeScope(
     ...describeFirstRelease(changed, catalog),
     ...(isSameDestination ? {} : getDefaultDelivery(next)),
   };
+}
+
+function hasSameSubject(a: ReportScope, b: ReportScope): boolean {
+  return (
+    a.releaseIds[0] === b.releaseIds[0] && a.platforms[0] === b.platforms[0]
+  );
 }
 
 function suggestPlatforms(

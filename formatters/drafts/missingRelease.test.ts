@@ -112,3 +112,9 @@ it('names for each release only the platforms that it is gone from', () => {
     'No longer available: Spotify',
   ]);
 });
+
+it('cites no check for an absence that only the user saw', () => {
+  const { body } = draftReport(buildReport(), buildReportSources());
+
+  expect(body).not.toContain('Availability was checked');
+});

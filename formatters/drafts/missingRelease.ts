@@ -93,7 +93,8 @@ export function draftMissingRelease(
       joinLines(
         formatFact('Artist', artist.name),
         formatFact('Account', facts.distributorAccount),
-        `Availability was checked in ${formatCountry(artist.market)}.`,
+        absences.some(absence => absence.isObserved) &&
+          `Availability was checked in ${formatCountry(artist.market)}.`,
       ),
       details,
     ),
