@@ -3,16 +3,12 @@ import type { PushMessage } from '../services/types';
 import { createFakeServices } from '../test/fakes/createFakeServices';
 import { buildAlert, buildAlertGroup } from '../test/fixtures/alerts';
 import { buildPage } from '../test/fixtures/page';
+import { buildPushMessage } from '../test/fixtures/pushMessages';
 import { buildArtist, buildWorkspace } from '../test/fixtures/workspace';
+import { pressButton } from '../test/pressButton';
 import { advanceTime, renderApp } from '../test/renderApp';
 
-const MESSAGE: PushMessage = {
-  id: 'message-1',
-  title: 'Takedown',
-  body: 'Velvet Atlas',
-  artistId: 'artist-2',
-  alertGroupId: 'group-1',
-};
+const MESSAGE = buildPushMessage({ artistId: 'artist-2' });
 
 async function renderWithPush(pushOn: boolean) {
   const services = createFakeServices();
@@ -55,6 +51,19 @@ describe('push messages', () => {
       expect(push.store.getState().displayedMessages).toEqual(expectedMessages);
     },
   );
+
+  it('close a sheet that would cover their alert', async () => {
+    const { api, push } = await renderWithPush(true);
+    api.withholdResponse('get', '/alert-groups/{id}');
+    await pressButton(/^Switch artist/);
+
+    act(() => push.tapMessage(MESSAGE));
+    await advanceTime();
+
+    expect(
+      screen.queryByText('Your artists', { includeHiddenElements: true }),
+    ).toBeNull();
+  });
 
   it('open their alert under its artist', async () => {
     const { api, push } = await renderWithPush(true);

@@ -3,6 +3,7 @@ import { Animated, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { useTransitionProgress } from '../../hooks/useAnimatedProgress';
+import { useNavigationChange } from '../../hooks/useNavigationChange';
 import { Fill, Row } from '../../theme/layout';
 import { radius, SCREEN_MARGIN, spacing } from '../../theme/metrics';
 import { Title } from '../../theme/typography';
@@ -29,6 +30,9 @@ export function BottomSheet({
     inputRange: [0, 1],
     outputRange: [SLIDE_DISTANCE, 0],
   });
+
+  // A modal would stay above the screen that a link or a notification opens.
+  useNavigationChange(onClose);
 
   // The modal closes without an animation, because iOS cannot present a screen during one.
   return (

@@ -13,9 +13,11 @@ export function ScreenContainer({
   children,
 }: PropsWithChildren<{ hasTabBar?: boolean }>): ReactElement {
   const insets = useSafeAreaInsets();
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  // The keyboard covers the bottom inset, so the offset keeps the two from adding up.
   return (
-    <Background behavior="padding">
-      <SafeArea $insets={hasTabBar ? { ...insets, bottom: 0 } : insets}>
+    <Background behavior="padding" keyboardVerticalOffset={-bottomInset}>
+      <SafeArea $insets={{ ...insets, bottom: bottomInset }}>
         {children}
       </SafeArea>
     </Background>

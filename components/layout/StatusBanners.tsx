@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useSession } from '../../contexts/SessionContext';
 import { formatTime } from '../../formatters/dates';
 import { getErrorNextStep } from '../../formatters/errors';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlan } from '../../hooks/usePlan';
 import { useWorkspaceQuery } from '../../hooks/useWorkspaceQuery';
@@ -102,6 +103,12 @@ function PlanBanner(): ReactElement | null {
 function RejectedWriteBanner(): ReactElement | null {
   const { writeQueue } = useSession();
   const rejected = useStore(writeQueue.store, state => state.rejectedWrites[0]);
+  // `aria-live` has no effect on iOS. Every mounted screen has this banner.
+  const isFocused = useIsFocused();
+  useAnnouncement(
+    rejected && isFocused ? REJECTION_TITLES[rejected.write.type] : undefined,
+  );
+
   if (!rejected) {
     return null;
   }

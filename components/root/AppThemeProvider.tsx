@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../contexts/RuntimeContext';
@@ -15,6 +15,14 @@ export function AppThemeProvider({
   const systemScheme = useColorScheme();
   const scheme = preference === 'system' ? systemScheme : preference;
   const theme = scheme === 'light' ? lightTheme : darkTheme;
+
+  // System pickers, the share sheet and web pages take their theme from `Appearance`.
+  useEffect(() => {
+    Appearance.setColorScheme(
+      preference === 'system' ? 'unspecified' : preference,
+    );
+  }, [preference]);
+
   return (
     <ThemeProvider theme={theme}>
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />

@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { screen, userEvent } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { buildPage } from '../../test/fixtures/page';
 import { buildArtist, buildWorkspace } from '../../test/fixtures/workspace';
@@ -11,6 +12,12 @@ import {
   setHasNetwork,
 } from '../../test/renderApp';
 import { selectPickerValue } from '../../test/selectPickerValue';
+
+// Android's picker renders an item per country on every render of the screen.
+jest.mock('countries-list/minimal/countries.en.min.json', () => ({
+  DE: 'Germany',
+  US: 'United States',
+}));
 
 async function renderSettings(
   services = createFakeServices(),
@@ -150,6 +157,16 @@ describe('notification settings', () => {
 });
 
 describe('theme setting', () => {
+  it('applies to system dialogs', async () => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+    await renderSettings();
+
+    await userEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+    await advanceTime();
+
+    expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+  });
+
   it('is kept after a restart without a network', async () => {
     const services = await renderSettings();
     await setHasNetwork(services, false);
