@@ -39,10 +39,6 @@ export function getReleaseQuery(
   };
 }
 
-export function useRelease(releaseId: string): UseQueryResult<ReleaseDetail> {
-  return useQuery(getReleaseQuery(useSession().api, releaseId));
-}
-
 type PartialReleaseQuery = Pick<
   UseQueryResult<PartialReleaseDetail>,
   'data' | 'dataUpdatedAt' | 'error' | 'isRefetchError' | 'refetch'
@@ -50,7 +46,7 @@ type PartialReleaseQuery = Pick<
 
 /** Uses the release's list item while the detail is absent or outdated, so that it opens at once and offline. */
 export function usePartialRelease(releaseId: string): PartialReleaseQuery {
-  const detailQuery = useRelease(releaseId);
+  const detailQuery = useQuery(getReleaseQuery(useSession().api, releaseId));
   const listQuery = useReleases(useCurrentArtist().id);
   const { data: detail, error, refetch } = detailQuery;
   const listItem = listQuery.data?.find(({ id }) => id === releaseId);

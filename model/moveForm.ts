@@ -3,7 +3,7 @@ import type { MoveCreation } from './move';
 
 /** An ID that has not been chosen is the empty string. */
 export type MoveFormValues = MoveCreation;
-export type MoveFormErrors = Partial<Record<keyof MoveFormValues, string>>;
+type MoveFormErrors = Partial<Record<keyof MoveFormValues, string>>;
 
 export function validateMoveForm(
   { releaseId, reason, newDistributorId }: MoveFormValues,

@@ -12,7 +12,7 @@ const CODE_LABEL_PATTERN = /^(upc|ean|isrc|barcode)/;
 const CODE_SEPARATOR_PATTERN = /[\s.:#\u2010-\u2015-]/g;
 const DIGIT_RUN_PATTERN = /\d{5}/;
 
-export type ReleaseSearch = (searchText: string) => Release[];
+type ReleaseSearch = (searchText: string) => Release[];
 
 interface IndexEntry {
   release: Release;

@@ -13,7 +13,7 @@ export type ReportText = Pick<Report, 'subject' | 'body'>;
 export type ReportMessage = ReportDelivery & ReportText;
 
 export const REPORT_STEPS = { scope: 1, facts: 2, review: 3, send: 4 } as const;
-export const FOLLOW_UP_DELAY_DAYS = 7;
+const FOLLOW_UP_DELAY_DAYS = 7;
 
 /** The report's state, with `sent_by_user` split by what the user should do next. */
 export type ReportStatus =

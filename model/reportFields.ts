@@ -46,7 +46,7 @@ interface CorrectionsField extends BaseField {
 
 export type FactField = TextFactField | StatementField | CorrectionsField;
 
-export interface FactSection {
+interface FactSection {
   title: string;
   fields: FactField[];
 }

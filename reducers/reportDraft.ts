@@ -25,7 +25,7 @@ export type DraftEdit =
   | { type: 'changeDelivery'; changes: Partial<ReportDelivery> }
   | { type: 'editText'; changes: Partial<ReportText> };
 
-export type DraftAction = DraftEdit | { type: 'markSaved'; report: Report };
+type DraftAction = DraftEdit | { type: 'markSaved'; report: Report };
 
 export function reduceDraft(
   state: DraftState,

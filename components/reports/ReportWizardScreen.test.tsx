@@ -10,6 +10,7 @@ import { buildPage } from '../../test/fixtures/page';
 import { buildRelease } from '../../test/fixtures/releases';
 import { buildReport } from '../../test/fixtures/reports';
 import { pressButton } from '../../test/pressButton';
+import { renderAlert } from '../../test/renderAlert';
 import { renderApp, setHasNetwork } from '../../test/renderApp';
 
 interface AlertOptions {
@@ -18,7 +19,7 @@ interface AlertOptions {
   reports?: Report[];
 }
 
-async function renderAlert({
+async function renderAlertWithCatalog({
   alerts = [buildAlert()],
   releases = [buildRelease()],
   reports,
@@ -29,12 +30,10 @@ async function renderAlert({
     alertCount: alerts.length,
     readAt: '2027-01-08T14:00:00Z',
   });
-  services.api.respond('get', '/alert-groups/{id}', group);
   services.api.respond('get', '/artists/{id}/alerts', buildPage(alerts));
   services.api.respond('get', '/artists/{id}/releases', buildPage(releases));
   const listStoredReports = serveReports(services.api, reports);
-  await renderApp(services, 'alert-groups/group-1');
-  await screen.findByRole('button', { name: 'Start report' });
+  await renderAlert(group, services);
   return { services, listStoredReports };
 }
 
@@ -45,7 +44,7 @@ async function startReportAndReview() {
 }
 
 it("drafts a takedown's report with its evidence and no typing", async () => {
-  await renderAlert();
+  await renderAlertWithCatalog();
 
   await startReportAndReview();
 
@@ -55,7 +54,7 @@ it("drafts a takedown's report with its evidence and no typing", async () => {
 });
 
 it('drafts from an alert offline', async () => {
-  const { services } = await renderAlert();
+  const { services } = await renderAlertWithCatalog();
   await setHasNetwork(services, false);
 
   await startReportAndReview();
@@ -74,7 +73,10 @@ it('gives one report that lists all 20 releases gone from 8 platforms', async ()
       buildAlert({ id: `${releaseId}-${platform}`, releaseId, platform }),
     ),
   );
-  const { listStoredReports } = await renderAlert({ alerts, releases });
+  const { listStoredReports } = await renderAlertWithCatalog({
+    alerts,
+    releases,
+  });
 
   await startReportAndReview();
 
@@ -85,7 +87,9 @@ it('gives one report that lists all 20 releases gone from 8 platforms', async ()
 });
 
 it("reopens an alert's unsent draft instead of starting another", async () => {
-  await renderAlert({ reports: [buildReport({ alertGroupId: 'group-1' })] });
+  await renderAlertWithCatalog({
+    reports: [buildReport({ alertGroupId: 'group-1' })],
+  });
 
   await pressButton('Start report');
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import countryNames from 'countries-list/minimal/countries.en.min.json';
 import type { ReactElement } from 'react';
+import { COUNTRY_NAMES } from '../../formatters/markets';
 import { useUpdateArtist } from '../../hooks/useArtist';
 import { useWriteRestriction } from '../../hooks/usePlan';
 import { useDistributors } from '../../hooks/useReferenceData';
@@ -17,7 +17,7 @@ import {
   type PickerTriggerProps,
 } from '../fields/PickerTrigger';
 
-const MARKET_OPTIONS = Object.entries(countryNames)
+const MARKET_OPTIONS = Object.entries(COUNTRY_NAMES)
   .map(([value, label]) => ({ value, label }))
   .sort((a, b) => (a.label < b.label ? -1 : 1));
 

@@ -38,7 +38,7 @@ export class ErrorResponse {
 }
 
 /** Thrown by a responder to lose the response. */
-export class NoResponse {}
+class NoResponse {}
 
 /** Answers the app's requests in place of the network, typed by the OpenAPI contract. */
 export class FakeApi {
