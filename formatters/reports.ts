@@ -7,7 +7,7 @@ import {
   type Report,
   type ReportKind,
 } from '../model/report';
-import type { ReportDestination } from '../model/reportDestination';
+import type { ReportDestination } from '../model/drafts/reportDestination';
 import { formatDay } from './dates';
 import { formatDistributorName } from './distributors';
 import { formatPlatformSummary, PLATFORM_NAMES } from './platforms';

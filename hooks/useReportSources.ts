@@ -8,7 +8,10 @@ import { useSession } from '../contexts/SessionContext';
 import { useCurrentArtist, useWorkspace } from '../contexts/WorkspaceContext';
 import type { Alert, AlertGroup } from '../model/alert';
 import type { Report } from '../model/report';
-import type { ReportCatalog, ReportEvidence } from '../model/reportSources';
+import type {
+  ReportCatalog,
+  ReportEvidence,
+} from '../model/drafts/reportSources';
 import { queryKeys } from '../services/cache/queryKeys';
 import { getGroupAlertsQuery } from './useAlerts';
 import { useDistributors, usePlatforms } from './useReferenceData';

@@ -1,9 +1,15 @@
 import { useState } from 'react';
 import { draftReport } from '../formatters/drafts/report';
 import { REPORT_STEPS, type Report } from '../model/report';
-import { resolveFacts } from '../model/reportFacts';
-import type { ReportCatalog, ReportSources } from '../model/reportSources';
-import { validateStep, type ReportErrors } from '../model/reportValidation';
+import { resolveFacts } from '../model/drafts/reportFacts';
+import type {
+  ReportCatalog,
+  ReportSources,
+} from '../model/drafts/reportSources';
+import {
+  validateStep,
+  type ReportErrors,
+} from '../model/drafts/reportValidation';
 import {
   moveToStep,
   type DraftEdit,

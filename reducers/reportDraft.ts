@@ -6,8 +6,8 @@ import {
   type ReportScope,
   type ReportText,
 } from '../model/report';
-import { changeScope } from '../model/reportCreation';
-import type { ReportCatalog } from '../model/reportSources';
+import { changeScope } from '../model/drafts/reportCreation';
+import type { ReportCatalog } from '../model/drafts/reportSources';
 
 export interface DraftState {
   report: Report;

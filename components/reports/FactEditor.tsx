@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ReportFacts } from '../../model/report';
-import type { FactField, TextFactField } from '../../model/reportFields';
+import type { FactField, TextFactField } from '../../model/drafts/reportFields';
 import { Column } from '../../theme/layout';
 import { Caption } from '../../theme/typography';
 import { ListPanel } from '../common/ListPanel';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { StepProps } from '../../hooks/useReportWizard';
-import { resolveFacts } from '../../model/reportFacts';
-import { listFactSections } from '../../model/reportFields';
+import { resolveFacts } from '../../model/drafts/reportFacts';
+import { listFactSections } from '../../model/drafts/reportFields';
 import { Notice } from '../common/ResultMessage';
 import { Section } from '../common/Section';
 import { AbsenceSummary } from './AbsenceSummary';

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useServices } from '../../contexts/RuntimeContext';
 import { useCopy } from '../../hooks/useCopy';
-import { createMailtoUrl, isTooLongForMailto } from '../../model/mailto';
+import { createMailtoUrl, isTooLongForMailto } from '../../model/drafts/mailto';
 import type { ReportMessage } from '../../model/report';
 import { Column } from '../../theme/layout';
 import { Button } from '../common/Button';

@@ -8,7 +8,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useReportSyncState } from '../../hooks/useReports';
 import { useReportWizard } from '../../hooks/useReportWizard';
 import { REPORT_STEPS } from '../../model/report';
-import type { ReportCatalog } from '../../model/reportSources';
+import type { ReportCatalog } from '../../model/drafts/reportSources';
 import type { AccountScreenProps } from '../../navigation/routes';
 import type { DraftState } from '../../reducers/reportDraft';
 import { Column } from '../../theme/layout';

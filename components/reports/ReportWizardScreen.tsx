@@ -13,8 +13,8 @@ import {
   getAlertOrigin,
   getReleaseOrigin,
   reopenReport,
-} from '../../model/reportCreation';
-import type { ReportCatalog } from '../../model/reportSources';
+} from '../../model/drafts/reportCreation';
+import type { ReportCatalog } from '../../model/drafts/reportSources';
 import type {
   AccountParamList,
   AccountScreenProps,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { formatDestinationName } from '../../formatters/reports';
 import type { StepProps } from '../../hooks/useReportWizard';
 import type { DeliveryMethod } from '../../model/report';
-import { getDestination } from '../../model/reportDestination';
+import { getDestination } from '../../model/drafts/reportDestination';
 import { Footnote } from '../common/Footnote';
 import type { Option } from '../common/Option';
 import { SegmentedControl } from '../common/SegmentedControl';

@@ -5,12 +5,12 @@ import type { StepProps } from '../../hooks/useReportWizard';
 import { PLATFORM_CODES, type PlatformCode } from '../../model/platform';
 import type { Release } from '../../model/release';
 import type { ReportScope } from '../../model/report';
-import { isUnavailableOn } from '../../model/reportAbsences';
+import { isUnavailableOn } from '../../model/drafts/reportAbsences';
 import {
   getDestination,
   hasSeveralDistributors,
-} from '../../model/reportDestination';
-import { listReportedReleases } from '../../model/reportSources';
+} from '../../model/drafts/reportDestination';
+import { listReportedReleases } from '../../model/drafts/reportSources';
 import { ListPanel } from '../common/ListPanel';
 import { PlatformTile } from '../common/PlatformMark';
 import { Notice } from '../common/ResultMessage';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { formatDestinationName } from '../../formatters/reports';
 import type { StepProps } from '../../hooks/useReportWizard';
-import { getDestination } from '../../model/reportDestination';
+import { getDestination } from '../../model/drafts/reportDestination';
 import { Body } from '../../theme/typography';
 import { MessageHandoff } from './MessageHandoff';
 import { MessagePreview } from './MessagePreview';

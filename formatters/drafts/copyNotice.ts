@@ -3,8 +3,11 @@ import type { ReportFacts, ReportScope, ReportText } from '../../model/report';
 import {
   ACCURACY_STATEMENT,
   GOOD_FAITH_STATEMENT,
-} from '../../model/reportFields';
-import { listReleaseUrls, type ReportSources } from '../../model/reportSources';
+} from '../../model/drafts/reportFields';
+import {
+  listReleaseUrls,
+  type ReportSources,
+} from '../../model/drafts/reportSources';
 import { formatPlatformNames } from '../platforms';
 import {
   formatFact,

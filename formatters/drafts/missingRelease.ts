@@ -4,11 +4,11 @@ import {
   listAbsences,
   type Absence,
   type AbsenceType,
-} from '../../model/reportAbsences';
+} from '../../model/drafts/reportAbsences';
 import {
   listReportedReleases,
   type ReportSources,
-} from '../../model/reportSources';
+} from '../../model/drafts/reportSources';
 import { formatCountry } from '../markets';
 import {
   formatPlatformNames,

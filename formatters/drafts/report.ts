@@ -1,9 +1,9 @@
 import type { Report, ReportText } from '../../model/report';
-import { resolveFacts } from '../../model/reportFacts';
+import { resolveFacts } from '../../model/drafts/reportFacts';
 import {
   listReportedReleases,
   type ReportSources,
-} from '../../model/reportSources';
+} from '../../model/drafts/reportSources';
 import { draftCopyNotice } from './copyNotice';
 import { draftMissingRelease } from './missingRelease';
 import { draftWrongDetails } from './wrongDetails';

@@ -1,7 +1,10 @@
 import type { FieldChange } from '../../model/alert';
 import type { Release } from '../../model/release';
 import type { ReportFacts, ReportScope, ReportText } from '../../model/report';
-import { listReleaseUrls, type ReportSources } from '../../model/reportSources';
+import {
+  listReleaseUrls,
+  type ReportSources,
+} from '../../model/drafts/reportSources';
 import { FIELD_LABELS } from '../fieldChanges';
 import { formatPlatformNames, formatPlatformSummary } from '../platforms';
 import {

@@ -1,6 +1,9 @@
 import type { Release } from '../../model/release';
 import type { ReportFacts, ReportScope, ReportText } from '../../model/report';
-import { listReleaseUrls, type ReportSources } from '../../model/reportSources';
+import {
+  listReleaseUrls,
+  type ReportSources,
+} from '../../model/drafts/reportSources';
 import { formatPlatformNames, formatPlatformSummary } from '../platforms';
 import {
   formatFact,

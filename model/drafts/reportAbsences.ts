@@ -1,12 +1,12 @@
-import type { Alert } from './alert';
-import type { PlatformCode } from './platform';
+import type { Alert } from '../alert';
+import type { PlatformCode } from '../platform';
 import {
   hasUnplayableTracks,
   type Listing,
   type Recording,
   type Release,
-} from './release';
-import type { ReportScope } from './report';
+} from '../release';
+import type { ReportScope } from '../report';
 import {
   findAlert,
   findListing,

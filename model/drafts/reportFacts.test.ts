@@ -1,9 +1,9 @@
-import { buildAlert } from '../test/fixtures/alerts';
+import { buildAlert } from '../../test/fixtures/alerts';
 import {
   buildReport,
   buildReportSources,
   COPY_FACTS,
-} from '../test/fixtures/reports';
+} from '../../test/fixtures/reports';
 import { resolveFacts } from './reportFacts';
 
 it('reuses only the contact details of an earlier copy notice', () => {

@@ -3,7 +3,7 @@ import {
   type ReportFacts,
   type ReportKind,
   type ReportScope,
-} from './report';
+} from '../report';
 
 type FactKey<Value> = {
   [Key in keyof ReportFacts]-?: Required<ReportFacts>[Key] extends Value

@@ -1,11 +1,11 @@
-import { buildAlert, buildAlertGroup } from '../test/fixtures/alerts';
-import { buildRelease } from '../test/fixtures/releases';
+import { buildAlert, buildAlertGroup } from '../../test/fixtures/alerts';
+import { buildRelease } from '../../test/fixtures/releases';
 import {
   buildReport,
   buildReportSources,
   COPY_FACTS,
-} from '../test/fixtures/reports';
-import type { ReportScope } from './report';
+} from '../../test/fixtures/reports';
+import type { ReportScope } from '../report';
 import {
   changeScope,
   getAlertOrigin,

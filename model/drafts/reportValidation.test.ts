@@ -1,5 +1,5 @@
-import { buildReport, COPY_FACTS } from '../test/fixtures/reports';
-import type { Report } from './report';
+import { buildReport, COPY_FACTS } from '../../test/fixtures/reports';
+import type { Report } from '../report';
 import { validateStep } from './reportValidation';
 
 function buildCopyNotice(contentUrl: string): Partial<Report> {

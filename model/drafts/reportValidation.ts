@@ -1,5 +1,5 @@
-import { isEmailAddress } from './email';
-import { REPORT_STEPS, type Report, type ReportFacts } from './report';
+import { isEmailAddress } from '../email';
+import { REPORT_STEPS, type Report, type ReportFacts } from '../report';
 import { listFactSections, type FactField } from './reportFields';
 
 /** A host and a path, with or without a scheme, anywhere in pasted share text. */

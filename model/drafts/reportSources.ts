@@ -1,9 +1,9 @@
-import type { Alert } from './alert';
-import type { Artist } from './artist';
-import type { Distributor } from './distributor';
-import type { PlatformCode, PlatformInfo } from './platform';
-import type { Listing, Release, ReleaseDetail } from './release';
-import type { Report, ReportScope } from './report';
+import type { Alert } from '../alert';
+import type { Artist } from '../artist';
+import type { Distributor } from '../distributor';
+import type { PlatformCode, PlatformInfo } from '../platform';
+import type { Listing, Release, ReleaseDetail } from '../release';
+import type { Report, ReportScope } from '../report';
 
 /** The data that every report needs. All of it is in the offline cache. */
 export interface ReportCatalog {

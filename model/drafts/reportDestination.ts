@@ -1,6 +1,6 @@
-import type { Distributor } from './distributor';
-import type { PlatformCode } from './platform';
-import type { ReportDelivery, ReportScope } from './report';
+import type { Distributor } from '../distributor';
+import type { PlatformCode } from '../platform';
+import type { ReportDelivery, ReportScope } from '../report';
 import { listReportedReleases, type ReportCatalog } from './reportSources';
 
 /** Who receives a report. With neither `platform` nor `distributor`, the distributor is unknown. */

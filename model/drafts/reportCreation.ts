@@ -1,13 +1,13 @@
-import type { Alert, AlertGroup, AlertType } from './alert';
-import { PLATFORM_CODES, type PlatformCode } from './platform';
-import type { Release } from './release';
+import type { Alert, AlertGroup, AlertType } from '../alert';
+import { PLATFORM_CODES, type PlatformCode } from '../platform';
+import type { Release } from '../release';
 import {
   isReportUnsent,
   REPORT_STEPS,
   type Report,
   type ReportKind,
   type ReportScope,
-} from './report';
+} from '../report';
 import { isUnavailableOn } from './reportAbsences';
 import { getDefaultDelivery, getDestination } from './reportDestination';
 import { listReportedReleases, type ReportCatalog } from './reportSources';

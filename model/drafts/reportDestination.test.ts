@@ -1,7 +1,7 @@
-import { PLATFORMS } from '../test/fixtures/referenceData';
-import { buildRelease } from '../test/fixtures/releases';
-import { buildReport, buildReportSources } from '../test/fixtures/reports';
-import type { Report } from './report';
+import { PLATFORMS } from '../../test/fixtures/referenceData';
+import { buildRelease } from '../../test/fixtures/releases';
+import { buildReport, buildReportSources } from '../../test/fixtures/reports';
+import type { Report } from '../report';
 import {
   getDefaultDelivery,
   getDestination,

@@ -1,4 +1,4 @@
-import type { ReportMessage } from './report';
+import type { ReportMessage } from '../report';
 
 /** Mail apps publish no limit and can cut a longer link without telling the user. */
 const MAX_MAILTO_LENGTH = 8_000;

@@ -1,4 +1,4 @@
-import type { Report, ReportFacts } from './report';
+import type { Report, ReportFacts } from '../report';
 import { findAlert, type ReportSources } from './reportSources';
 
 /**
