@@ -19,12 +19,6 @@ const unknownContentLength = -1
 // keyPattern keeps other objects of a shared bucket out of reach.
 var keyPattern = regexp.MustCompile(`^[0-9a-f-]{36}/[A-Z2-7]{26}$`)
 
-var coverHeaders = map[string]string{
-	// A key is never reused, so its content never changes.
-	"Cache-Control":          "public, max-age=31536000, immutable",
-	"X-Content-Type-Options": "nosniff",
-}
-
 // RegisterRoutes serves the paths that model.GetCoverPath returns. They need no
 // session, because a key cannot be guessed.
 func (bucket *Bucket) RegisterRoutes(router gin.IRouter, log *slog.Logger) {
@@ -45,7 +39,10 @@ func (bucket *Bucket) RegisterRoutes(router gin.IRouter, log *slog.Logger) {
 			return
 		}
 		defer object.Body.Close()
+		// A key is never reused, so its content never changes.
+		c.Header("Cache-Control", "public, max-age=31536000, immutable")
+		c.Header("X-Content-Type-Options", "nosniff")
 		contentLength := lo.FromPtrOr(object.ContentLength, unknownContentLength)
-		c.DataFromReader(http.StatusOK, contentLength, aws.ToString(object.ContentType), object.Body, coverHeaders)
+		c.DataFromReader(http.StatusOK, contentLength, aws.ToString(object.ContentType), object.Body, nil)
 	})
 }
