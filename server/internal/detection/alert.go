@@ -1,7 +1,6 @@
 package detection
 
 import (
-	"cmp"
 	"time"
 
 	"github.com/samber/lo"
@@ -37,18 +36,24 @@ func getProblemKey(alert model.Alert) problemKey {
 	return problemKey{platform: alert.Platform, alertType: alert.Type, subject: alert.Subject}
 }
 
-// findings holds what the rules concluded. A problem in neither list keeps its alert as it is.
+// findings holds what the rules concluded. A problem in no list keeps its alert as it is.
 type findings struct {
 	present []model.Alert
 	ended   []problemKey
+	// withdrawn problems can no longer be evaluated, which does not show that they ended.
+	withdrawn []problemKey
 }
 
-func (f *findings) addPresent(alert model.Alert) {
-	f.present = append(f.present, alert)
+func (findings *findings) addPresent(alert model.Alert) {
+	findings.present = append(findings.present, alert)
 }
 
-func (f *findings) addEnded(alert model.Alert) {
-	f.ended = append(f.ended, getProblemKey(alert))
+func (findings *findings) addEnded(alert model.Alert) {
+	findings.ended = append(findings.ended, getProblemKey(alert))
+}
+
+func (findings *findings) addWithdrawn(alert model.Alert) {
+	findings.withdrawn = append(findings.withdrawn, getProblemKey(alert))
 }
 
 func newAlert(kind model.AlertKind, artistID string, platform model.PlatformCode, subject string) model.Alert {
@@ -84,6 +89,11 @@ func reconcileAlerts(currentAlerts []model.Alert, findings findings, checkID str
 			changes.Updated = append(changes.Updated, alert.Withdraw(now))
 		}
 	}
+	for _, key := range findings.withdrawn {
+		if alert, exists := alertsByProblem[key]; exists {
+			changes.Updated = append(changes.Updated, alert.Withdraw(now))
+		}
+	}
 	for _, finding := range findings.present {
 		finding.DetectedAt, finding.RaisedByCheckID = now, &checkID
 		if alert, exists := alertsByProblem[getProblemKey(finding)]; exists {
@@ -99,7 +109,7 @@ func reconcileAlerts(currentAlerts []model.Alert, findings findings, checkID str
 func (changes *AlertChanges) mergeFinding(alert, finding model.Alert) {
 	endedFacts, newFacts := lo.Difference(listFacts(alert.Evidence), listFacts(finding.Evidence))
 	hasNewFact := len(newFacts) > 0 && !alert.Evidence.IsExpired
-	hasNewURL := cmp.Or(finding.Evidence.URL, alert.Evidence.URL) != alert.Evidence.URL
+	hasNewURL := finding.Evidence.URL != "" && finding.Evidence.URL != alert.Evidence.URL
 
 	if alert.Kind != finding.Kind || (hasNewFact && alert.State != model.AlertOpen) {
 		changes.Updated = append(changes.Updated, alert.Withdraw(finding.DetectedAt))

@@ -16,40 +16,43 @@ import (
 var creditConjunctions = []string{"&", "and", "x", "with", "feat.", "ft.", "featuring"}
 
 // applyDetails compares a found listing with its baseline and sets its state to live or changed.
-func (e *evaluator) applyDetails(release model.Release, previous, listing model.Listing) model.Listing {
-	var previousChanges []model.FieldChange
-	if listing.Baseline != nil && previous.Edition != nil {
-		previousChanges = e.listChanges(release, previous)
-	}
-	listing.Baseline = new(completeBaseline(listing.Baseline, NewSnapshot(*listing.Edition)))
-	changes := e.listChanges(release, listing)
+func (evaluator *evaluator) applyDetails(release model.Release, previous, listing model.Listing) model.Listing {
 	alert := newListingAlert(model.KindDetailsChanged, listing)
+	if listing.Baseline == nil {
+		listing.State, listing.Baseline = model.ListingLive, new(NewSnapshot(*listing.Edition))
+		evaluator.findings.addWithdrawn(alert)
+		return listing
+	}
+	previousChanges := evaluator.listChanges(release, previous)
+	listing.Baseline = new(completeBaseline(release, listing))
+	changes := evaluator.listChanges(release, listing)
 
 	if len(changes) == 0 {
 		listing.State = model.ListingLive
-		e.findings.addEnded(alert)
+		evaluator.findings.addEnded(alert)
 		if len(previousChanges) > 0 {
-			e.addEvent(listing, model.ListingEvent{Type: model.EventChangeReverted})
+			evaluator.addEvent(listing, model.ListingEvent{Type: model.EventChangeReverted})
 		}
 		return listing
 	}
 	listing.State = model.ListingChanged
 	alert.Severity = getChangeSeverity(changes)
 	alert.Evidence = withChanges(alert.Evidence, changes)
-	e.findings.addPresent(alert)
+	evaluator.findings.addPresent(alert)
 	if !slices.Equal(changes, previousChanges) {
-		e.addEvent(listing, model.ListingEvent{Type: model.EventChanged, Changes: changes})
+		evaluator.addEvent(listing, model.ListingEvent{Type: model.EventChanged, Changes: changes})
 	}
 	return listing
 }
 
 // listChanges leaves out the differences that another alert already reports.
-func (e *evaluator) listChanges(release model.Release, listing model.Listing) []model.FieldChange {
+func (evaluator *evaluator) listChanges(release model.Release, listing model.Listing) []model.FieldChange {
 	baseline, snapshot := *listing.Baseline, NewSnapshot(*listing.Edition)
-	if e.isMisfiled(*listing.Edition) {
+	if evaluator.isMisfiled(*listing.Edition) {
 		snapshot.ArtistName = baseline.ArtistName
 	}
-	if snapshot.TrackCount < baseline.TrackCount && snapshot.TrackCount+countDelistedTakedowns(release, listing) == baseline.TrackCount {
+	if snapshot.TrackCount < baseline.TrackCount &&
+		snapshot.TrackCount+countDelistedTakedowns(release, listing) == baseline.TrackCount {
 		snapshot.TrackCount = baseline.TrackCount
 	}
 	return compareSnapshots(baseline, snapshot)
@@ -97,38 +100,12 @@ func isSameCredit(a, b string) bool {
 }
 
 func getChangeSeverity(changes []model.FieldChange) model.Severity {
-	isMajor := slices.ContainsFunc(changes, func(change model.FieldChange) bool {
-		return change.Field == model.FieldTitle || change.Field == model.FieldDate
-	})
-	return lo.Ternary(isMajor, model.SeverityMedium, model.SeverityLow)
-}
-
-// NewSnapshot returns the fields of edition whose change raises an alert.
-func NewSnapshot(edition model.Edition) model.Snapshot {
-	return model.Snapshot{
-		Title:      model.RemoveStoreSuffix(edition.Title),
-		Date:       edition.Date,
-		ArtistName: edition.ArtistName,
-		TrackCount: edition.TrackCount,
-		RestrictedTrackCount: lo.CountBy(edition.Tracks, func(track model.EditionTrack) bool {
-			return track.Playability == model.PlaybackRestricted
-		}),
+	for _, change := range changes {
+		if change.Field == model.FieldTitle || change.Field == model.FieldDate {
+			return model.SeverityMedium
+		}
 	}
-}
-
-// completeBaseline makes the first value that a platform shows for a field its baseline.
-func completeBaseline(baseline *model.Snapshot, snapshot model.Snapshot) model.Snapshot {
-	if baseline == nil {
-		return snapshot
-	}
-	return model.Snapshot{
-		Title:      cmp.Or(baseline.Title, snapshot.Title),
-		Date:       cmp.Or(baseline.Date, snapshot.Date),
-		ArtistName: cmp.Or(baseline.ArtistName, snapshot.ArtistName),
-		TrackCount: cmp.Or(baseline.TrackCount, snapshot.TrackCount),
-		// A lifted restriction is no change, but its return is one.
-		RestrictedTrackCount: min(baseline.RestrictedTrackCount, snapshot.RestrictedTrackCount),
-	}
+	return model.SeverityLow
 }
 
 // keepOmittedDetails fills the fields that the platform stopped showing with their
@@ -142,36 +119,4 @@ func keepOmittedDetails(edition model.Edition, previous *model.Edition) model.Ed
 	edition.ArtistName = cmp.Or(edition.ArtistName, previous.ArtistName)
 	edition.TrackCount = cmp.Or(edition.TrackCount, previous.TrackCount)
 	return edition
-}
-
-// AcceptDetailChange applies the user's closing of a detail-change alert. The baseline
-// advances only to the values in that alert, so a later change still raises its own.
-func AcceptDetailChange(listing model.Listing, alert model.Alert) (model.Listing, model.Alert) {
-	alert.IsCurrent = false
-	if listing.State == model.ListingChanged {
-		listing.State = model.ListingLive
-	}
-	if listing.Baseline == nil {
-		return listing, alert
-	}
-	baseline := *listing.Baseline
-	for _, change := range alert.Evidence.Changes {
-		// compareSnapshots formatted the counts, so they always parse.
-		count, _ := strconv.Atoi(change.After)
-		switch change.Field {
-		case model.FieldTitle:
-			baseline.Title = change.After
-		case model.FieldDate:
-			baseline.Date = model.ReleaseDate(change.After)
-		case model.FieldArtistName:
-			baseline.ArtistName = change.After
-		case model.FieldTrackCount:
-			baseline.TrackCount = count
-		case model.FieldPlayback:
-			baseline.RestrictedTrackCount = count
-		case model.FieldUPC, model.FieldISRCs:
-		}
-	}
-	listing.Baseline = &baseline
-	return listing, alert
 }

@@ -6,6 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"stillspin.app/server/internal/detection"
 	"stillspin.app/server/internal/model"
 )
 
@@ -23,12 +24,12 @@ func TestApplyObservation_ReportsChangedField(t *testing.T) {
 	}
 	for _, testCase := range testCases {
 		t.Run(string(testCase.expectedChange.Field), func(t *testing.T) {
-			s := simulateLookups(foundLookup, buildChangedLookup(testCase.change))
+			simulator := simulateLookups(foundLookup, buildChangedLookup(testCase.change))
 
-			require.Len(t, s.alerts, 1)
-			assert.Equal(t, []model.FieldChange{testCase.expectedChange}, s.alerts[0].Evidence.Changes)
-			assert.Equal(t, testCase.expectedSeverity, s.alerts[0].Severity)
-			assert.Equal(t, model.ListingChanged, s.getListing().State)
+			require.Len(t, simulator.alerts, 1)
+			assert.Equal(t, []model.FieldChange{testCase.expectedChange}, simulator.alerts[0].Evidence.Changes)
+			assert.Equal(t, testCase.expectedSeverity, simulator.alerts[0].Severity)
+			assert.Equal(t, model.ListingChanged, simulator.getListing().State)
 		})
 	}
 }
@@ -57,48 +58,126 @@ func TestApplyObservation_IgnoresDifferenceInPresentation(t *testing.T) {
 }
 
 func TestApplyObservation_FurtherChangeJoinsOpenAlertAndNotifiesAgain(t *testing.T) {
-	s := simulateLookups(foundLookup, buildChangedLookup(removeLastTrack))
-	s.alerts[0].ReadAt = &startTime
+	simulator := simulateLookups(foundLookup, buildChangedLookup(removeLastTrack))
+	simulator.alerts[0].ReadAt = &startTime
 
-	s.applyLookups(buildChangedLookup(removeLastTrack, setTitle("Undertow II")))
+	simulator.applyLookups(buildChangedLookup(removeLastTrack, setTitle("Undertow II")))
 
-	require.Len(t, s.alerts, 1)
-	assert.Len(t, s.alerts[0].Evidence.Changes, 2)
-	assert.Equal(t, model.SeverityMedium, s.alerts[0].Severity)
-	assert.Equal(t, new("check-3"), s.alerts[0].RaisedByCheckID)
-	assert.Nil(t, s.alerts[0].ReadAt)
+	require.Len(t, simulator.alerts, 1)
+	assert.Len(t, simulator.alerts[0].Evidence.Changes, 2)
+	assert.Equal(t, model.SeverityMedium, simulator.alerts[0].Severity)
+	assert.Equal(t, new("check-3"), simulator.alerts[0].RaisedByCheckID)
+	assert.Nil(t, simulator.alerts[0].ReadAt)
 }
 
 func TestApplyObservation_OnlyReturnToBaselineResolvesDetailChange(t *testing.T) {
 	testCases := map[model.ReleaseDate]string{"2024-03-15": "resolved details_changed", "2024-03-22": "open details_changed", "": "open details_changed"}
 	for date, expectedAlert := range testCases {
 		t.Run(string(date), func(t *testing.T) {
-			s := simulateLookups(foundLookup, buildChangedLookup(setDate("2024-03-22")))
+			simulator := simulateLookups(foundLookup, buildChangedLookup(setDate("2024-03-22")))
 
-			s.applyLookups(buildChangedLookup(setDate(date)))
+			simulator.applyLookups(buildChangedLookup(setDate(date)))
 
-			assert.Equal(t, []string{expectedAlert}, s.describeAlerts())
+			assert.Equal(t, []string{expectedAlert}, simulator.describeAlerts())
 		})
 	}
 }
 
 func TestAcceptDetailChange_MakesEveryChangedValueTheBaseline(t *testing.T) {
-	s := simulateLookups(foundLookup, buildChangedLookup(
+	simulator := simulateLookups(foundLookup, buildChangedLookup(
 		setTitle("Undertow II"), setDate("2025"), setCredit("Lanterns"), removeLastTrack, setPlayability(0, model.PlaybackRestricted),
 	))
 
-	s.dismissAlerts()
+	simulator.dismissAlerts()
 
-	assert.Equal(t, model.ListingLive, s.getListing().State)
-	assert.Equal(t, &model.Snapshot{Title: "Undertow II", Date: "2025", ArtistName: "Lanterns", TrackCount: 2, RestrictedTrackCount: 1}, s.getListing().Baseline)
+	assert.Equal(t, model.ListingLive, simulator.getListing().State)
+	assert.Equal(t, &model.Snapshot{Title: "Undertow II", Date: "2025", ArtistName: "Lanterns", TrackCount: 2, RestrictedTrackCount: 1}, simulator.getListing().Baseline)
 }
 
 func TestAcceptDetailChange_LaterChangeRaisesNewAlert(t *testing.T) {
-	s := simulateLookups(foundLookup, buildChangedLookup(setTitle("Undertow II")))
-	s.dismissAlerts()
+	simulator := simulateLookups(foundLookup, buildChangedLookup(setTitle("Undertow II")))
+	simulator.dismissAlerts()
 
-	s.applyLookups(buildChangedLookup(setTitle("Undertow II")), buildChangedLookup(setTitle("Undertow III")))
+	simulator.applyLookups(buildChangedLookup(setTitle("Undertow II")), buildChangedLookup(setTitle("Undertow III")))
 
-	assert.Equal(t, []string{"dismissed details_changed", "open details_changed"}, s.describeAlerts())
-	assert.Equal(t, []model.ListingEventType{"first_seen", "changed", "changed"}, s.eventTypes)
+	assert.Equal(t, []string{"dismissed details_changed", "open details_changed"}, simulator.describeAlerts())
+	assert.Equal(t, []model.ListingEventType{"first_seen", "changed", "changed"}, simulator.eventTypes)
+}
+
+func TestApplyObservation_OmittedFieldDoesNotResolveItsChange(t *testing.T) {
+	testCases := map[string][2]editionChange{
+		"title":       {setTitle("Undertow II"), setTitle("")},
+		"artist name": {setCredit("Lanterns"), setCredit("")},
+		"track count": {removeLastTrack, setTracks()},
+	}
+	for name, changes := range testCases {
+		t.Run(name, func(t *testing.T) {
+			simulator := simulateLookups(foundLookup, buildChangedLookup(changes[0]), buildChangedLookup(changes[1]))
+
+			assert.Equal(t, []string{"open details_changed"}, simulator.describeAlerts())
+		})
+	}
+}
+
+func TestApplyObservation_FieldsThatReplacementOmitsAreNoChange(t *testing.T) {
+	simulator := simulateLookups(foundLookup, buildChangedLookup(setID("replacement"), setTitle(""), setCredit(""), setTracks()))
+
+	assert.Empty(t, simulator.alerts)
+}
+
+func TestApplyObservation_PartlyRevertedChangeUpdatesAlertWithoutNotifying(t *testing.T) {
+	simulator := simulateLookups(foundLookup, buildChangedLookup(removeLastTrack, setTitle("Undertow II")))
+
+	simulator.applyLookups(buildChangedLookup(removeLastTrack))
+
+	assert.Equal(t, model.FieldTrackCount, simulator.alerts[0].Evidence.Field)
+	assert.Equal(t, new("check-2"), simulator.alerts[0].RaisedByCheckID)
+}
+
+func TestApplyObservation_AlertFollowsNewURLOfListing(t *testing.T) {
+	simulator := simulateLookups(foundLookup, buildChangedLookup(removeLastTrack))
+
+	simulator.applyLookups(buildChangedLookup(removeLastTrack, func(edition *model.Edition) { edition.URL = "https://example.test/new" }))
+
+	assert.Equal(t, "https://example.test/new", simulator.alerts[0].Evidence.URL)
+}
+
+func TestApplyObservation_NewBaselineClosesChangeWithoutClaimingItWasReverted(t *testing.T) {
+	retitled := buildChangedLookup(setTitle("Undertow II"))
+	simulator := simulateLookups(foundLookup, retitled)
+	simulator.updateListing(expireEdition)
+
+	simulator.applyLookups(retitled)
+
+	assert.Equal(t, []string{"resolved details_changed"}, simulator.describeAlerts())
+	assert.Nil(t, simulator.alerts[0].CauseEndedAt)
+}
+
+func TestApplyObservation_LateTrackIsNoChangeOnlyOnYouTube(t *testing.T) {
+	for platform, expectedAlertCount := range map[model.PlatformCode]int{"youtube_music": 0, "spotify": 1} {
+		t.Run(string(platform), func(t *testing.T) {
+			simulator := newSimulator()
+			simulator.updateListing(func(listing *model.Listing) { listing.Platform = platform })
+
+			simulator.applyLookups(buildChangedLookup(removeLastTrack), foundLookup)
+
+			assert.Len(t, simulator.alerts, expectedAlertCount)
+		})
+	}
+}
+
+func TestAcceptDetailChange_IsNotLaterReportedAsReverted(t *testing.T) {
+	retitled := buildChangedLookup(setTitle("Undertow II"))
+	simulator := simulateLookups(foundLookup, retitled)
+	simulator.dismissAlerts()
+
+	simulator.applyLookups(retitled)
+
+	assert.Nil(t, simulator.alerts[0].CauseEndedAt)
+}
+
+func TestAcceptDetailChange_KeepsRemovedListingMissing(t *testing.T) {
+	listing, _ := detection.AcceptDetailChange(removedListing, model.Alert{})
+
+	assert.Equal(t, model.ListingMissing, listing.State)
 }

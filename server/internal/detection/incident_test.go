@@ -36,15 +36,27 @@ func TestSampleAbsences_CountsConclusiveLookupsOfPreviouslyLiveListings(t *testi
 	assert.Equal(t, model.AbsenceSample{CheckedListingCount: 2, AbsentListingCount: 1}, sample)
 }
 
-func TestDiscardAbsences_NeitherConfirmsMissNorResolvesWrongCredit(t *testing.T) {
-	s := newSimulator()
-	s.scanEditions(buildForeignEdition())
-	s.applyLookups(absentLookup)
-	input := s.buildNextInput(absentLookup)
-	input.Observation.ProfileScan = &model.ProfileScan{}
+func discardAbsences(lookup model.Lookup) model.Lookup {
+	return detection.DiscardAbsences(model.Observation{Lookups: map[string]model.Lookup{releaseID: lookup}}).Lookups[releaseID]
+}
 
-	input.Observation = detection.DiscardAbsences(input.Observation)
-	s.applyInput(input)
+func TestDiscardAbsences_MakesMissInconclusive(t *testing.T) {
+	expected := model.Lookup{Outcome: "inconclusive", Failure: &model.Failure{Reason: "platform_incident"}}
 
-	assert.Equal(t, []string{"open foreign_release"}, s.describeAlerts())
+	assert.Equal(t, expected, discardAbsences(absentLookup))
+}
+
+func TestDiscardAbsences_KeepsEditionWithIncompleteSearch(t *testing.T) {
+	expected := model.Lookup{Outcome: "found", Edition: foundLookup.Edition, IsEditionSearchComplete: false}
+
+	assert.Equal(t, expected, discardAbsences(foundLookup))
+}
+
+func TestDiscardAbsences_DoesNotResolveWrongCredit(t *testing.T) {
+	simulator := newSimulator()
+	simulator.scanEditions(buildForeignEdition())
+
+	simulator.applyScan(*detection.DiscardAbsences(model.Observation{ProfileScan: &model.ProfileScan{}}).ProfileScan)
+
+	assert.Equal(t, []string{"open foreign_release"}, simulator.describeAlerts())
 }

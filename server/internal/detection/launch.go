@@ -21,7 +21,9 @@ type LaunchResult struct {
 
 // EvaluateLaunches raises a no-show alert wherever a new release is expected and still
 // absent. releases is the artist's whole catalog with Listings on every platform.
-func EvaluateLaunches(artist model.Artist, releases []model.Release, currentAlerts []model.Alert, checkID string, now time.Time) LaunchResult {
+func EvaluateLaunches(
+	artist model.Artist, releases []model.Release, currentAlerts []model.Alert, checkID string, now time.Time,
+) LaunchResult {
 	var result LaunchResult
 	var noShows findings
 	for _, release := range releases {
@@ -31,18 +33,23 @@ func EvaluateLaunches(artist model.Artist, releases []model.Release, currentAler
 		listings := listCheckableListings(artist, release)
 		carryingPlatforms := listCarryingPlatforms(releases, release.ID)
 		isFirstRelease := len(carryingPlatforms) == 0
-		if !isFirstRelease {
-			listings = lo.Filter(listings, func(listing model.Listing, _ int) bool { return carryingPlatforms[listing.Platform] })
-		}
-		if len(listings) > 0 && lo.EveryBy(listings, func(listing model.Listing) bool { return listing.State.IsLive() }) {
+		expectedListings := lo.Filter(listings, func(listing model.Listing, _ int) bool {
+			return isFirstRelease || carryingPlatforms[listing.Platform]
+		})
+		if isLiveEverywhere(listings, expectedListings) {
 			result.LaunchedReleaseIDs = append(result.LaunchedReleaseIDs, release.ID)
 		}
-		for _, listing := range listNoShows(release, listings, isFirstRelease) {
+		for _, listing := range listNoShows(release, expectedListings, isFirstRelease) {
 			noShows.addPresent(newListingAlert(model.KindReleaseNoShow, listing))
 		}
 	}
 	result.Alerts = reconcileAlerts(currentAlerts, noShows, checkID, now)
 	return result
+}
+
+// isLiveEverywhere also requires most of all listings, because the artist's other releases can be on a single platform.
+func isLiveEverywhere(listings, expectedListings []model.Listing) bool {
+	return lo.EveryBy(expectedListings, isLive) && 2*lo.CountBy(listings, isLive) > len(listings)
 }
 
 func listNoShows(release model.Release, listings []model.Listing, isFirstRelease bool) []model.Listing {

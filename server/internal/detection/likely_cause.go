@@ -18,7 +18,7 @@ func GetLikelyCause(artist model.Artist, releases []model.Release, removedReleas
 	removedReleases := lo.Keyify(removedReleaseIDs)
 	for _, release := range releases {
 		listings := listCheckableListings(artist, release)
-		isAvailable := slices.ContainsFunc(listings, isKnownToBeAvailable)
+		isAvailable := isLikelyAvailable(listings)
 		isAnyReleaseAvailable = isAnyReleaseAvailable || isAvailable
 		if !lo.HasKey(removedReleases, release.ID) {
 			continue
@@ -40,6 +40,11 @@ func GetLikelyCause(artist model.Artist, releases []model.Release, removedReleas
 	default:
 		return model.CauseNone
 	}
+}
+
+// isLikelyAvailable lets unconfirmed live states outnumber the removals, so that an outage does not change the cause.
+func isLikelyAvailable(listings []model.Listing) bool {
+	return slices.ContainsFunc(listings, isKnownToBeAvailable) || lo.CountBy(listings, isLive) > lo.CountBy(listings, isRemoved)
 }
 
 // isKnownToBeAvailable ignores a live state that the last lookup could not confirm.

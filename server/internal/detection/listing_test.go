@@ -6,7 +6,6 @@ import (
 
 	"github.com/stretchr/testify/assert"
 
-	"stillspin.app/server/internal/detection"
 	"stillspin.app/server/internal/model"
 )
 
@@ -38,107 +37,129 @@ func TestApplyObservation_FollowsTwoMissRule(t *testing.T) {
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {
-			s := simulateLookups(testCase.lookups...)
+			simulator := simulateLookups(testCase.lookups...)
 
-			assert.Equal(t, testCase.expectedState, s.getListing().State)
-			assert.Equal(t, testCase.expectedReason, s.getListing().UnknownReason)
-			assert.Equal(t, testCase.expectedAlerts, s.describeAlerts())
+			assert.Equal(t, testCase.expectedState, simulator.getListing().State)
+			assert.Equal(t, testCase.expectedReason, simulator.getListing().UnknownReason)
+			assert.Equal(t, testCase.expectedAlerts, simulator.describeAlerts())
 		})
 	}
 }
 
-func TestApplyObservation_TakedownIsHighAndShowsItsTimes(t *testing.T) {
-	s := simulateLookups(foundLookup, absentLookup, absentLookup)
+func TestApplyObservation_DescribesTakedown(t *testing.T) {
+	simulator := simulateLookups(foundLookup, absentLookup, absentLookup)
 
-	assert.Equal(t, model.SeverityHigh, s.alerts[0].Severity)
+	assert.Equal(t, new(releaseID), simulator.alerts[0].ReleaseID)
+	assert.Equal(t, model.SeverityHigh, simulator.alerts[0].Severity)
 	assert.Equal(t, model.Evidence{
 		URL: "https://example.test/old", LastSeenAt: new(startTime.Add(time.Hour)), FirstMissedAt: new(startTime.Add(2 * time.Hour)),
-	}, s.alerts[0].Evidence)
+	}, simulator.alerts[0].Evidence)
 }
 
 func TestApplyObservation_MarketBlockNamesTheCountry(t *testing.T) {
-	s := simulateLookups(foundLookup, blockedLookup, blockedLookup)
+	simulator := simulateLookups(foundLookup, blockedLookup, blockedLookup)
 
-	assert.Equal(t, "US", s.alerts[0].Evidence.Market)
+	assert.Equal(t, "US", simulator.alerts[0].Evidence.Market)
 }
 
 func TestApplyObservation_OnlyAnEndedCauseIsRecordedAsOver(t *testing.T) {
-	s := simulateLookups(foundLookup, blockedLookup, blockedLookup, absentLookup, foundLookup)
+	simulator := simulateLookups(foundLookup, blockedLookup, blockedLookup, absentLookup, foundLookup)
 
-	assert.Nil(t, s.alerts[0].EndedByCheckID)
-	assert.Equal(t, new("check-5"), s.alerts[1].EndedByCheckID)
+	assert.Nil(t, simulator.alerts[0].EndedByCheckID)
+	assert.Equal(t, new("check-5"), simulator.alerts[1].EndedByCheckID)
 }
 
 func TestApplyObservation_CheckThatStartedBeforeTheFirstMissDoesNotConfirmIt(t *testing.T) {
-	s := simulateLookups(foundLookup, absentLookup)
-	input := s.buildNextInput(absentLookup)
-	input.Check.StartedAt = s.getListing().Misses.LastMissedAt.Add(-time.Second)
+	simulator := simulateLookups(foundLookup, absentLookup)
+	input := simulator.buildNextInput(absentLookup)
+	input.Check.StartedAt = simulator.getListing().Misses.LastMissedAt.Add(-time.Second)
 
-	result := s.applyInput(input)
+	result := simulator.applyInput(input)
 
-	assert.Empty(t, s.alerts)
+	assert.Empty(t, simulator.alerts)
 	assert.True(t, result.NeedsConfirmation)
 }
 
 func TestApplyObservation_IgnoresObservationOlderThanTheStoredOne(t *testing.T) {
-	s := simulateLookups(foundLookup)
-	staleInput := s.buildNextInput(foundLookup)
-	s.applyLookups(absentLookup, absentLookup)
+	simulator := simulateLookups(foundLookup)
+	staleInput := simulator.buildNextInput(foundLookup)
+	simulator.applyLookups(absentLookup, absentLookup)
 
-	s.applyInput(staleInput)
+	simulator.applyInput(staleInput)
 
-	assert.Equal(t, []string{"open release_removed"}, s.describeAlerts())
+	assert.Equal(t, []string{"open release_removed"}, simulator.describeAlerts())
 }
 
 func TestApplyObservation_ListingGoesStaleADayAfterItsLastResultWasDue(t *testing.T) {
-	s := simulateLookups(foundLookup, inconclusiveLookup)
+	simulator := simulateLookups(foundLookup, inconclusiveLookup)
 
-	assert.Equal(t, startTime.Add(26*time.Hour), *s.getListing().StaleAt)
+	assert.Equal(t, startTime.Add(26*time.Hour), *simulator.getListing().StaleAt)
 }
 
 func TestApplyObservation_UpcomingReleaseRaisesNothing(t *testing.T) {
-	s := newSimulator()
-	s.state.Releases[0].OriginalDate = "2027-04-01"
+	simulator := newSimulator()
+	simulator.state.Releases[0].OriginalDate = "2027-04-01"
 
-	s.applyLookups(foundLookup, buildChangedLookup(setTitle("Undertow II"), setCredit("Mira Voss", otherProfile)), absentLookup, absentLookup)
+	simulator.applyLookups(foundLookup, buildChangedLookup(setTitle("Undertow II"), setCredit("Mira Voss", otherProfile)), absentLookup, absentLookup)
 
-	assert.Empty(t, s.alerts)
+	assert.Empty(t, simulator.alerts)
 }
 
-func TestResetPendingMisses_RequiresTwoNewMisses(t *testing.T) {
-	for name, missLookup := range map[string]model.Lookup{"release": absentLookup, "track": buildChangedLookup(setPlayability(0, model.Unplayable))} {
-		t.Run(name, func(t *testing.T) {
-			s := simulateLookups(foundLookup, missLookup)
+func TestApplyObservation_PostponedReleaseKeepsNoPendingMiss(t *testing.T) {
+	simulator := simulateLookups(foundLookup, absentLookup)
+	simulator.state.Releases[0].OriginalDate = "2027-04-01"
 
-			s.state.Listings[releaseID] = detection.ResetPendingMisses(s.getListing())
-			s.applyLookups(missLookup, missLookup)
+	simulator.applyLookups(absentLookup)
 
-			assert.Equal(t, new("check-4"), s.alerts[0].RaisedByCheckID)
-		})
-	}
+	assert.False(t, simulator.getListing().NeedsConfirmation())
 }
 
-func TestResetForNewMarket_NeitherRaisesNorResolvesAlerts(t *testing.T) {
-	retitled := buildChangedLookup(setTitle("Sog"))
+func TestApplyObservation_ExpiredEditionDoesNotTurnMarketBlockIntoRemoval(t *testing.T) {
+	simulator := simulateLookups(foundLookup, blockedLookup, blockedLookup)
+	simulator.updateListing(expireEdition)
+
+	simulator.applyLookups(absentLookup)
+
+	assert.Equal(t, []string{"open market_blocked"}, simulator.describeAlerts())
+}
+
+func TestApplyObservation_FoundListingIsNeitherBlockedNorUndelivered(t *testing.T) {
+	simulator := simulateLookups(blockedLookup)
+	simulator.updateListing(func(listing *model.Listing) { listing.IsNotDelivered = true })
+
+	simulator.applyLookups(foundLookup)
+
+	assert.False(t, simulator.getListing().IsBlockedInMarket)
+	assert.False(t, simulator.getListing().IsNotDelivered)
+}
+
+func TestApplyObservation_RecordsEachTransitionOnce(t *testing.T) {
+	found, absent, blocked := foundLookup, absentLookup, blockedLookup
+	retitled, unplayable := buildChangedLookup(setTitle("Undertow II")), buildChangedLookup(setPlayability(0, model.Unplayable))
 	testCases := map[string]struct {
-		oldMarketLookups []model.Lookup
-		newMarketLookup  model.Lookup
-		expectedAlerts   []string
+		lookups  []model.Lookup
+		expected []model.ListingEventType
 	}{
-		"absent from the new market": {[]model.Lookup{foundLookup}, absentLookup, nil},
-		"track not licensed there":   {[]model.Lookup{foundLookup}, buildChangedLookup(setPlayability(0, model.Unplayable)), nil},
-		"localized title":            {[]model.Lookup{foundLookup}, retitled, nil},
-		"still taken down":           {[]model.Lookup{foundLookup, absentLookup, absentLookup}, absentLookup, []string{"open release_removed"}},
-		"still changed":              {[]model.Lookup{foundLookup, retitled}, retitled, []string{"open details_changed"}},
+		"takedown":         {[]model.Lookup{absent, absent, absent, found}, []model.ListingEventType{"first_seen", "missing", "back"}},
+		"block, then gone": {[]model.Lookup{blocked, blocked, absent}, []model.ListingEventType{"first_seen", "blocked", "missing"}},
+		"detail change":    {[]model.Lookup{retitled, retitled, found}, []model.ListingEventType{"first_seen", "changed", "change_reverted"}},
+		"track takedown":   {[]model.Lookup{unplayable, unplayable, found}, []model.ListingEventType{"first_seen", "track_unplayable", "track_back"}},
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {
-			s := simulateLookups(testCase.oldMarketLookups...)
+			simulator := simulateLookups(found)
 
-			s.state.Listings[releaseID] = detection.ResetForNewMarket(s.getListing())
-			s.applyLookups(testCase.newMarketLookup, testCase.newMarketLookup)
+			simulator.applyLookups(testCase.lookups...)
 
-			assert.Equal(t, testCase.expectedAlerts, s.describeAlerts())
+			assert.Equal(t, testCase.expected, simulator.eventTypes)
 		})
 	}
+}
+
+func TestApplyObservation_EventNamesListingAndTime(t *testing.T) {
+	simulator := newSimulator()
+
+	result := simulator.applyInput(simulator.buildNextInput(foundLookup))
+
+	assert.Equal(t, []model.ListingEvent{{ListingID: simulator.getListing().ID, Type: "first_seen", OccurredAt: simulator.now}}, result.Events)
 }

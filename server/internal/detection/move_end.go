@@ -41,20 +41,13 @@ func AdoptNewVersion(artist model.Artist, move model.Move, now time.Time) Adopti
 }
 
 // adoptIdentifiers takes the UPC and ISRCs that most platforms show for the new version.
-// A mismatching version counts only when no platform with a UPC has matched.
 func adoptIdentifiers(release model.Release, rows []model.MovePlatform) model.Release {
-	rows = lo.Filter(rows, func(row model.MovePlatform, _ int) bool {
-		_, err := model.ParseUPC(string(lo.FromPtr(row.NewEdition).UPC))
-		return err == nil
-	})
-	if agreeingRows := lo.Reject(rows, func(row model.MovePlatform, _ int) bool { return row.State == model.MovePlatformMismatch }); len(agreeingRows) > 0 {
-		rows = agreeingRows
-	}
-	if len(rows) == 0 {
+	editions := listAdoptableEditions(rows)
+	if len(editions) == 0 {
 		return release
 	}
-	upcCounts := lo.CountValuesBy(rows, func(row model.MovePlatform) model.UPC { return row.NewEdition.UPC })
-	edition := *lo.MaxBy(rows, func(a, b model.MovePlatform) bool { return upcCounts[a.NewEdition.UPC] > upcCounts[b.NewEdition.UPC] }).NewEdition
+	upcCounts := lo.CountValuesBy(editions, func(edition model.Edition) model.UPC { return edition.UPC })
+	edition := lo.MaxBy(editions, func(a, b model.Edition) bool { return upcCounts[a.UPC] > upcCounts[b.UPC] })
 
 	editionTracks := matchTracks(release.Tracks, edition)
 	release.UPC = edition.UPC
@@ -63,6 +56,26 @@ func adoptIdentifiers(release model.Release, rows []model.MovePlatform) model.Re
 		return track
 	})
 	return release
+}
+
+// listAdoptableEditions returns the new versions that have a valid UPC. Mismatching ones count only when there is no other.
+func listAdoptableEditions(rows []model.MovePlatform) []model.Edition {
+	var editions, mismatchingEditions []model.Edition
+	for _, row := range rows {
+		edition := lo.FromPtr(row.NewEdition)
+		if _, err := model.ParseUPC(string(edition.UPC)); err != nil {
+			continue
+		}
+		if row.State == model.MovePlatformMismatch {
+			mismatchingEditions = append(mismatchingEditions, edition)
+		} else {
+			editions = append(editions, edition)
+		}
+	}
+	if len(editions) == 0 {
+		return mismatchingEditions
+	}
+	return editions
 }
 
 // ListMoveClaims returns the recordings of the move's two versions that are not among

@@ -43,6 +43,7 @@ func GetMoveVerdict(reason model.MoveReason, rows []model.MovePlatform, now time
 	hasISRCWarning := slices.ContainsFunc(rows, func(row model.MovePlatform) bool {
 		return row.State == model.MovePlatformMatched && row.HasISRCWarning
 	})
+	isOldVersionLive := slices.ContainsFunc(rows, func(row model.MovePlatform) bool { return row.IsOldVersionLive })
 	switch {
 	case state == model.MoveMismatch:
 		return model.VerdictMismatch, nil
@@ -50,8 +51,10 @@ func GetMoveVerdict(reason model.MoveReason, rows []model.MovePlatform, now time
 		return model.VerdictISRCWarning, nil
 	case state != model.MoveMatched:
 		return model.VerdictWaiting, nil
-	case !slices.ContainsFunc(rows, func(row model.MovePlatform) bool { return row.IsOldVersionLive }):
-		return lo.Ternary(reason == model.MoveReupload, model.VerdictReady, model.VerdictOldVersionRemoved), nil
+	case !isOldVersionLive && reason == model.MoveReupload:
+		return model.VerdictReady, nil
+	case !isOldVersionLive:
+		return model.VerdictOldVersionRemoved, nil
 	}
 	lastFoundRow := lo.LatestBy(rows, func(row model.MovePlatform) time.Time { return *row.FoundAt })
 	if overlapEnd := lastFoundRow.FoundAt.Add(requiredOverlap); now.Before(overlapEnd) {

@@ -8,71 +8,54 @@ import (
 	"stillspin.app/server/internal/model"
 )
 
-// NeedsEditionSearch reports whether the lookup of a release must also find its other editions.
-func (state PlatformState) NeedsEditionSearch(releaseID string) bool {
-	listing := state.Listings[releaseID]
-	return lo.HasKey(state.Moves, releaseID) || (listing.IsAwaitingNewVersion && !listing.State.IsLive())
-}
-
 // applyMove updates the move's row for this platform. It returns the listing and the lookup
 // as the listing rules must see them: a release is live while either version is.
-func (e *evaluator) applyMove(move model.Move, release model.Release, listing model.Listing, lookup model.Lookup) (model.Listing, model.Lookup) {
+func (evaluator *evaluator) applyMove(
+	move model.Move, release model.Release, listing model.Listing, lookup model.Lookup,
+) (model.Listing, model.Lookup) {
 	if lookup.Outcome == model.OutcomeInconclusive {
 		return listing, lookup
 	}
-	previous := e.getMovePlatform(move)
-	versions := e.listVersions(release, lookup)
+	previous := evaluator.state.getMovePlatform(release.ID)
+	versions := evaluator.listVersions(release, lookup)
 	row := reviseOldEditions(move.Reason, previous, listing, lookup.Edition, versions)
 	oldVersions, candidates := lo.FilterReject(versions, func(edition model.Edition, _ int) bool { return isOldEdition(row, edition) })
 
 	// A duplicate with another UPC, such as a clean edition, is not the version being replaced.
 	isOldVersionSeen := slices.ContainsFunc(oldVersions, func(edition model.Edition) bool {
-		return edition.UPC == "" || edition.UPC == move.Kit.UPC || isSameEdition(listing.Edition, edition)
+		return !showsOtherUPC(move.Kit, edition) || isSameEdition(listing.Edition, edition)
 	})
 	if isOldVersionSeen || lookup.IsEditionSearchComplete {
 		row.IsOldVersionLive = isOldVersionSeen
 	}
 	isNewVersionSeen := slices.ContainsFunc(candidates, func(edition model.Edition) bool { return isSameEdition(row.NewEdition, edition) })
 	if row.NewEdition == nil || isNewVersionSeen || lookup.IsEditionSearchComplete {
-		row = e.selectNewVersion(move, row, candidates, isOldVersionSeen)
-		e.reportMismatch(row, listing)
+		row = evaluator.selectNewVersion(move, row, candidates, isOldVersionSeen)
+		evaluator.reportMismatch(row, listing)
 	}
-	e.result.MovePlatforms = append(e.result.MovePlatforms, row)
+	evaluator.result.MovePlatforms = append(evaluator.result.MovePlatforms, row)
 
 	if lookup.Outcome == model.OutcomeAbsent && row.NewEdition != nil {
 		lookup = substituteNewVersion(row, candidates)
 	}
 	// The move reports how a returning or mismatching version differs, so that is no detail change.
-	isComparedByMove := previous.NewEdition == nil || previous.State == model.MovePlatformMismatch || row.State == model.MovePlatformMismatch
+	isOrWasMismatch := row.State == model.MovePlatformMismatch || previous.State == model.MovePlatformMismatch
+	isComparedByMove := previous.NewEdition == nil || isOrWasMismatch
 	if isComparedByMove && lookup.Edition != nil && !isOldEdition(row, *lookup.Edition) {
 		listing.Baseline = getNewVersionBaseline(listing, *lookup.Edition)
 	}
 	return listing, lookup
 }
 
-// getNewVersionBaseline returns nil, which makes edition its own baseline, unless edition
-// shows the same details as the old version: then an unresolved change is still there.
-func getNewVersionBaseline(listing model.Listing, edition model.Edition) *model.Snapshot {
-	if listing.Edition != nil && NewSnapshot(*listing.Edition) == NewSnapshot(edition) {
-		return listing.Baseline
-	}
-	return nil
-}
-
-func (e *evaluator) getMovePlatform(move model.Move) model.MovePlatform {
-	row, _ := lo.Find(move.Platforms, func(row model.MovePlatform) bool { return row.Platform == e.state.ArtistPlatform.Platform })
-	return row
-}
-
 // listVersions returns the live deliveries of release in lookup, its listing first.
-func (e *evaluator) listVersions(release model.Release, lookup model.Lookup) []model.Edition {
+func (evaluator *evaluator) listVersions(release model.Release, lookup model.Lookup) []model.Edition {
 	var versions []model.Edition
 	if lookup.Edition != nil {
 		versions = append(versions, *lookup.Edition)
 	}
 	for _, edition := range lookup.OtherEditions {
-		isOtherRelease := slices.ContainsFunc(e.state.Releases, func(other model.Release) bool {
-			return other.ID != release.ID && (other.UPC == edition.UPC || isSameEdition(e.state.Listings[other.ID].Edition, edition))
+		isOtherRelease := slices.ContainsFunc(evaluator.state.Releases, func(other model.Release) bool {
+			return other.ID != release.ID && (other.UPC == edition.UPC || isSameEdition(evaluator.state.Listings[other.ID].Edition, edition))
 		})
 		if !isOtherRelease && isVersionOf(release, edition) {
 			versions = append(versions, edition)
@@ -82,7 +65,9 @@ func (e *evaluator) listVersions(release model.Release, lookup model.Lookup) []m
 }
 
 // reviseOldEditions handles the two cases in which the IDs recorded at the start are not the old version's.
-func reviseOldEditions(reason model.MoveReason, row model.MovePlatform, listing model.Listing, found *model.Edition, versions []model.Edition) model.MovePlatform {
+func reviseOldEditions(
+	reason model.MoveReason, row model.MovePlatform, listing model.Listing, found *model.Edition, versions []model.Edition,
+) model.MovePlatform {
 	wasAbsent := listing.State == model.ListingMissing
 	if !wasAbsent && row.NewEdition == nil && (listing.Edition == nil || !listing.HasBeenLive()) {
 		// This is the platform's first answer, so whatever it shows can predate the move.
@@ -104,18 +89,24 @@ func substituteNewVersion(row model.MovePlatform, candidates []model.Edition) mo
 	return model.Lookup{Outcome: model.OutcomeFound, Edition: &edition}
 }
 
-// substituteLateVersion lets a version that arrived after its move was finished replace the removed old one.
-func (e *evaluator) substituteLateVersion(release model.Release, lookup model.Lookup) model.Lookup {
-	if versions := e.listVersions(release, lookup); lookup.Outcome == model.OutcomeAbsent && len(versions) > 0 {
-		return model.Lookup{Outcome: model.OutcomeFound, Edition: &versions[0]}
+// substituteLateVersion lets a version that arrived after its move was finished replace the
+// removed old one. Equal titles are not enough, because a clean edition has them too.
+func (evaluator *evaluator) substituteLateVersion(release model.Release, lookup model.Lookup) model.Lookup {
+	if lookup.Outcome != model.OutcomeAbsent {
+		return lookup
+	}
+	for _, version := range evaluator.listVersions(release, lookup) {
+		if !compareISRCs(release.Recordings(), version).isDifferent {
+			return model.Lookup{Outcome: model.OutcomeFound, Edition: &version}
+		}
 	}
 	return lookup
 }
 
-func (e *evaluator) reportMismatch(row model.MovePlatform, listing model.Listing) {
+func (evaluator *evaluator) reportMismatch(row model.MovePlatform, listing model.Listing) {
 	alert := newListingAlert(model.KindMoveMismatch, listing)
 	if row.State != model.MovePlatformMismatch {
-		e.findings.addEnded(alert)
+		evaluator.findings.addEnded(alert)
 		return
 	}
 	alert.MoveID = &row.MoveID
@@ -124,23 +115,26 @@ func (e *evaluator) reportMismatch(row model.MovePlatform, listing model.Listing
 		FoundTitle: row.NewEdition.Title,
 		FoundUPC:   row.NewEdition.UPC,
 	}, row.Differences)
-	e.findings.addPresent(alert)
+	evaluator.findings.addPresent(alert)
 }
 
 // isSwitchToNewVersion reports whether edition replaces the listing's edition because of a move.
-func (e *evaluator) isSwitchToNewVersion(listing model.Listing, edition model.Edition) bool {
+func (evaluator *evaluator) isSwitchToNewVersion(listing model.Listing, edition model.Edition) bool {
 	if listing.Edition == nil || isSameEdition(listing.Edition, edition) {
 		return false
 	}
-	move, isMoving := e.state.Moves[listing.ReleaseID]
-	return listing.IsAwaitingNewVersion || (isMoving && !isOldEdition(e.getMovePlatform(move), edition))
+	return listing.IsAwaitingNewVersion || evaluator.isNewSinceMoveStart(listing.ReleaseID, edition)
 }
 
-func (e *evaluator) isMoveCandidate(edition model.Edition) bool {
-	return slices.ContainsFunc(e.state.Releases, func(release model.Release) bool {
-		move, isMoving := e.state.Moves[release.ID]
-		return isMoving && !isOldEdition(e.getMovePlatform(move), edition) && isVersionOf(release, edition)
+func (evaluator *evaluator) isMoveCandidate(edition model.Edition) bool {
+	return slices.ContainsFunc(evaluator.state.Releases, func(release model.Release) bool {
+		return evaluator.isNewSinceMoveStart(release.ID, edition) && isVersionOf(release, edition)
 	})
+}
+
+// isNewSinceMoveStart is false for a release without an active move.
+func (evaluator *evaluator) isNewSinceMoveStart(releaseID string, edition model.Edition) bool {
+	return lo.HasKey(evaluator.state.Moves, releaseID) && !isOldEdition(evaluator.state.getMovePlatform(releaseID), edition)
 }
 
 func isOldEdition(row model.MovePlatform, edition model.Edition) bool {

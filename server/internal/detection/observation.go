@@ -10,20 +10,6 @@ import (
 	"stillspin.app/server/internal/model"
 )
 
-// PlatformState is what is stored about one artist on one platform.
-type PlatformState struct {
-	Artist         model.Artist
-	ArtistPlatform model.ArtistPlatform
-	// Releases have their Tracks loaded.
-	Releases []model.Release
-	// Listings and Moves are keyed by release ID. Moves holds the active ones.
-	Listings map[string]model.Listing
-	Moves    map[string]model.Move
-	// Alerts holds the platform's current alerts.
-	Alerts []model.Alert
-	Claims []model.ClaimedRecording
-}
-
 // Input is an observation with the circumstances of the check that made it.
 type Input struct {
 	Observation  model.Observation
@@ -58,30 +44,30 @@ type evaluator struct {
 
 // ApplyObservation runs every rule that concerns a single platform. It does not modify state.
 func ApplyObservation(state PlatformState, input Input) Result {
-	e := &evaluator{state: state, input: input}
-	e.result = Result{ArtistPlatform: state.ArtistPlatform, Listings: maps.Clone(state.Listings)}
+	evaluator := &evaluator{state: state, input: input}
+	evaluator.result = Result{ArtistPlatform: state.ArtistPlatform, Listings: maps.Clone(state.Listings)}
 	for _, release := range state.Releases {
 		lookup, wasLookedUp := input.Observation.Lookups[release.ID]
 		listing := state.Listings[release.ID]
-		if wasLookedUp && !e.isOlderThan(listing.ObservedAt) {
-			e.result.Listings[release.ID] = e.applyLookup(release, listing, lookup)
+		if wasLookedUp && !evaluator.isOlderThan(listing.ObservedAt) {
+			evaluator.result.Listings[release.ID] = evaluator.applyLookup(release, listing, lookup)
 		}
 	}
 	if input.Check.IsFull() {
-		e.applyProfileScan()
-		e.adoptProfiles()
+		evaluator.applyProfileScan()
+		evaluator.adoptProfiles()
 	}
-	e.result.Alerts = reconcileAlerts(state.Alerts, e.findings, input.Check.ID, input.Now)
-	return e.result
+	evaluator.result.Alerts = reconcileAlerts(state.Alerts, evaluator.findings, input.Check.ID, input.Now)
+	return evaluator.result
 }
 
 // isOlderThan reports whether a later observation was recorded while this one was in progress.
-func (e *evaluator) isOlderThan(storedObservedAt *time.Time) bool {
-	return storedObservedAt != nil && e.input.ObservedAt.Before(*storedObservedAt)
+func (evaluator *evaluator) isOlderThan(storedObservedAt *time.Time) bool {
+	return storedObservedAt != nil && evaluator.input.ObservedAt.Before(*storedObservedAt)
 }
 
-func (e *evaluator) addEvent(listing model.Listing, event model.ListingEvent) {
+func (evaluator *evaluator) addEvent(listing model.Listing, event model.ListingEvent) {
 	event.ListingID = listing.ID
-	event.OccurredAt = e.input.Now
-	e.result.Events = append(e.result.Events, event)
+	event.OccurredAt = evaluator.input.Now
+	evaluator.result.Events = append(evaluator.result.Events, event)
 }

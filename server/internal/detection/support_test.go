@@ -1,13 +1,10 @@
 package detection_test
 
 import (
-	"fmt"
-	"slices"
 	"time"
 
 	"github.com/samber/lo"
 
-	"stillspin.app/server/internal/detection"
 	"stillspin.app/server/internal/model"
 )
 
@@ -99,105 +96,7 @@ func buildChangedLookup(changes ...editionChange) model.Lookup {
 	return buildFoundLookup(buildEdition(changes...))
 }
 
-// simulator stores the results of hourly checks of one release on one platform, as the check package does.
-type simulator struct {
-	state        detection.PlatformState
-	capabilities model.Capabilities
-	now          time.Time
-	checkCount   int
-	alerts       []model.Alert
-	eventTypes   []model.ListingEventType
-}
-
-func newSimulator() *simulator {
-	release := buildRelease()
-	return &simulator{
-		now:          startTime,
-		capabilities: model.Capabilities{HasOriginalDate: true},
-		state: detection.PlatformState{
-			Artist:         model.NewArtist("account", artistProfile.Name),
-			ArtistPlatform: model.ArtistPlatform{Platform: model.PlatformSpotify, Profiles: []model.Profile{artistProfile}},
-			Releases:       []model.Release{release},
-			Listings:       map[string]model.Listing{releaseID: model.NewListing(release, model.PlatformSpotify)},
-		},
-	}
-}
-
-func simulateLookups(lookups ...model.Lookup) *simulator {
-	s := newSimulator()
-	s.applyLookups(lookups...)
-	return s
-}
-
-func (s *simulator) applyLookups(lookups ...model.Lookup) {
-	for _, lookup := range lookups {
-		s.applyInput(s.buildNextInput(lookup))
-	}
-}
-
-func (s *simulator) applyScan(scan model.ProfileScan) {
-	input := s.buildNextInput(foundLookup)
-	input.Observation.ProfileScan = &scan
-	s.applyInput(input)
-}
-
-func (s *simulator) scanEditions(editions ...model.Edition) {
-	s.applyScan(model.ProfileScan{Editions: editions})
-}
-
-func (s *simulator) buildNextInput(lookup model.Lookup) detection.Input {
-	s.now = s.now.Add(time.Hour)
-	s.checkCount++
-	return detection.Input{
-		Observation:   model.Observation{Lookups: map[string]model.Lookup{releaseID: lookup}},
-		Capabilities:  s.capabilities,
-		Check:         model.Check{ID: fmt.Sprintf("check-%d", s.checkCount), RequestedBy: model.RequestedBySchedule, StartedAt: s.now},
-		ObservedAt:    s.now,
-		Now:           s.now,
-		CheckInterval: time.Hour,
-	}
-}
-
-func (s *simulator) applyInput(input detection.Input) detection.Result {
-	s.state.Alerts = lo.Filter(s.alerts, func(alert model.Alert, _ int) bool { return alert.IsCurrent })
-	result := detection.ApplyObservation(s.state, input)
-	s.state.ArtistPlatform, s.state.Listings = result.ArtistPlatform, result.Listings
-	copy(s.state.Moves[releaseID].Platforms, result.MovePlatforms)
-	for _, updated := range result.Alerts.Updated {
-		s.alerts[slices.IndexFunc(s.alerts, func(alert model.Alert) bool { return alert.ID == updated.ID })] = updated
-	}
-	for _, raised := range result.Alerts.Raised {
-		raised.ID = fmt.Sprintf("alert-%d", len(s.alerts)+1)
-		s.alerts = append(s.alerts, raised)
-	}
-	for _, event := range result.Events {
-		s.eventTypes = append(s.eventTypes, event.Type)
-	}
-	return result
-}
-
-func (s *simulator) dismissAlerts() {
-	for index, alert := range s.alerts {
-		if alert.State != model.AlertOpen {
-			continue
-		}
-		alert.State = model.AlertDismissed
-		if alert.Type == model.AlertDetailChange {
-			s.state.Listings[releaseID], alert = detection.AcceptDetailChange(s.getListing(), alert)
-		}
-		s.alerts[index] = alert
-	}
-}
-
-func (s *simulator) getListing() model.Listing {
-	return s.state.Listings[releaseID]
-}
-
-// describeAlerts returns "<state> <kind>" for each alert, oldest first.
-func (s *simulator) describeAlerts() []string {
-	var descriptions []string
-	for _, alert := range s.alerts {
-		descriptions = append(descriptions, fmt.Sprintf("%s %s", alert.State, alert.Kind))
-	}
-	return descriptions
+// expireEdition does what YouTube's retention rule does to a listing.
+func expireEdition(listing *model.Listing) {
+	listing.Edition, listing.Baseline = nil, nil
 }

@@ -8,7 +8,7 @@ import (
 
 // applyTracks applies the two-miss rule to each track of a live edition and returns the streaks.
 // A track that leaves the track list is a change of the track count instead.
-func (e *evaluator) applyTracks(release model.Release, previous model.Listing, edition model.Edition) []model.TrackMiss {
+func (evaluator *evaluator) applyTracks(release model.Release, previous model.Listing, edition model.Edition) []model.TrackMiss {
 	editionTracks := matchTracks(release.Tracks, edition)
 	var misses []model.TrackMiss
 	for _, track := range release.Tracks {
@@ -20,7 +20,7 @@ func (e *evaluator) applyTracks(release model.Release, previous model.Listing, e
 				miss = newTrackMiss(release, previous, track.ID)
 			}
 			if miss.LastPlayableAt != nil {
-				miss.MissStreak = e.countMiss(miss.MissStreak)
+				miss.MissStreak = evaluator.countMiss(miss.MissStreak)
 			}
 			misses = append(misses, miss)
 		case model.PlayabilityUnknown:
@@ -32,19 +32,20 @@ func (e *evaluator) applyTracks(release model.Release, previous model.Listing, e
 	}
 
 	takenDownTracks := listTakenDownTracks(release, misses)
-	e.addTrackEvents(previous, listTakenDownTracks(release, previous.TrackMisses), takenDownTracks)
+	evaluator.addTrackEvents(previous, listTakenDownTracks(release, previous.TrackMisses), takenDownTracks)
 	alert := newListingAlert(model.KindTrackUnplayable, previous)
 	alert.Evidence = withRecordings(model.Evidence{URL: edition.URL}, listRecordings(takenDownTracks))
 	if len(takenDownTracks) == 0 {
-		e.findings.addEnded(alert)
+		evaluator.findings.addEnded(alert)
 		return misses
 	}
 	firstMiss, _ := findTrackMiss(misses, takenDownTracks[0].ID)
 	alert.Evidence.LastSeenAt, alert.Evidence.FirstMissedAt = firstMiss.LastPlayableAt, firstMiss.FirstMissedAt
-	if lo.EveryBy(takenDownTracks, func(track model.Track) bool { return editionTracks[track.ID].Playability == model.BlockedInMarket }) {
-		alert.Evidence.Market = e.state.Artist.Market
+	isBlocked := func(track model.Track) bool { return editionTracks[track.ID].Playability == model.BlockedInMarket }
+	if lo.EveryBy(takenDownTracks, isBlocked) {
+		alert.Evidence.Market = evaluator.state.Artist.Market
 	}
-	e.findings.addPresent(alert)
+	evaluator.findings.addPresent(alert)
 	return misses
 }
 
@@ -57,13 +58,13 @@ func newTrackMiss(release model.Release, previous model.Listing, trackID string)
 	return miss
 }
 
-func (e *evaluator) addTrackEvents(listing model.Listing, previousTakedowns, takedowns []model.Track) {
-	returnedTracks, goneTracks := lo.Difference(previousTakedowns, takedowns)
-	if len(goneTracks) > 0 {
-		e.addEvent(listing, model.ListingEvent{Type: model.EventTrackUnplayable, Recordings: listRecordings(goneTracks)})
+func (evaluator *evaluator) addTrackEvents(listing model.Listing, previousTakedowns, takedowns []model.Track) {
+	returnedTracks, removedTracks := lo.Difference(previousTakedowns, takedowns)
+	if len(removedTracks) > 0 {
+		evaluator.addEvent(listing, model.ListingEvent{Type: model.EventTrackUnplayable, Recordings: listRecordings(removedTracks)})
 	}
 	if len(returnedTracks) > 0 {
-		e.addEvent(listing, model.ListingEvent{Type: model.EventTrackBack, Recordings: listRecordings(returnedTracks)})
+		evaluator.addEvent(listing, model.ListingEvent{Type: model.EventTrackBack, Recordings: listRecordings(returnedTracks)})
 	}
 }
 

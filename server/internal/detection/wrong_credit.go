@@ -11,76 +11,83 @@ import (
 )
 
 // applyProfileScan reports each foreign release on the artist's profiles and stores the scan.
-func (e *evaluator) applyProfileScan() {
-	scan := e.input.Observation.ProfileScan
-	if scan == nil || e.isOlderThan(e.state.ArtistPlatform.ScannedAt) {
+func (evaluator *evaluator) applyProfileScan() {
+	scan := evaluator.input.Observation.ProfileScan
+	if scan == nil || evaluator.isOlderThan(evaluator.state.ArtistPlatform.ScannedAt) {
 		return
 	}
-	alerts := e.listForeignReleases(scan.Editions)
-	e.findings.present = append(e.findings.present, alerts...)
+	alerts := evaluator.listForeignReleases(scan.Editions)
+	evaluator.findings.present = append(evaluator.findings.present, alerts...)
 
-	stored := &e.result.ArtistPlatform
+	stored := &evaluator.result.ArtistPlatform
 	if scan.Failure != nil {
 		stored.ScanFailureReason = scan.Failure.Reason
 		stored.ScannedEditions = lo.UniqBy(slices.Concat(scan.Editions, stored.ScannedEditions), getEditionID)
 		return
 	}
-	stored.ScannedEditions, stored.ScannedAt, stored.ScanFailureReason = scan.Editions, &e.input.ObservedAt, ""
+	stored.ScannedEditions, stored.ScannedAt, stored.ScanFailureReason = scan.Editions, &evaluator.input.ObservedAt, ""
 	presentProblems := lo.KeyBy(alerts, getProblemKey)
-	for _, alert := range e.state.Alerts {
+	for _, alert := range evaluator.state.Alerts {
 		if alert.Kind == model.KindForeignRelease && !lo.HasKey(presentProblems, getProblemKey(alert)) {
-			e.findings.addEnded(alert)
+			evaluator.findings.addEnded(alert)
 		}
 	}
 }
 
 // listForeignReleases returns one alert per release, which can have several editions.
-func (e *evaluator) listForeignReleases(editions []model.Edition) []model.Alert {
-	catalog := newCatalogIndex(e.state.Releases, e.result.Listings, e.state.Claims)
+func (evaluator *evaluator) listForeignReleases(editions []model.Edition) []model.Alert {
+	catalog := newCatalogIndex(evaluator.state.Releases, evaluator.result.Listings, evaluator.state.Claims)
 	unknownEditions := lo.Reject(editions, func(edition model.Edition, _ int) bool {
-		return catalog.containsEdition(edition) || e.isMoveCandidate(edition)
+		return catalog.containsEdition(edition) || evaluator.isMoveCandidate(edition)
 	})
 	var alerts []model.Alert
 	for _, releaseEditions := range lo.PartitionBy(unknownEditions, getForeignSubject) {
 		recordings := lo.FlatMap(releaseEditions, func(edition model.Edition, _ int) []model.Recording {
-			return e.listForeignRecordings(edition, catalog)
+			return evaluator.listForeignRecordings(edition, catalog)
 		})
 		if len(recordings) > 0 {
-			alerts = append(alerts, e.newForeignReleaseAlert(releaseEditions[0], lo.Uniq(recordings)))
+			alerts = append(alerts, evaluator.newForeignReleaseAlert(releaseEditions[0], lo.Uniq(recordings)))
 		}
 	}
 	return alerts
 }
 
-func (e *evaluator) listForeignRecordings(edition model.Edition, catalog catalogIndex) []model.Recording {
-	isMainArtist := len(edition.Profiles) == 0 || e.includesArtistProfile(listProfileIDs(edition))
+func (evaluator *evaluator) listForeignRecordings(edition model.Edition, catalog catalogIndex) []model.Recording {
+	isMainArtist := evaluator.includesArtistProfile(edition.ProfileIDs())
+	if len(edition.Profiles) == 0 {
+		// Apple Music lists no profile for a compilation.
+		isMainArtist = evaluator.namesArtist(edition)
+	}
 	tracks := edition.Tracks
 	if len(tracks) == 0 && !catalog.containsReleaseTitle(edition.Title) {
 		tracks = []model.EditionTrack{{Title: edition.Title}}
 	}
 	return lo.FilterMap(tracks, func(track model.EditionTrack, _ int) (model.Recording, bool) {
 		recording := model.Recording{Title: track.Title, ISRC: track.ISRC}
-		isCredited := isMainArtist || e.includesArtistProfile(track.ProfileIDs)
+		isCredited := isMainArtist || evaluator.includesArtistProfile(track.ProfileIDs)
 		// Artists upload demos and mixes to SoundCloud themselves, without an ISRC.
-		isOwnUpload := e.state.ArtistPlatform.Platform == model.PlatformSoundCloud && track.ISRC == ""
+		isOwnUpload := evaluator.state.ArtistPlatform.Platform == model.PlatformSoundCloud && track.ISRC == ""
 		return recording, isCredited && !isOwnUpload && !catalog.containsRecording(recording)
 	})
 }
 
-func (e *evaluator) newForeignReleaseAlert(edition model.Edition, recordings []model.Recording) model.Alert {
-	profiles := e.state.ArtistPlatform.Profiles
+func (evaluator *evaluator) newForeignReleaseAlert(edition model.Edition, recordings []model.Recording) model.Alert {
+	profiles := evaluator.state.ArtistPlatform.Profiles
 	profile := lo.FindOrElse(profiles, lo.FirstOrEmpty(profiles), func(profile model.Profile) bool {
-		return slices.Contains(listProfileIDs(edition), profile.ID)
+		return slices.Contains(edition.ProfileIDs(), profile.ID)
 	})
-	alert := newAlert(model.KindForeignRelease, e.state.Artist.ID, e.state.ArtistPlatform.Platform, getForeignSubject(edition))
+	alert := newAlert(model.KindForeignRelease, evaluator.state.Artist.ID, evaluator.state.ArtistPlatform.Platform, getForeignSubject(edition))
 	alert.Evidence = withRecordings(model.Evidence{
 		URL:             edition.URL,
 		FoundTitle:      model.RemoveStoreSuffix(edition.Title),
 		FoundUPC:        edition.UPC,
 		FoundArtistName: edition.ArtistName,
 		ProfileURL:      profile.URL,
-		MatchedBy:       lo.Ternary(recordings[0].ISRC == "", model.MatchedByTitle, model.MatchedByISRC),
+		MatchedBy:       model.MatchedByISRC,
 	}, recordings)
+	if recordings[0].ISRC == "" {
+		alert.Evidence.MatchedBy = model.MatchedByTitle
+	}
 	return alert
 }
 

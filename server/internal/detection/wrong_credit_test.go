@@ -32,45 +32,95 @@ func TestApplyObservation_RaisesWrongCreditOnlyForForeignRecordings(t *testing.T
 		"foreign album without tracks":      {buildForeignEdition(setTracks()), 1},
 		"own album title without tracks":    {buildForeignEdition(setTracks(), setTitle("Undertow")), 0},
 		"uncredited track of another":       {buildForeignEdition(setCredit("Mira Voss", otherProfile)), 0},
+		"compilation without profiles":      {buildForeignEdition(setCredit("Various Artists")), 0},
+		"credited track without profiles":   {buildForeignEdition(setCredit("Various Artists"), setTracks(guestTrack)), 1},
+		"artist's name without profiles":    {buildForeignEdition(setCredit("Harbor Lanterns")), 1},
+		"own listing's ID":                  {buildForeignEdition(setID("old")), 0},
 		"credited track of another":         {buildForeignEdition(setCredit("Mira Voss", otherProfile), setTracks(guestTrack)), 1},
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {
-			s := newSimulator()
+			simulator := newSimulator()
 
-			s.scanEditions(buildEdition(), testCase.edition)
+			simulator.scanEditions(buildEdition(), testCase.edition)
 
-			assert.Len(t, s.alerts, testCase.expectedAlertCount)
+			assert.Len(t, simulator.alerts, testCase.expectedAlertCount)
 		})
 	}
 }
 
 func TestApplyObservation_WrongCreditIsOneMediumAlertThatListsForeignTracks(t *testing.T) {
 	tracks := setTracks(foreignTrack, buildEdition().Tracks[0], model.EditionTrack{Title: "Deeper Sleep", ISRC: "QMFOR2600002"})
-	s := newSimulator()
+	simulator := newSimulator()
 
-	s.scanEditions(buildForeignEdition(tracks), buildForeignEdition(tracks, setID("lossless")))
+	simulator.scanEditions(buildForeignEdition(tracks), buildForeignEdition(tracks, setID("lossless")))
 
-	require.Len(t, s.alerts, 1)
-	assert.Equal(t, model.SeverityMedium, s.alerts[0].Severity)
-	assert.Equal(t, []model.Recording{{Title: "Deep Sleep", ISRC: "QMFOR2600001"}, {Title: "Deeper Sleep", ISRC: "QMFOR2600002"}}, s.alerts[0].Evidence.Recordings)
+	require.Len(t, simulator.alerts, 1)
+	assert.Equal(t, model.SeverityMedium, simulator.alerts[0].Severity)
+	assert.Equal(t, []model.Recording{{Title: "Deep Sleep", ISRC: "QMFOR2600001"}, {Title: "Deeper Sleep", ISRC: "QMFOR2600002"}}, simulator.alerts[0].Evidence.Recordings)
 }
 
-func TestApplyObservation_WrongCreditSaysWhenTitlesWereCompared(t *testing.T) {
-	s := newSimulator()
+func TestApplyObservation_WrongCreditSaysWhatWasCompared(t *testing.T) {
+	for isrc, expected := range map[model.ISRC]model.MatchMethod{"": "title", "QMFOR2600001": "isrc"} {
+		t.Run(string(expected), func(t *testing.T) {
+			simulator := newSimulator()
 
-	s.scanEditions(buildForeignEdition(setISRCs("")))
+			simulator.scanEditions(buildForeignEdition(setISRCs(isrc)))
 
-	assert.Equal(t, model.MatchedByTitle, s.alerts[0].Evidence.MatchedBy)
+			assert.Equal(t, expected, simulator.alerts[0].Evidence.MatchedBy)
+			assert.Equal(t, isrc, simulator.alerts[0].Evidence.FoundISRC)
+		})
+	}
 }
 
-func TestApplyObservation_SoundCloudUploadWithoutISRCIsNotForeign(t *testing.T) {
-	s := newSimulator()
-	s.state.ArtistPlatform.Platform = model.PlatformSoundCloud
+func TestApplyObservation_SoundCloudUploadIsForeignOnlyWithISRC(t *testing.T) {
+	for isrc, expectedAlertCount := range map[model.ISRC]int{"": 0, "QMFOR2600001": 1} {
+		t.Run(string(isrc), func(t *testing.T) {
+			simulator := newSimulator()
+			simulator.state.ArtistPlatform.Platform = model.PlatformSoundCloud
 
-	s.scanEditions(buildForeignEdition(setISRCs("")))
+			simulator.scanEditions(buildForeignEdition(setISRCs(isrc)))
 
-	assert.Empty(t, s.alerts)
+			assert.Len(t, simulator.alerts, expectedAlertCount)
+		})
+	}
+}
+
+func TestApplyObservation_RecordingOfCatalogOrListingIsNotForeign(t *testing.T) {
+	for name, isrc := range map[string]model.ISRC{"catalog": "ZZTST2400001", "listing": "QMFOR2600001"} {
+		t.Run(name, func(t *testing.T) {
+			simulator := newSimulator()
+			input := simulator.buildNextInput(buildChangedLookup(setISRCs("QMFOR2600001")))
+			input.Observation.ProfileScan = &model.ProfileScan{Editions: []model.Edition{buildForeignEdition(setISRCs(isrc))}}
+
+			simulator.applyInput(input)
+
+			assert.Empty(t, simulator.alerts)
+		})
+	}
+}
+
+func TestApplyObservation_OnlyNewVersionOfMovingReleaseIsNotForeign(t *testing.T) {
+	recoded := buildNewVersion(setNewUPC, setNewISRCs)
+	moveAfterDuplicate := startMove(model.MoveDistributorSwitch, foundLookup)
+	moveAfterDuplicate.getMovePlatform().OldEditionIDs = []string{"old", recoded.ID}
+	testCases := map[string]struct {
+		simulator          *simulator
+		edition            model.Edition
+		expectedAlertCount int
+	}{
+		"new version":                  {startMove(model.MoveDistributorSwitch, foundLookup), recoded, 0},
+		"unrelated release":            {startMove(model.MoveDistributorSwitch, foundLookup), buildForeignEdition(), 1},
+		"version from before the move": {moveAfterDuplicate, recoded, 1},
+		"no move":                      {newSimulator(), recoded, 1},
+	}
+	for name, testCase := range testCases {
+		t.Run(name, func(t *testing.T) {
+			testCase.simulator.scanEditions(testCase.edition)
+
+			assert.Len(t, testCase.simulator.alerts, testCase.expectedAlertCount)
+		})
+	}
 }
 
 func TestApplyObservation_ClaimedRecordingIsNotForeign(t *testing.T) {
@@ -81,45 +131,12 @@ func TestApplyObservation_ClaimedRecordingIsNotForeign(t *testing.T) {
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {
-			s := newSimulator()
-			s.state.Claims = []model.ClaimedRecording{{Title: "Deep Sleep", ISRC: testCase.claimedISRC}}
+			simulator := newSimulator()
+			simulator.state.Claims = []model.ClaimedRecording{{Title: "Deep Sleep", ISRC: testCase.claimedISRC}}
 
-			s.scanEditions(buildForeignEdition(setISRCs(testCase.shownISRC)))
+			simulator.scanEditions(buildForeignEdition(setISRCs(testCase.shownISRC)))
 
-			assert.Empty(t, s.alerts)
+			assert.Empty(t, simulator.alerts)
 		})
 	}
-}
-
-func TestApplyObservation_OnlyCompleteScanWithoutForeignReleaseResolvesIt(t *testing.T) {
-	testCases := map[string]struct {
-		scan          model.ProfileScan
-		expectedAlert string
-	}{
-		"gone":            {model.ProfileScan{}, "resolved foreign_release"},
-		"incomplete scan": {model.ProfileScan{Failure: &model.Failure{Reason: model.ReasonTimeout}}, "open foreign_release"},
-		"replaced ID":     {model.ProfileScan{Editions: []model.Edition{buildForeignEdition(setID("replacement"))}}, "open foreign_release"},
-	}
-	for name, testCase := range testCases {
-		t.Run(name, func(t *testing.T) {
-			s := newSimulator()
-			s.scanEditions(buildForeignEdition())
-
-			s.applyScan(testCase.scan)
-
-			assert.Equal(t, []string{testCase.expectedAlert}, s.describeAlerts())
-		})
-	}
-}
-
-func TestApplyObservation_RestoresExpiredEvidenceWithoutReopeningAlert(t *testing.T) {
-	s := newSimulator()
-	s.scanEditions(buildForeignEdition())
-	s.dismissAlerts()
-	s.alerts[0].Evidence = model.Evidence{IsExpired: true}
-
-	s.scanEditions(buildForeignEdition())
-
-	assert.Equal(t, []string{"dismissed foreign_release"}, s.describeAlerts())
-	assert.Equal(t, "Deep Sleep", s.alerts[0].Evidence.FoundTitle)
 }

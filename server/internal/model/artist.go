@@ -81,11 +81,7 @@ type AbsenceSample struct {
 
 // ProfileIDs returns the ID of each of the artist's profiles.
 func (platform ArtistPlatform) ProfileIDs() []string {
-	profileIDs := make([]string, len(platform.Profiles))
-	for index, profile := range platform.Profiles {
-		profileIDs[index] = profile.ID
-	}
-	return profileIDs
+	return listProfileIDs(platform.Profiles)
 }
 
 // GetArtistStatus returns the light for the given counts of open alerts. Every

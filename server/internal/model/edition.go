@@ -93,3 +93,16 @@ func (edition Edition) ISRCs() []ISRC {
 	}
 	return isrcs
 }
+
+// ProfileIDs returns the ID of each profile that the edition credits.
+func (edition Edition) ProfileIDs() []string {
+	return listProfileIDs(edition.Profiles)
+}
+
+func listProfileIDs(profiles []Profile) []string {
+	profileIDs := make([]string, len(profiles))
+	for index, profile := range profiles {
+		profileIDs[index] = profile.ID
+	}
+	return profileIDs
+}

@@ -42,7 +42,9 @@ func (s *Service) Finish(ctx context.Context, accountID, moveID string) (Progres
 }
 
 // endMove closes the move's mismatch alerts and, on switchedPlatforms, the old version's detail changes.
-func endMove(ctx context.Context, tx *store.Store, move model.Move, catalogRecordings []model.Recording, switchedPlatforms []model.PlatformCode) error {
+func endMove(
+	ctx context.Context, tx *store.Store, move model.Move, catalogRecordings []model.Recording, switchedPlatforms []model.PlatformCode,
+) error {
 	if err := tx.UpdateMoveState(ctx, move); err != nil {
 		return err
 	}

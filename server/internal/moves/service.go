@@ -55,7 +55,8 @@ func (s *Service) List(ctx context.Context, accountID, artistID string, request 
 // ConfirmPlatform records that the user has seen the new version on a waiting or found platform.
 func (s *Service) ConfirmPlatform(ctx context.Context, accountID, moveID string, platform model.PlatformCode) (Progress, error) {
 	return s.changeActiveMove(ctx, accountID, moveID, model.TopicMoves, func(tx *store.Store, artist model.Artist, move model.Move) error {
-		row, isVisible := lo.Find(detection.ListVisibleMovePlatforms(artist, move), func(row model.MovePlatform) bool { return row.Platform == platform })
+		visibleRows := detection.ListVisibleMovePlatforms(artist, move)
+		row, isVisible := lo.Find(visibleRows, func(row model.MovePlatform) bool { return row.Platform == platform })
 		if !isVisible {
 			return fmt.Errorf("confirm %s, which move %s does not watch: %w", platform, moveID, model.ErrInvalidState)
 		}
@@ -93,7 +94,9 @@ func RefreshStates(ctx context.Context, tx *store.Store, artist model.Artist) er
 type moveChange func(tx *store.Store, artist model.Artist, move model.Move) error
 
 // changeActiveMove runs change under the artist's lock, publishes topic and returns the result.
-func (s *Service) changeActiveMove(ctx context.Context, accountID, moveID string, topic model.EventTopic, change moveChange) (Progress, error) {
+func (s *Service) changeActiveMove(
+	ctx context.Context, accountID, moveID string, topic model.EventTopic, change moveChange,
+) (Progress, error) {
 	unlockedMove, err := s.store.GetMove(ctx, accountID, moveID)
 	if err != nil {
 		return Progress{}, err

@@ -46,6 +46,9 @@ type Request struct {
 	// ScannedEditions holds the previous scan's editions by ID. A scan returns an
 	// entry again, without further requests, while the profile still lists it.
 	ScannedEditions map[string]model.Edition
+	// CatalogEditions holds the stored editions of the artist's releases, including those
+	// that Releases leaves out. None of them can replace another release's edition.
+	CatalogEditions []model.Edition
 }
 
 // ReleaseQuery identifies one release to look up.
@@ -60,4 +63,6 @@ type ReleaseQuery struct {
 	// FindOtherEditions requests every other live edition with the release's UPC,
 	// with one of its ISRCs, or with its title on the artist's profiles. It is set during a move.
 	FindOtherEditions bool
+	// NewEditionID is the move's new version as last found. It is rechecked by ID, because a search can miss it.
+	NewEditionID string
 }

@@ -18,6 +18,11 @@ func (request Request) ListStoredEditions() []model.Edition {
 	})
 }
 
+// ListClaimedEditions returns the editions that belong to one of the artist's releases, some of them twice.
+func (request Request) ListClaimedEditions() []model.Edition {
+	return append(request.ListStoredEditions(), request.CatalogEditions...)
+}
+
 // HasProfileToScan reports whether the observation must include a ProfileScan.
 func (request Request) HasProfileToScan() bool {
 	return request.ScanProfile && len(request.ProfileIDs) > 0

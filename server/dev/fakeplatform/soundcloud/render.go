@@ -49,7 +49,10 @@ func renderTrack(track upload) wire.Object {
 	fields["kind"], fields["urn"] = "track", track.ID
 	fields["isrc"] = lo.EmptyableToPtr(track.ISRC)
 	fields["metadata_artist"] = track.album.ArtistName()
-	fields["access"] = lo.Ternary(track.album.IsBlockedIn(wire.ServerCountry), "blocked", "playable")
+	fields["access"] = "playable"
+	if track.album.IsBlockedIn(wire.ServerCountry) {
+		fields["access"] = "blocked"
+	}
 	fields["available_country_codes"] = nil
 	if len(track.album.BlockedCountries) > 0 {
 		fields["available_country_codes"] = track.album.ListCountries(track.Track)

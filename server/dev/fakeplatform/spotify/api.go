@@ -137,7 +137,10 @@ func (api handlers) listArtistAlbums(request *http.Request) wire.Response {
 	}
 	groups := request.FormValue("include_groups")
 	albums := lo.Filter(api.content.ListProfileAlbums(profile.ID), func(album catalog.Album, _ int) bool {
-		group := lo.Ternary(album.HasMainArtist(profile.ID), renderAlbumType(album), "appears_on")
+		group := "appears_on"
+		if album.HasMainArtist(profile.ID) {
+			group = renderAlbumType(album)
+		}
 		return groups == "" || strings.Contains(groups, group)
 	})
 	return wire.OK(renderLiveAlbumPage(request, albums, renderAlbumSummary))

@@ -34,7 +34,10 @@ func renderArtists(profiles []catalog.Profile) []wire.Object {
 
 // renderAlbumType reports an EP as a single, because Spotify has no EP type.
 func renderAlbumType(album catalog.Album) string {
-	return lo.Ternary(album.Type == model.ReleaseAlbum, "album", "single")
+	if album.Type == model.ReleaseAlbum {
+		return "album"
+	}
+	return "single"
 }
 
 func renderAlbumSummary(album catalog.Album) wire.Object {

@@ -36,11 +36,11 @@ func (album *Album) isPreRelease(now time.Time) bool {
 }
 
 func (album *Album) creditsAny(profileIDs []string) bool {
-	return lo.Some(listProfileIDs(album.Profiles), profileIDs)
+	return lo.Some(album.ProfileIDs(), profileIDs)
 }
 
 func (album *Album) hasSameProfiles(previous model.Edition) bool {
-	return lo.ElementsMatch(listProfileIDs(album.Profiles), listProfileIDs(previous.Profiles))
+	return lo.ElementsMatch(album.ProfileIDs(), previous.ProfileIDs())
 }
 
 // copyTrackDetails reuses the ISRCs and credits of the previous result, and reports whether
@@ -102,10 +102,6 @@ func (album *Album) toEdition(method model.MatchMethod) model.Edition {
 	edition := album.Edition
 	edition.MatchedBy = method
 	return edition
-}
-
-func listProfileIDs(profiles []model.Profile) []string {
-	return lo.Map(profiles, func(profile model.Profile, _ int) string { return profile.ID })
 }
 
 // filterLive returns each live album once.

@@ -62,7 +62,7 @@ func TestObserve_PrefersEditionOnOwnProfile(t *testing.T) {
 
 	edition := platformtest.RequireFound(t, fixture.LookUp(fixture.NewRequest(release)))
 
-	assert.Equal(t, []string{fixture.ProfileID()}, platformtest.ListProfileIDs(edition))
+	assert.Equal(t, []string{fixture.ProfileID()}, edition.ProfileIDs())
 }
 
 func TestObserve_FirstCheckWithScanNeedsNoSearch(t *testing.T) {
@@ -133,4 +133,24 @@ func TestObserve_RepeatingNextLinkFailsScan(t *testing.T) {
 
 	require.NotNil(t, scan.Failure)
 	assert.Equal(t, model.ReasonInvalidResponse, scan.Failure.Reason)
+}
+
+func TestObserve_RechecksNewVersionThatSearchesMiss(t *testing.T) {
+	fixture := newFixture(t, model.PlatformSpotify)
+	release := fixture.PublishRelease(1)
+	request := fixture.NewMoveRequest(release)
+	fixture.Apply(fakeplatform.ScenarioMoveMatch, release)
+	request.Releases[0].NewEditionID = fixture.LookUp(request).OtherEditions[0].ID
+	fixture.Stub("/v1/search", `{"items":[]}`)
+	fixture.Stub("/v1/artists/"+fixture.ProfileID()+"/albums", `{"items":[]}`)
+
+	assert.Len(t, fixture.LookUp(request).OtherEditions, 1)
+}
+
+func TestObserve_DeletedProfileLeavesEditionSearchComplete(t *testing.T) {
+	fixture := newFixture(t, model.PlatformSpotify)
+	request := fixture.NewMoveRequest(fixture.PublishRelease(1))
+	request.ProfileIDs = []string{"deleted"}
+
+	assert.True(t, fixture.LookUp(request).IsEditionSearchComplete)
 }

@@ -36,10 +36,14 @@ func NewShapeError(expectedMember string) error {
 
 // ToPlayability converts an optional "is playable" field.
 func ToPlayability(isPlayable *bool) model.Playability {
-	if isPlayable == nil {
+	switch {
+	case isPlayable == nil:
 		return model.PlayabilityUnknown
+	case *isPlayable:
+		return model.Playable
+	default:
+		return model.Unplayable
 	}
-	return lo.Ternary(*isPlayable, model.Playable, model.Unplayable)
 }
 
 // CombinePlayability returns an album's playability from that of its tracks. One

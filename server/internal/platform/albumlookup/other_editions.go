@@ -31,6 +31,9 @@ func (observer *observer) searchEditions(ctx context.Context, query platform.Rel
 		isComplete = isComplete && err == nil
 	}
 
+	if query.NewEditionID != "" {
+		collect(observer.getAlbums(ctx, []string{query.NewEditionID}))
+	}
 	collect(observer.getAlbums(ctx, profileAlbums.findIDs(query.Title)))
 	for _, barcode := range observer.client.listBarcodes(query.UPC) {
 		collect(observer.findByBarcode(ctx, barcode))

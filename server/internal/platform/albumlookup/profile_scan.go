@@ -17,6 +17,8 @@ type profileAlbums struct {
 	ids        []string
 	idsByTitle map[string][]string
 	err        error
+	// missingProfileErr names a profile that does not exist. It lists nothing, so only the scan fails.
+	missingProfileErr error
 }
 
 func (albums *profileAlbums) findIDs(title string) []string {
@@ -30,7 +32,14 @@ func (observer *observer) listProfiles(ctx context.Context) *profileAlbums {
 	}
 	albums := &profileAlbums{idsByTitle: map[string][]string{}}
 	for _, profileID := range observer.request.ProfileIDs {
-		summaries, err := callSource(observer.reader, func() ([]Summary, error) { return observer.listProfile(ctx, profileID) })
+		summaries, err := callSource(observer.reader, func() ([]Summary, error) {
+			summaries, err := observer.client.source.ListProfileAlbums(ctx, observer.market, profileID)
+			if errors.Is(err, platform.ErrNotFound) {
+				albums.missingProfileErr = transport.NewMissingProfileError(profileID)
+				return nil, nil
+			}
+			return summaries, err
+		})
 		albums.err = cmp.Or(albums.err, err)
 		for _, summary := range summaries {
 			title := model.NormalizeText(summary.Title)
@@ -40,14 +49,6 @@ func (observer *observer) listProfiles(ctx context.Context) *profileAlbums {
 	}
 	observer.profileAlbums = albums
 	return albums
-}
-
-func (observer *observer) listProfile(ctx context.Context, profileID string) ([]Summary, error) {
-	summaries, err := observer.client.source.ListProfileAlbums(ctx, observer.market, profileID)
-	if errors.Is(err, platform.ErrNotFound) {
-		return nil, transport.NewError(model.ReasonProfileRequired, "profile %s does not exist", profileID)
-	}
-	return summaries, err
 }
 
 // scanProfiles requests only the listed albums that neither this check nor the previous scan has read.
@@ -69,6 +70,6 @@ func (observer *observer) scanProfiles(ctx context.Context) *model.ProfileScan {
 	}
 	return &model.ProfileScan{
 		Editions: lo.UniqBy(editions, func(edition model.Edition) string { return edition.ID }),
-		Failure:  transport.ToFailure(cmp.Or(profileAlbums.err, err)),
+		Failure:  transport.ToFailure(cmp.Or(profileAlbums.missingProfileErr, profileAlbums.err, err)),
 	}
 }

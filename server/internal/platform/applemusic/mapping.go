@@ -38,7 +38,7 @@ func toAlbum(market string, resource albumResource) *albumlookup.Album {
 			Tracks:     toTracks(songs),
 			CoverURL:   coverSize.Replace(attributes.Artwork.URL),
 		},
-		Playability: lo.Ternary(attributes.PlayParams != nil, model.Playable, model.Unplayable),
+		Playability: toPlayability(attributes.PlayParams),
 		IsPartial:   !attributes.IsComplete,
 	}
 }
@@ -73,10 +73,17 @@ func toTracks(songs []trackResource) []model.EditionTrack {
 			ProfileIDs: toIDs(song.Relationships.Artists),
 		}
 		if showsPlayability {
-			track.Playability = lo.Ternary(song.Attributes.PlayParams != nil, model.Playable, model.Unplayable)
+			track.Playability = toPlayability(song.Attributes.PlayParams)
 		}
 		return track
 	})
+}
+
+func toPlayability(parameters *playParams) model.Playability {
+	if parameters == nil {
+		return model.Unplayable
+	}
+	return model.Playable
 }
 
 func toProfile(market string, artist artistResource) model.Profile {

@@ -70,6 +70,11 @@ func (source source) ListProfileAlbums(ctx context.Context, market, profileID st
 			return summaries, err
 		}
 	}
+	if len(summaries) == 0 {
+		// An artist that does not exist gives the same 404s.
+		_, err := source.GetProfile(ctx, market, profileID)
+		return nil, err
+	}
 	return summaries, nil
 }
 

@@ -88,3 +88,14 @@ func TestObserve_HTTPNotFoundWithoutCodeIsInconclusive(t *testing.T) {
 
 	assert.Equal(t, model.ReasonInvalidResponse, failure.Reason)
 }
+
+func TestObserve_CompilationUnderOneContributorCreditsEachTrack(t *testing.T) {
+	fixture := platformtest.NewFixture(t, adapter)
+	release := fixture.PublishRelease(2)
+	contributor := fixture.Catalog.EnsureProfile("Other Artist")
+	fixture.Catalog.UpdateAlbums(release.UPC, func(album *catalog.Album) { album.Profiles = []catalog.Profile{contributor} })
+
+	edition := platformtest.RequireFound(t, fixture.LookUp(fixture.NewRequest(release)))
+
+	assert.Equal(t, []string{fixture.ProfileID()}, edition.Tracks[0].ProfileIDs)
+}

@@ -42,8 +42,13 @@ func toEdition(object albumObject) model.Edition {
 	}
 }
 
+// toTrack includes the track's artist, because a compilation can credit only one of its contributors.
 func toTrack(track trackObject) model.EditionTrack {
-	return model.EditionTrack{ID: track.ID.String(), Title: track.Title, ISRC: model.NormalizeISRC(track.ISRC)}
+	editionTrack := model.EditionTrack{ID: track.ID.String(), Title: track.Title, ISRC: model.NormalizeISRC(track.ISRC)}
+	if track.Artist.ID != "" {
+		editionTrack.ProfileIDs = []string{track.Artist.ID.String()}
+	}
+	return editionTrack
 }
 
 // applyISRCs also adds the tracks that an unavailable album's response did not embed.

@@ -40,9 +40,10 @@ type albumObject struct {
 
 // trackObject has AvailableCountries only when the track is requested on its own.
 type trackObject struct {
-	ID    json.Number `json:"id"`
-	Title string      `json:"title"`
-	ISRC  string      `json:"isrc"`
+	ID     json.Number  `json:"id"`
+	Title  string       `json:"title"`
+	ISRC   string       `json:"isrc"`
+	Artist artistObject `json:"artist"`
 	// IsReadable applies to the server's country.
 	IsReadable         *bool        `json:"readable"`
 	AvailableCountries []string     `json:"available_countries"`

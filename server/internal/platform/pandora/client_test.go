@@ -114,3 +114,14 @@ func TestGetProfile_UnknownIDIsNotFound(t *testing.T) {
 
 	assert.ErrorIs(t, err, platform.ErrNotFound)
 }
+
+func TestObserve_RechecksNewVersionThatLeftTheSearchResults(t *testing.T) {
+	request := newRequest(storedAlbumID)
+	request.Releases[0].FindOtherEditions, request.Releases[0].NewEditionID = true, "AL:2"
+	batch := `{"data":{"entities":[` + formatAlbum(storedAlbumID, "Glass", "AR:1", "Marlowe Vane") + `]}}`
+	newVersion := `{"data":{"entity":` + formatAlbum("AL:2", "Glass", "AR:1", "Marlowe Vane") + `}}`
+
+	lookup := lookUp(t, request, reply{"entities(", batch}, reply{"entity(", newVersion}, reply{"search(", emptySearch})
+
+	assert.Len(t, lookup.OtherEditions, 1)
+}

@@ -24,7 +24,8 @@ func (observer *observer) selectMatches(albums []*entity, query platform.Release
 
 	getDifference := func(album *entity) int { return max(album.TrackCount-trackCount, trackCount-album.TrackCount) }
 	slices.SortStableFunc(matches, func(a, b *entity) int { return getDifference(a) - getDifference(b) })
-	return slices.Concat(lo.FilterReject(matches, func(album *entity, _ int) bool { return observer.isOnProfile(album) }))
+	profileMatches, otherMatches := lo.FilterReject(matches, func(album *entity, _ int) bool { return observer.isOnProfile(album) })
+	return slices.Concat(profileMatches, otherMatches)
 }
 
 func (observer *observer) isOnProfile(album *entity) bool {

@@ -34,16 +34,25 @@ type searchResult struct {
 }
 
 func newObserver(client *Client, request platform.Request) *observer {
-	storedIDs := lo.UniqMap(request.ListStoredEditions(), func(edition model.Edition, _ int) string { return edition.ID })
-	return &observer{client: client, request: request, claimedIDs: storedIDs, storedAlbums: map[string]*entity{}}
+	return &observer{
+		client:       client,
+		request:      request,
+		claimedIDs:   listEditionIDs(request.ListClaimedEditions()),
+		storedAlbums: map[string]*entity{},
+	}
+}
+
+func listEditionIDs(editions []model.Edition) []string {
+	return lo.UniqMap(editions, func(edition model.Edition, _ int) string { return edition.ID })
 }
 
 func (observer *observer) observe(ctx context.Context) model.Observation {
 	request := observer.request
 	if request.Market != supportedMarket {
-		return transport.NewFailedObservation(request, transport.NewError(model.ReasonMarketUnsupported, "market is %s, expected %s", request.Market, supportedMarket))
+		err := transport.NewError(model.ReasonMarketUnsupported, "market is %s, expected %s", request.Market, supportedMarket)
+		return transport.NewFailedObservation(request, err)
 	}
-	for batch := range slices.Chunk(observer.claimedIDs, entityBatchSize) {
+	for batch := range slices.Chunk(listEditionIDs(request.ListStoredEditions()), entityBatchSize) {
 		albums, err := observer.client.getAlbumBatch(ctx, batch)
 		if err != nil {
 			return transport.NewFailedObservation(request, err)
@@ -62,7 +71,7 @@ func (observer *observer) observe(ctx context.Context) model.Observation {
 }
 
 func (observer *observer) lookUpRelease(ctx context.Context, query platform.ReleaseQuery) model.Lookup {
-	albums, err := observer.recheckStoredAlbum(ctx, query)
+	albums, err := observer.recheckKnownAlbums(ctx, query)
 	if err != nil {
 		return transport.NewInconclusiveLookup(err)
 	}
@@ -84,17 +93,17 @@ func (observer *observer) lookUpRelease(ctx context.Context, query platform.Rele
 	return platform.NewLookup(query, observer.convertAlbums(albums), searchErr == nil)
 }
 
-// recheckStoredAlbum returns the stored album, or nothing. It asks again for an album
-// that the batch left out, because only its own null result shows that it is gone.
-func (observer *observer) recheckStoredAlbum(ctx context.Context, query platform.ReleaseQuery) ([]*entity, error) {
-	if query.StoredEdition == nil {
-		return nil, nil
-	}
-	if album, isInBatch := observer.storedAlbums[query.StoredEdition.ID]; isInBatch {
-		return []*entity{album}, nil
-	}
-	album, err := observer.client.getEntity(ctx, query.StoredEdition.ID, albumFields)
-	return lo.Compact([]*entity{album}), err
+// recheckKnownAlbums returns those of the stored album and the move's new version that exist. It
+// requests an album that the batch left out, because only its own null result shows its removal.
+func (observer *observer) recheckKnownAlbums(ctx context.Context, query platform.ReleaseQuery) ([]*entity, error) {
+	albumIDs := lo.Compact([]string{lo.FromPtr(query.StoredEdition).ID, query.NewEditionID})
+	albums, err := lo.MapErr(lo.Uniq(albumIDs), func(albumID string, _ int) (*entity, error) {
+		if album, isInBatch := observer.storedAlbums[albumID]; isInBatch {
+			return album, nil
+		}
+		return observer.client.getEntity(ctx, albumID, albumFields)
+	})
+	return lo.Compact(albums), err
 }
 
 // findAlbums starts with the search for the artist's name, which serves all releases at once.
@@ -131,7 +140,24 @@ func (observer *observer) scanProfiles(ctx context.Context) *model.ProfileScan {
 		albums, firstErr = slices.Concat(albums, lo.Values(batchAlbums)), cmp.Or(firstErr, err)
 	}
 	albums = lo.Filter(albums, func(album *entity, _ int) bool { return observer.isOnProfile(album) })
+	if len(albums) == 0 && firstErr == nil {
+		firstErr = observer.validateProfiles(ctx)
+	}
 	return &model.ProfileScan{Editions: observer.convertAlbums(albums), Failure: transport.ToFailure(firstErr)}
+}
+
+// validateProfiles tells an empty profile from one that does not exist, which a search by name cannot.
+func (observer *observer) validateProfiles(ctx context.Context) error {
+	for _, profileID := range observer.request.ProfileIDs {
+		artist, err := observer.client.getEntity(ctx, profileID, artistFields)
+		if err != nil {
+			return err
+		}
+		if artist == nil {
+			return transport.NewMissingProfileError(profileID)
+		}
+	}
+	return nil
 }
 
 func (observer *observer) convertAlbums(albums []*entity) []model.Edition {

@@ -17,6 +17,7 @@ const (
 	// The selections name documented fields only, because an unknown field fails the whole query.
 	albumFields            = "id ... on Album { name trackCount artist { id name } }"
 	artistFields           = "id ... on Artist { name }"
+	searchQueryFormat      = "{ search(query: %s, types: [AL], pagination: {%s}) { cursor items { %s } } }"
 	pageSize               = 50
 	maxIrrelevantPageCount = 2
 	// entityBatchSize is low because the maximum is undocumented.
@@ -73,7 +74,7 @@ func (client *Client) searchAlbums(ctx context.Context, text string, isRelevant 
 		if cursor != "" {
 			pagination += fmt.Sprintf(", cursor: %s", encodeLiteral(cursor))
 		}
-		response, err := client.sendQuery(ctx, "{ search(query: %s, types: [AL], pagination: {%s}) { cursor items { %s } } }", encodeLiteral(text), pagination, albumFields)
+		response, err := client.sendQuery(ctx, searchQueryFormat, encodeLiteral(text), pagination, albumFields)
 		if err != nil {
 			return albums, err
 		}

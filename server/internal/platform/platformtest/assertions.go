@@ -44,8 +44,3 @@ func ListTitles(editions []model.Edition) []string {
 func ListPlayabilities(edition model.Edition) []model.Playability {
 	return lo.Map(edition.Tracks, func(track model.EditionTrack, _ int) model.Playability { return track.Playability })
 }
-
-// ListProfileIDs returns the ID of each profile that the edition credits.
-func ListProfileIDs(edition model.Edition) []string {
-	return lo.Map(edition.Profiles, func(profile model.Profile, _ int) string { return profile.ID })
-}

@@ -35,6 +35,21 @@ func (contract Contract) testTakedownBesideSharedRecording(t *testing.T) {
 	}
 }
 
+// testTakedownBesideCleanEdition requests only the removed release, as a confirmation check does.
+func (contract Contract) testTakedownBesideCleanEdition(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	release := fixture.PublishRelease(1)
+	cleanEdition := fakeplatform.GenerateRelease(ArtistName, 77, 1)
+	cleanEdition.Title, cleanEdition.Tracks[0].Title = release.Title, release.Tracks[0].Title
+	fixture.Platforms.Publish(cleanEdition, contract.Platform)
+	request := fixture.NewRepeatRequest(release, cleanEdition)
+	request.CatalogEditions = request.ListStoredEditions()
+	request.Releases = request.Releases[:1]
+	fixture.Apply(fakeplatform.ScenarioTakedown, release)
+
+	RequireAbsent(t, fixture.LookUp(request))
+}
+
 func (contract Contract) testStrangerWithSameTitle(t *testing.T) {
 	for _, strangerName := range []string{"Other Artist", ArtistName} {
 		t.Run(strangerName, func(t *testing.T) {
@@ -61,7 +76,7 @@ func (contract Contract) testNamesakeProfile(t *testing.T) {
 
 	edition := RequireFound(t, fixture.LookUp(request))
 
-	assert.Equal(t, []string{fixture.Catalog.EnsureNamesakeProfile(ArtistName).ID}, ListProfileIDs(edition))
+	assert.Equal(t, []string{fixture.Catalog.EnsureNamesakeProfile(ArtistName).ID}, edition.ProfileIDs())
 }
 
 func (contract Contract) testLookupWithoutProfile(t *testing.T) {
@@ -71,7 +86,7 @@ func (contract Contract) testLookupWithoutProfile(t *testing.T) {
 
 	edition := RequireFound(t, fixture.LookUp(request))
 
-	require.Equal(t, []string{fixture.ProfileID()}, ListProfileIDs(edition))
+	require.Equal(t, []string{fixture.ProfileID()}, edition.ProfileIDs())
 	assert.Equal(t, ArtistName, edition.Profiles[0].Name)
 }
 

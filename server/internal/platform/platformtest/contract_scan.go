@@ -61,6 +61,14 @@ func (contract Contract) testScanWithoutProfile(t *testing.T) {
 	assert.Nil(t, observation.ProfileScan)
 }
 
+func (contract Contract) testScanOfDeletedProfile(t *testing.T) {
+	fixture := NewFixture(t, contract.Adapter)
+	request := fixture.NewRequest()
+	request.ProfileIDs = []string{"404"}
+
+	assert.NotNil(t, fixture.Scan(request).Failure)
+}
+
 func (contract Contract) testProfilePages(t *testing.T) {
 	fixture := NewFixture(t, contract.Adapter)
 	releases := fixture.PublishReleases(contract.ProfilePageSize+1, 1)

@@ -17,7 +17,8 @@ import (
 // maxNamesakeCount bounds the profiles that one check reads to identify the artist's.
 const maxNamesakeCount = 3
 
-var errProfileRequired = transport.NewError(model.ReasonProfileRequired, "anyone can upload under any title, so the lookup needs the artist's profile")
+// Any user can upload under any title, so a search by title identifies nothing.
+var errProfileRequired = transport.NewError(model.ReasonProfileRequired, "lookup needs the artist's profile ID")
 
 // profileContent is everything on the artist's profiles.
 type profileContent struct {
@@ -27,6 +28,8 @@ type profileContent struct {
 	playlists []playlist
 	// tracksByURN also has the other users' tracks in those playlists.
 	tracksByURN map[string]track
+	// missingProfileErr names a profile that does not exist. Each stored track's own URN then decides.
+	missingProfileErr error
 }
 
 func (content profileContent) findPlaylist(urn string) (playlist, bool) {
@@ -43,7 +46,8 @@ func (client *Client) readContent(ctx context.Context, request platform.Request)
 	for _, userURN := range userURNs {
 		tracks, err := client.listUserTracks(ctx, userURN)
 		if errors.Is(err, platform.ErrNotFound) {
-			err = transport.NewError(model.ReasonProfileRequired, "profile %s does not exist", userURN)
+			content.missingProfileErr = transport.NewMissingProfileError(userURN)
+			continue
 		}
 		if err != nil {
 			return profileContent{}, err

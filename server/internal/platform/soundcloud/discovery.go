@@ -39,7 +39,8 @@ func (observer *observer) findEditions(releaseMatcher matcher) []model.Edition {
 	unassignedTracks := observer.listUnassignedTracks(releaseMatcher.query)
 	addEdition := func(list playlist, tracks []track) {
 		matchMethod := releaseMatcher.getMatchMethod(list.getUPC(), tracks)
-		editions = append(editions, observer.buildEdition(tracks, model.Edition{ID: list.URN, Title: releaseMatcher.query.Title, MatchedBy: matchMethod}))
+		defaults := model.Edition{ID: list.URN, Title: releaseMatcher.query.Title, MatchedBy: matchMethod}
+		editions = append(editions, observer.buildEdition(tracks, defaults))
 		unassignedTracks = removeTracks(unassignedTracks, tracks)
 	}
 

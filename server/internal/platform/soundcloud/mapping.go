@@ -42,9 +42,12 @@ func (item upload) getDate() model.ReleaseDate {
 // getPlayability never reports a miss: a track that the API will not play can be live
 // on soundcloud.com. "access" describes the caller's country, and no other market.
 func (item track) getPlayability(market, egressCountry string) model.Playability {
+	usesCountryList := market != egressCountry && len(item.AvailableCountryCodes) > 0
 	switch {
-	case market != egressCountry && len(item.AvailableCountryCodes) > 0:
-		return lo.Ternary(slices.Contains(item.AvailableCountryCodes, market), model.Playable, model.PlaybackRestricted)
+	case usesCountryList && slices.Contains(item.AvailableCountryCodes, market):
+		return model.Playable
+	case usesCountryList:
+		return model.PlaybackRestricted
 	case item.Access != "blocked":
 		return model.Playable
 	case market == egressCountry:

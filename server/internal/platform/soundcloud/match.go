@@ -41,7 +41,9 @@ func (matcher matcher) matchesPlaylist(list playlist) bool {
 	case query.UPC != "" && list.getUPC() == query.UPC:
 		return true
 	case matcher.isSameTitle(list.Title, query.Title):
-		commonCount := lo.CountBy(query.Recordings, func(recording model.Recording) bool { return len(matcher.findIndexes(list.Tracks, recording)) > 0 })
+		commonCount := lo.CountBy(query.Recordings, func(recording model.Recording) bool {
+			return len(matcher.findIndexes(list.Tracks, recording)) > 0
+		})
 		return len(query.Recordings) == 0 || titlematch.IsSameTrackList(commonCount, len(list.Tracks), len(query.Recordings))
 	default:
 		return list.TrackCount == len(query.Recordings) && len(list.Tracks) == list.TrackCount && matcher.hasOnlyReleaseISRCs(list.Tracks)

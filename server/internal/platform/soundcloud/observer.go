@@ -23,7 +23,7 @@ type observer struct {
 
 func (observer *observer) observe(ctx context.Context) model.Observation {
 	request := observer.request
-	for _, edition := range request.ListStoredEditions() {
+	for _, edition := range request.ListClaimedEditions() {
 		observer.claimEdition(edition)
 	}
 
@@ -32,7 +32,10 @@ func (observer *observer) observe(ctx context.Context) model.Observation {
 		observation.Lookups[query.ReleaseID] = observer.lookUpRelease(ctx, query)
 	}
 	if request.HasProfileToScan() {
-		observation.ProfileScan = &model.ProfileScan{Editions: observer.listProfileEditions(observation.Lookups)}
+		observation.ProfileScan = &model.ProfileScan{
+			Editions: observer.listProfileEditions(observation.Lookups),
+			Failure:  transport.ToFailure(observer.content.missingProfileErr),
+		}
 	}
 	return observation
 }
@@ -45,22 +48,33 @@ func (observer *observer) lookUpRelease(ctx context.Context, query platform.Rele
 	if listing == nil {
 		listing = observer.findListing(query)
 	}
-	if listing == nil && query.Title == "" && len(query.Recordings) == 0 {
-		return transport.NewInconclusiveLookup(transport.ErrNamesRequired)
-	}
-	if listing == nil && query.StoredEdition == nil && len(observer.request.ProfileIDs) == 0 {
-		return transport.NewInconclusiveLookup(errProfileRequired)
-	}
 
 	var editions []model.Edition
 	if listing != nil {
 		observer.claimEdition(*listing)
 		editions = append(editions, *listing)
+	} else if err := observer.validateAbsence(query); err != nil {
+		return transport.NewInconclusiveLookup(err)
 	}
 	if query.FindOtherEditions {
-		editions = append(editions, observer.findEditions(matcher{query: query, artistName: observer.request.ArtistName, acceptsOtherISRCs: true})...)
+		versionMatcher := matcher{query: query, artistName: observer.request.ArtistName, acceptsOtherISRCs: true}
+		editions = append(editions, observer.findEditions(versionMatcher)...)
 	}
 	return platform.NewLookup(query, editions, true)
+}
+
+// validateAbsence returns an error when finding no edition does not prove that the release is absent.
+func (observer *observer) validateAbsence(query platform.ReleaseQuery) error {
+	switch {
+	case query.Title == "" && len(query.Recordings) == 0:
+		return transport.ErrNamesRequired
+	case query.StoredEdition != nil:
+		return nil
+	case len(observer.request.ProfileIDs) == 0:
+		return errProfileRequired
+	default:
+		return observer.content.missingProfileErr
+	}
 }
 
 // listProfileEditions omits other uploads without an ISRC, because artists also post demos and mixes.

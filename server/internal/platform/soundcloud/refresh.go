@@ -15,7 +15,7 @@ import (
 // when there is none, or when neither its tracks nor its playlist's remain.
 func (observer *observer) refreshEdition(ctx context.Context, query platform.ReleaseQuery) (*model.Edition, error) {
 	stored := lo.FromPtr(query.StoredEdition)
-	tracks, goneTracks, err := observer.recheckTracks(ctx, stored.Tracks)
+	tracks, removedTracks, err := observer.recheckTracks(ctx, stored.Tracks)
 	if err != nil {
 		return nil, err
 	}
@@ -25,15 +25,17 @@ func (observer *observer) refreshEdition(ctx context.Context, query platform.Rel
 		return nil, nil
 	}
 
-	tracks, goneTracks = observer.replaceGoneTracks(query, tracks, goneTracks)
+	tracks, removedTracks = observer.replaceRemovedTracks(query, tracks, removedTracks)
 	edition := observer.buildEdition(tracks, stored)
-	edition.Tracks = append(edition.Tracks, goneTracks...)
+	edition.Tracks = append(edition.Tracks, removedTracks...)
 	edition.TrackCount = max(edition.TrackCount, len(edition.Tracks))
 	return &edition, nil
 }
 
-// recheckTracks counts a track as gone only when the complete profile lacks it and its own URN gives 404.
-func (observer *observer) recheckTracks(ctx context.Context, storedTracks []model.EditionTrack) (tracks []track, goneTracks []model.EditionTrack, err error) {
+// recheckTracks counts a track as removed only when the complete profile lacks it and its own URN gives 404.
+func (observer *observer) recheckTracks(
+	ctx context.Context, storedTracks []model.EditionTrack,
+) (tracks []track, removedTracks []model.EditionTrack, err error) {
 	for _, storedTrack := range storedTracks {
 		item, exists := observer.content.tracksByURN[storedTrack.ID]
 		if !exists {
@@ -46,24 +48,27 @@ func (observer *observer) recheckTracks(ctx context.Context, storedTracks []mode
 			continue
 		}
 		storedTrack.Playability = model.Unplayable
-		goneTracks = append(goneTracks, storedTrack)
+		removedTracks = append(removedTracks, storedTrack)
 	}
-	return tracks, goneTracks, nil
+	return tracks, removedTracks, nil
 }
 
-// replaceGoneTracks adds new uploads of goneTracks to tracks, and returns those that have none.
-func (observer *observer) replaceGoneTracks(query platform.ReleaseQuery, tracks []track, goneTracks []model.EditionTrack) ([]track, []model.EditionTrack) {
+// replaceRemovedTracks adds new uploads of removedTracks to tracks, and returns those that have none.
+func (observer *observer) replaceRemovedTracks(
+	query platform.ReleaseQuery, tracks []track, removedTracks []model.EditionTrack,
+) ([]track, []model.EditionTrack) {
 	releaseMatcher := matcher{query: query, artistName: observer.request.ArtistName}
 	var unreplacedTracks []model.EditionTrack
-	for _, goneTrack := range goneTracks {
-		candidates := lo.WithoutBy(slices.Concat(tracks, observer.listUnassignedTracks(query)), track.getURN, trackedition.ListTrackIDs(*query.StoredEdition)...)
+	for _, removedTrack := range removedTracks {
+		uploads := slices.Concat(tracks, observer.listUnassignedTracks(query))
+		candidates := lo.WithoutBy(uploads, track.getURN, trackedition.ListTrackIDs(*query.StoredEdition)...)
 		replacement, isFound := lo.Find(candidates, func(item track) bool {
-			return releaseMatcher.isSameRecording(item, model.Recording{Title: goneTrack.Title, ISRC: goneTrack.ISRC})
+			return releaseMatcher.isSameRecording(item, model.Recording{Title: removedTrack.Title, ISRC: removedTrack.ISRC})
 		})
 		if isFound {
 			tracks = append(tracks, replacement)
 		} else {
-			unreplacedTracks = append(unreplacedTracks, goneTrack)
+			unreplacedTracks = append(unreplacedTracks, removedTrack)
 		}
 	}
 	return lo.UniqBy(tracks, track.getURN), unreplacedTracks

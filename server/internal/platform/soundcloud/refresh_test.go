@@ -72,8 +72,19 @@ func TestObserve_StopsRequestingATrackAfterTwo404s(t *testing.T) {
 	assert.Equal(t, 2, lo.Count(fixture.ListRequestPaths(), storedTrackPath))
 }
 
-func TestObserve_MissingProfileIsInconclusive(t *testing.T) {
-	lookup := platformtest.NewFixture(t, adapter).LookUp(newStoredSingleRequest(storedURN))
+func TestObserve_TrackOfDeletedProfileIsAbsentOnlyAfter404(t *testing.T) {
+	for status, expected := range map[int]model.Outcome{http.StatusNotFound: "absent", http.StatusOK: "found"} {
+		t.Run(string(expected), func(t *testing.T) {
+			fixture := platformtest.NewFixture(t, adapter)
+			fixture.StubStatus(storedTrackPath, status, formatTrack(1, glass))
+
+			assert.Equal(t, expected, fixture.LookUp(newStoredSingleRequest(storedURN)).Outcome)
+		})
+	}
+}
+
+func TestObserve_DeletedProfileProvesNothingAboutUnseenRelease(t *testing.T) {
+	lookup := platformtest.NewFixture(t, adapter).LookUp(newRequest(singleQuery))
 
 	assert.Equal(t, model.ReasonProfileRequired, platformtest.RequireInconclusive(t, lookup).Reason)
 }

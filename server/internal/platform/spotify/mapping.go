@@ -67,10 +67,14 @@ func toEdition(object albumObject, tracks []trackObject) model.Edition {
 }
 
 func toReleaseType(albumType string, trackCount int) model.ReleaseType {
-	if albumType != "single" {
+	switch {
+	case albumType != "single":
 		return model.ReleaseAlbum
+	case trackCount >= minEPTrackCount:
+		return model.ReleaseEP
+	default:
+		return model.ReleaseSingle
 	}
-	return lo.Ternary(trackCount >= minEPTrackCount, model.ReleaseEP, model.ReleaseSingle)
 }
 
 func toTrack(track trackObject, _ int) model.EditionTrack {

@@ -42,7 +42,7 @@ func TestRecordings_AlbumSpansThreePages(t *testing.T) {
 	edition := platformtest.RequireFound(t, fixture.LookUpUPC("US", "5056688837945"))
 
 	assert.Len(t, edition.ISRCs(), 46)
-	assert.Equal(t, []string{"5664171"}, platformtest.ListProfileIDs(edition))
+	assert.Equal(t, []string{"5664171"}, edition.ProfileIDs())
 }
 
 func TestRecordings_OmittedTracksStayInTrackCount(t *testing.T) {
@@ -59,7 +59,7 @@ func TestRecordings_OmittedArtistStaysCredited(t *testing.T) {
 
 	edition := platformtest.RequireFound(t, fixture.LookUpUPC("SE", "7320470230022"))
 
-	assert.Contains(t, platformtest.ListProfileIDs(edition), "4854640")
+	assert.Contains(t, edition.ProfileIDs(), "4854640")
 }
 
 func TestRecordings_TitleKeepsVersionOnce(t *testing.T) {

@@ -5,7 +5,6 @@ package titlematch
 import (
 	"cmp"
 	"regexp"
-	"slices"
 	"strings"
 	"unicode"
 
@@ -33,9 +32,14 @@ func IsSameTitle(a, b string) bool {
 }
 
 // CreditsArtist reports whether credit is artistName, alone or in a list such as "A & B".
+// artistName can contain a separator itself.
 func CreditsArtist(credit, artistName string) bool {
-	credit, artistName = model.NormalizeText(credit), model.NormalizeText(artistName)
-	return credit == artistName || slices.Contains(artistSeparatorPattern.Split(credit, -1), artistName)
+	return strings.Contains(delimitNames(credit), delimitNames(artistName))
+}
+
+// delimitNames converts "A & B" to "\na\nb\n", in which only whole names match.
+func delimitNames(credit string) string {
+	return "\n" + artistSeparatorPattern.ReplaceAllString(model.NormalizeText(credit), "\n") + "\n"
 }
 
 // IsSameTrackList reports whether commonCount tracks are more than half of both

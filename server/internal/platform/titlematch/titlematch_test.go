@@ -42,3 +42,7 @@ func TestCreditsArtist_RequiresAWholeName(t *testing.T) {
 		})
 	}
 }
+
+func TestCreditsArtist_FindsNameThatContainsASeparator(t *testing.T) {
+	assert.True(t, titlematch.CreditsArtist("Salt & Vane, Juno Park", "Salt & Vane"))
+}

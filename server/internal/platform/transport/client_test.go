@@ -10,7 +10,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -70,7 +69,10 @@ func TestGetJSON_404WithJSONIsNotFound(t *testing.T) {
 func TestGetJSON_RetriesAnErrorThatTheAdapterFindsInside200(t *testing.T) {
 	server := startServer(t, respondInSequence(respondWith(200, `"busy"`), respondWith(200, `"album"`)))
 	classify := func(response transport.Response) error {
-		return lo.Ternary[error](string(response.Body) == `"busy"`, &transport.Error{IsRetryable: true}, nil)
+		if string(response.Body) == `"busy"` {
+			return &transport.Error{IsRetryable: true}
+		}
+		return nil
 	}
 	var actual string
 

@@ -49,6 +49,11 @@ func NewError(reason model.UnknownReason, format string, args ...any) error {
 	return &Error{Reason: reason, Detail: fmt.Sprintf(format, args...)}
 }
 
+// NewMissingProfileError reports that one of the artist's profile IDs is unknown to the platform.
+func NewMissingProfileError(profileID string) error {
+	return NewError(model.ReasonProfileRequired, "profile %s does not exist", profileID)
+}
+
 // ToFailure converts any adapter error to a Failure. It returns nil for nil.
 func ToFailure(err error) *model.Failure {
 	if err == nil {

@@ -38,7 +38,11 @@ func newOAuthFixture(t *testing.T, validToken string, tokenHandlers ...http.Hand
 	})
 	apiServer := startServer(t, func(writer http.ResponseWriter, request *http.Request) {
 		isAuthorized := request.Header.Get("Authorization") == "Bearer "+validToken
-		respondWith(lo.Ternary(isAuthorized, 200, 401), `{}`)(writer, request)
+		status := http.StatusUnauthorized
+		if isAuthorized {
+			status = http.StatusOK
+		}
+		respondWith(status, `{}`)(writer, request)
 	})
 	config := platform.OAuthConfig{TokenURL: tokenServer.URL, ClientID: "id", ClientSecret: secret}
 	return &oauthFixture{apiServer: apiServer, config: config, options: newSharedOptions(t), grants: grants}

@@ -24,9 +24,9 @@ type pause struct {
 	Reason model.UnknownReason `json:"reason"`
 }
 
-// waitForTurn blocks until the request rate allows one more request. It fails at
+// waitForRateLimit blocks until the request rate allows one more request. It fails at
 // once when the platform is paused or the delay would outlast ctx.
-func (client *Client) waitForTurn(ctx context.Context) error {
+func (client *Client) waitForRateLimit(ctx context.Context) error {
 	if err := client.checkPause(ctx); err != nil {
 		return err
 	}

@@ -53,7 +53,7 @@ func (client *Client) sendWithRetries(ctx context.Context, request request) ([]b
 }
 
 func (client *Client) sendOnce(ctx context.Context, request request) (body []byte, accessToken string, err error) {
-	if err := client.waitForTurn(ctx); err != nil {
+	if err := client.waitForRateLimit(ctx); err != nil {
 		return nil, "", err
 	}
 	httpRequest, err := client.newHTTPRequest(ctx, request)

@@ -13,7 +13,7 @@ import (
 	"stillspin.app/server/internal/platform/transport"
 )
 
-var errProfileRequired = transport.NewError(model.ReasonProfileRequired, "a search cannot decide this lookup without the artist's Topic channel")
+var errProfileRequired = transport.NewError(model.ReasonProfileRequired, "lookup needs the ID of the artist's Topic channel")
 
 // findEditions returns the release's live editions other than the stored one. With
 // an error the list can be incomplete, and an empty one proves no absence.
@@ -21,7 +21,10 @@ func (observer *observer) findEditions(ctx context.Context, query platform.Relea
 	if query.StoredEdition == nil {
 		return observer.discoverEditions(ctx, query)
 	}
-	purpose := lo.Ternary(isStoredEditionLive, discoverySearch, replacementSearch)
+	purpose := replacementSearch
+	if isStoredEditionLive {
+		purpose = discoverySearch
+	}
 	tracks, err := observer.listCandidateTracks(ctx, query, purpose)
 	return observer.matchEditions(tracks, query), err
 }

@@ -36,9 +36,8 @@ func newObserver(client *Client, request platform.Request) *observer {
 }
 
 func (observer *observer) observe(ctx context.Context) model.Observation {
-	storedEditions := observer.request.ListStoredEditions()
-	observer.claimEditions(storedEditions...)
-	observer.reader.loadVideos(ctx, trackedition.ListTrackIDs(storedEditions...))
+	observer.claimEditions(observer.request.ListClaimedEditions()...)
+	observer.reader.loadVideos(ctx, trackedition.ListTrackIDs(observer.request.ListStoredEditions()...))
 
 	observation := model.Observation{Lookups: map[string]model.Lookup{}}
 	for _, query := range trackedition.SortLongestFirst(observer.request.Releases) {
@@ -71,7 +70,7 @@ func (observer *observer) lookUpRelease(ctx context.Context, query platform.Rele
 
 	lookup := platform.NewLookup(query, editions, searchErr == nil)
 	if lookup.Edition == nil {
-		lookup.IsBlockedInMarket = slices.ContainsFunc(storedTracks, func(track artTrack) bool { return track.playability == model.BlockedInMarket })
+		lookup.IsBlockedInMarket = slices.ContainsFunc(storedTracks, artTrack.isBlockedInMarket)
 		return lookup
 	}
 	observer.claimEditions(*lookup.Edition)

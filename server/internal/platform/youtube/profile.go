@@ -17,7 +17,10 @@ import (
 // the same name, or to platform.ErrNotFound unless there is exactly one.
 func (client *Client) GetProfile(ctx context.Context, _, linkID string) (model.Profile, error) {
 	api := &apiCaller{client: client}
-	filter := lo.Ternary(strings.HasPrefix(linkID, "@"), "forHandle", "id")
+	filter := "id"
+	if strings.HasPrefix(linkID, "@") {
+		filter = "forHandle"
+	}
 	channels, err := api.listChannels(ctx, filter, linkID)
 	if err != nil {
 		return model.Profile{}, err

@@ -36,7 +36,8 @@ func (client *Client) GetMinimumInterval(ctx context.Context, artistCount int) t
 	}
 	now := time.Now().In(client.unitQuota.Location)
 	resetTime := time.Date(now.Year(), now.Month(), now.Day()+1, 0, 0, 0, 0, now.Location())
-	return calculateInterval(cost.AverageUnitCount*float64(artistCount), getBudget(client.unitQuota), usage, min(resetTime.Sub(now), quotaPeriod))
+	roundUnitCount := cost.AverageUnitCount * float64(artistCount)
+	return calculateInterval(roundUnitCount, getBudget(client.unitQuota), usage, min(resetTime.Sub(now), quotaPeriod))
 }
 
 // calculateInterval returns how often a round, one check of every artist, can run.

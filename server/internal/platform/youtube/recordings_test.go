@@ -98,7 +98,7 @@ func TestRecordings_OnlyTopicChannelsAreProfiles(t *testing.T) {
 
 			edition := platformtest.RequireFound(t, fixture.LookUp(request))
 
-			assert.Equal(t, expected, platformtest.ListProfileIDs(edition))
+			assert.Equal(t, expected, edition.ProfileIDs())
 		})
 	}
 }

@@ -18,7 +18,12 @@ func (observer *observer) refreshEdition(ctx context.Context, query platform.Rel
 		if track, exists := lo.Find(remainingTracks, func(track artTrack) bool { return track.videoID == storedTrack.ID }); exists {
 			return track
 		}
-		return artTrack{videoID: storedTrack.ID, title: storedTrack.Title, titleKey: titlematch.GetKey(storedTrack.Title), playability: model.Unplayable}
+		return artTrack{
+			videoID:     storedTrack.ID,
+			title:       storedTrack.Title,
+			titleKey:    titlematch.GetKey(storedTrack.Title),
+			playability: model.Unplayable,
+		}
 	})
 	if !lo.EveryBy(tracks, artTrack.isPlayable) {
 		observer.replaceUnplayableTracks(ctx, query, tracks)

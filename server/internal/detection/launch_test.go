@@ -16,11 +16,12 @@ var launchTime = time.Date(2027, time.March, 5, 12, 0, 0, 0, time.UTC)
 var (
 	liveListing         = model.Listing{State: model.ListingLive, LastSeenAt: &startTime}
 	unreachableListing  = model.Listing{State: model.ListingLive, LastSeenAt: &startTime, UnknownReason: model.ReasonTimeout}
-	removedListing      = model.Listing{State: model.ListingMissing, LastSeenAt: &startTime}
+	removedListing      = model.Listing{State: model.ListingMissing, LastSeenAt: &startTime, ObservedAt: &launchTime}
 	blockedListing      = model.Listing{State: model.ListingMissing, LastSeenAt: &startTime, IsBlockedInMarket: true}
 	neverLiveListing    = model.Listing{State: model.ListingMissing, ObservedAt: &launchTime}
 	notDeliveredListing = model.Listing{State: model.ListingMissing, ObservedAt: &launchTime, IsNotDelivered: true}
 	notRecheckedListing = model.Listing{State: model.ListingMissing, ObservedAt: &startTime}
+	resetListing        = model.Listing{State: model.ListingUnknown, ObservedAt: &launchTime}
 	unconfiguredListing = model.Listing{State: model.ListingUnknown, UnknownReason: model.ReasonNotConfigured}
 )
 
@@ -49,6 +50,8 @@ func TestEvaluateLaunches_RaisesNoShowWhereReleaseIsExpected(t *testing.T) {
 	}{
 		"platform carries other releases":  {[]model.Listing{live, absent}, []model.Listing{live, live}, []model.PlatformCode{"apple_music"}},
 		"platform carries none":            {[]model.Listing{live, absent}, []model.Listing{live, absent}, nil},
+		"taken down after it was live":     {[]model.Listing{live, removedListing}, []model.Listing{live, live}, nil},
+		"reset by a change of market":      {[]model.Listing{live, resetListing}, []model.Listing{live, live}, nil},
 		"marked as not delivered":          {[]model.Listing{live, notDeliveredListing}, []model.Listing{live, live}, nil},
 		"not checked since the date began": {[]model.Listing{live, notRecheckedListing}, []model.Listing{live, live}, nil},
 		"first release live somewhere":     {[]model.Listing{live, absent, absent}, nil, nil},
@@ -88,24 +91,47 @@ func TestEvaluateLaunches_LaunchesWhenLiveEverywhereAfterTheDateBegan(t *testing
 	}
 }
 
-func TestGetLikelyCause_DependsOnWhatIsStillAvailable(t *testing.T) {
-	live, removed := liveListing, removedListing
+func TestEvaluateLaunches_DoesNotLaunchWhileMostPlatformsLackTheRelease(t *testing.T) {
+	live, absent := liveListing, neverLiveListing
 	testCases := map[string]struct {
-		listings, otherListings []model.Listing
-		expected                model.LikelyCause
+		listings    []model.Listing
+		expectedIDs []string
 	}{
-		"everything gone everywhere":   {[]model.Listing{removed, removed}, []model.Listing{removed, neverLiveListing}, "distributor_account"},
-		"one release gone everywhere":  {[]model.Listing{removed, removed}, []model.Listing{live, live}, "release_claim"},
-		"remaining platform is down":   {[]model.Listing{removed, removed, unreachableListing}, []model.Listing{live}, "release_claim"},
-		"gone from one platform":       {[]model.Listing{removed, live}, []model.Listing{live, live}, "delivery"},
-		"available in other countries": {[]model.Listing{removed, removed, blockedListing}, nil, "delivery"},
-		"no other platform to compare": {[]model.Listing{removed, unconfiguredListing}, nil, "none"},
+		"absent from one that carries nothing": {[]model.Listing{live, live, absent}, []string{releaseID}},
+		"absent from the carrying platform":    {[]model.Listing{absent, live, live}, nil},
+		"absent from most":                     {[]model.Listing{live, absent, absent}, nil},
+		"most are unchecked":                   {[]model.Listing{live, resetListing, resetListing}, nil},
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {
-			releases := []model.Release{buildListedRelease(releaseID, testCase.listings), buildListedRelease("other", testCase.otherListings)}
+			result := evaluateLaunch(testCase.listings, []model.Listing{live}, launchTime)
 
-			assert.Equal(t, testCase.expected, detection.GetLikelyCause(model.NewArtist("account", "Harbor Lanterns"), releases, []string{releaseID}))
+			assert.Equal(t, testCase.expectedIDs, result.LaunchedReleaseIDs)
+		})
+	}
+}
+
+func TestEvaluateLaunches_RaisesNoShowOnlyForAwaitedDayOnMonitoredPlatform(t *testing.T) {
+	testCases := map[string]struct {
+		date               model.ReleaseDate
+		isAwaitingLaunch   bool
+		monitoredPlatform  model.PlatformCode
+		expectedAlertCount int
+	}{
+		"awaited day":             {"2027-03-05", true, "spotify", 1},
+		"imported after its date": {"2027-03-05", false, "spotify", 0},
+		"date without a day":      {"2027-03", true, "spotify", 0},
+		"platform turned off":     {"2027-03-05", true, "deezer", 0},
+	}
+	for name, testCase := range testCases {
+		t.Run(name, func(t *testing.T) {
+			artist := model.Artist{MonitoredPlatforms: []model.PlatformCode{testCase.monitoredPlatform}}
+			release := buildListedRelease(releaseID, []model.Listing{neverLiveListing})
+			release.OriginalDate, release.IsAwaitingLaunch = testCase.date, testCase.isAwaitingLaunch
+
+			result := detection.EvaluateLaunches(artist, []model.Release{release}, nil, "check", launchTime)
+
+			assert.Len(t, result.Alerts.Raised, testCase.expectedAlertCount)
 		})
 	}
 }
