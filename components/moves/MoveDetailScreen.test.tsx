@@ -57,6 +57,19 @@ describe('notices', () => {
     expect(screen.getByText('Play counts may be lost.')).toBeVisible();
   });
 
+  it('gives no verdict for a cached move that the server has removed', async () => {
+    const { api, eventSocket } = await renderMove({
+      state: 'matched',
+      verdict: 'ready',
+    });
+    api.respondWithError('get', '/moves/{id}', 404, { code: 'not_found' });
+
+    eventSocket.sendEvent({ topic: 'moves' });
+
+    await screen.findByText("Couldn't load this move");
+    expect(screen.queryByText(/^Ready to take/)).toBeNull();
+  });
+
   it('says when the move is overdue', async () => {
     await renderMove({ isOverdue: true, expectedDate: '2027-01-04' });
 

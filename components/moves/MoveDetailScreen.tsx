@@ -4,6 +4,7 @@ import { useOwningArtist } from '../../hooks/useArtist';
 import { useMove } from '../../hooks/useMoves';
 import { isMoveActive } from '../../model/move';
 import type { AccountScreenProps } from '../../navigation/routes';
+import { hasErrorCode } from '../../services/api/ApiError';
 import { Fill, Row } from '../../theme/layout';
 import { Title } from '../../theme/typography';
 import { CoverArt } from '../common/CoverArt';
@@ -27,9 +28,9 @@ export function MoveDetailScreen({
   const move = query.data;
   useOwningArtist(move?.artistId);
 
-  if (!move) {
+  if (!move || hasErrorCode(query.error, 'not_found')) {
     return (
-      <StackScreen title="Move Guard" query={query}>
+      <StackScreen title="Move Guard">
         <QueryFallback
           query={query}
           subject="this move"
