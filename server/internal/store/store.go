@@ -25,7 +25,6 @@ import (
 const (
 	// insertBatchSize keeps the widest table below PostgreSQL's 65,535 parameters per statement.
 	insertBatchSize       = 1000
-	slowQueryThreshold    = time.Second
 	connectionMaxIdleTime = 5 * time.Minute
 )
 
@@ -55,12 +54,7 @@ func Open(databaseURL string, maxConnectionCount int, log *slog.Logger) (*Store,
 	if err != nil {
 		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
 	}
-	db.Logger = logger.NewSlogLogger(log, logger.Config{
-		LogLevel:                  getLogLevel(log),
-		SlowThreshold:             slowQueryThreshold,
-		IgnoreRecordNotFoundError: true,
-		ParameterizedQueries:      true,
-	})
+	db.Logger = newStatementLogger(log)
 
 	pool, err := db.DB()
 	if err != nil {
@@ -78,13 +72,6 @@ func scanTimesInUTC(_ context.Context, connection *pgx.Conn) error {
 		Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
 	return nil
-}
-
-func getLogLevel(log *slog.Logger) logger.LogLevel {
-	if log.Enabled(context.Background(), slog.LevelDebug) {
-		return logger.Info
-	}
-	return logger.Warn
 }
 
 // Close closes the pool.

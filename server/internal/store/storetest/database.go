@@ -25,10 +25,11 @@ func NewStore(t testing.TB) *store.Store {
 // OpenStore opens and migrates databaseURL until the test ends.
 func OpenStore(t testing.TB, databaseURL string) *store.Store {
 	t.Helper()
-	return openLoggingStore(t, databaseURL, slog.DiscardHandler)
+	return OpenLoggingStore(t, databaseURL, slog.DiscardHandler)
 }
 
-func openLoggingStore(t testing.TB, databaseURL string, logHandler slog.Handler) *store.Store {
+// OpenLoggingStore is OpenStore with a handler for the store's log.
+func OpenLoggingStore(t testing.TB, databaseURL string, logHandler slog.Handler) *store.Store {
 	t.Helper()
 	database, err := store.Open(databaseURL, maxConnectionCount, slog.New(logHandler))
 	require.NoError(t, err)

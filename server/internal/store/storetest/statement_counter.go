@@ -17,7 +17,7 @@ type StatementCounter struct {
 func OpenCountingStore(t testing.TB, databaseURL string) (*store.Store, *StatementCounter) {
 	t.Helper()
 	counter := &StatementCounter{}
-	return openLoggingStore(t, databaseURL, slog.NewTextHandler(counter, &slog.HandlerOptions{Level: slog.LevelDebug})), counter
+	return OpenLoggingStore(t, databaseURL, slog.NewTextHandler(counter, &slog.HandlerOptions{Level: slog.LevelDebug})), counter
 }
 
 // Write receives the store's debug log, which has one record per statement.
