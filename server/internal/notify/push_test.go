@@ -1,6 +1,7 @@
 package notify_test
 
 import (
+	"strconv"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -122,14 +123,16 @@ func TestDeletePushMessage_RefusesOtherSession(t *testing.T) {
 
 func TestPrunePushMessages_KeepsSevenDays(t *testing.T) {
 	for ageDays, expectedCount := range map[int]int{7: 1, 8: 0} {
-		f := createFixture(t)
-		sessionID := f.enablePush("phone")
-		f.enqueueTakedown(model.PlatformDeezer)
-		f.deliverEntries()
-		f.now = f.now.AddDate(0, 0, ageDays)
+		t.Run(strconv.Itoa(ageDays), func(t *testing.T) {
+			f := createFixture(t)
+			sessionID := f.enablePush("phone")
+			f.enqueueTakedown(model.PlatformDeezer)
+			f.deliverEntries()
+			f.now = f.now.AddDate(0, 0, ageDays)
 
-		require.NoError(t, f.outbox.PrunePushMessages(t.Context()))
+			require.NoError(t, f.outbox.PrunePushMessages(t.Context()))
 
-		assert.Len(t, f.deliverPushMessages(sessionID), expectedCount)
+			assert.Len(t, f.deliverPushMessages(sessionID), expectedCount)
+		})
 	}
 }

@@ -6,6 +6,7 @@ import (
 	"net/url"
 	"os"
 	"strings"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -31,6 +32,9 @@ var serverURL = cmp.Or(os.Getenv("DATABASE_URL"), "postgres:///postgres")
 
 // idleSchemaNames has an empty name for each shared schema that no test has needed yet.
 var idleSchemaNames chan string
+
+// testsWithSchema is the set of running tests that have called AcquireSchema.
+var testsWithSchema sync.Map
 
 // RunTests runs a package's tests and then drops the schemas that they shared. Call it from TestMain.
 func RunTests(m *testing.M) {
@@ -58,6 +62,10 @@ func RunTests(m *testing.M) {
 func AcquireSchema(t testing.TB) string {
 	t.Helper()
 	require.NotNil(t, idleSchemaNames, "call storetest.RunTests from this package's TestMain")
+	_, hasSchema := testsWithSchema.LoadOrStore(t, true)
+	require.False(t, hasSchema, "a second schema in one test can deadlock the pool: use a subtest for each")
+	t.Cleanup(func() { testsWithSchema.Delete(t) })
+
 	schemaName := <-idleSchemaNames
 	t.Cleanup(func() { idleSchemaNames <- schemaName })
 	if schemaName == "" {
