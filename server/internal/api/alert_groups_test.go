@@ -2,12 +2,15 @@ package api_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"stillspin.app/server/dev/fakeplatform"
 	"stillspin.app/server/internal/api/contract"
 	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/store/storetest"
 )
 
 func TestListAlertGroups_PagesUnreadFirstThenNewestFirst(t *testing.T) {
@@ -77,4 +80,24 @@ func TestUpdateAlertGroup_LeavesHiddenAlertOpen(t *testing.T) {
 	f.patch("/alert-groups/"+f.getOnlyAlertGroup().ID, object{"state": "dismissed"}).requireSuccess()
 
 	assert.Equal(t, 1, f.countRows("alerts WHERE state = 'open' AND platform = 'deezer'"))
+}
+
+// insertLaterAlert advances the clock by a minute and adds a TIDAL takedown to the group.
+func (f *fixture) insertLaterAlert(groupID string) model.Alert {
+	f.advanceClock(time.Minute)
+	alert := storetest.BuildTakedownAlert(f.release, model.PlatformTidal, f.getTime())
+	alert.GroupID = groupID
+	require.NoError(f.t, f.database.CreateRaisedAlerts(f.t.Context(), []model.Alert{alert}, nil))
+	return alert
+}
+
+func TestUpdateAlertGroup_ReadMarkLeavesLaterAlertUnread(t *testing.T) {
+	f := newFixture(t)
+	seen := f.insertAlert(f.release, model.PlatformDeezer)
+	later := f.insertLaterAlert(seen.GroupID)
+
+	f.patch("/alert-groups/"+seen.GroupID, object{"readAt": seen.DetectedAt.Add(time.Second)}).requireSuccess()
+
+	assert.NotNil(t, f.getAlert(seen.ID).ReadAt)
+	assert.Nil(t, f.getAlert(later.ID).ReadAt)
 }

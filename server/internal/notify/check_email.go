@@ -18,6 +18,8 @@ const (
 	maxRowCount     = 10
 )
 
+const appLinkLabel = "Open in Stillspin"
+
 var emailColors = map[string]string{"danger": "#b92b26", "warning": "#7f5a00", "success": "#12703f"}
 
 type checkEmailContent struct {
@@ -83,9 +85,10 @@ func buildSection(publicURL string, artist model.Artist, item digestItem) emailS
 		section.CoverURL = publicURL + model.GetCoverPath(coverKey)
 	}
 	if item.isLaunch() {
+		section.Link = link{Label: appLinkLabel, URL: publicURL + "/open/releases/" + item.Release.ID}
 		return section
 	}
-	section.Link = link{Label: "Open in Stillspin", URL: publicURL + "/open/alert-groups/" + item.Group.ID}
+	section.Link = link{Label: appLinkLabel, URL: publicURL + "/open/alert-groups/" + item.Group.ID}
 	if item.IsProblem {
 		section.Label = alerttext.GetTypeLabel(item.Group.Type) + " · " + alerttext.GetSeverityLabel(item.Group.Severity)
 		section.Tone = lo.Ternary(item.Group.Severity == model.SeverityHigh, "danger", "warning")

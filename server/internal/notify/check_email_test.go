@@ -124,6 +124,13 @@ func TestCheckEmail_AnnouncesLaunch(t *testing.T) {
 	assert.Equal(t, "Harbor Lanterns: Low Tide Radio is live everywhere", f.deliverOneEmail().Subject)
 }
 
+func TestCheckEmail_LinksLaunchToRelease(t *testing.T) {
+	f := createFixture(t)
+	f.finishCheck(model.NewID(), f.release.ID)
+
+	assert.Contains(t, f.deliverOneEmail().Text, "/open/releases/"+f.release.ID)
+}
+
 func TestCheckEmail_EscapesMarkupInTitle(t *testing.T) {
 	f := createFixture(t)
 	f.executeSQL("UPDATE releases SET title = $1", `<b>"Bold"</b>`)
@@ -141,11 +148,13 @@ func TestCheckEmail_KeepsTitleAsTextInSubject(t *testing.T) {
 		`<i>"夜"</i>`:                    `Harbor Lanterns: <i>"夜"</i> is gone from Deezer`,
 		"=?utf-8?q?Other?=":             "Harbor Lanterns: =\u2060?utf-8?q?Other?= is gone from Deezer",
 	} {
-		f := createFixture(t)
-		f.executeSQL("UPDATE releases SET title = $1", title)
-		f.enqueueTakedown(model.PlatformDeezer)
+		t.Run(title, func(t *testing.T) {
+			f := createFixture(t)
+			f.executeSQL("UPDATE releases SET title = $1", title)
+			f.enqueueTakedown(model.PlatformDeezer)
 
-		assert.Equal(t, expected, f.deliverOneEmail().Subject)
+			assert.Equal(t, expected, f.deliverOneEmail().Subject)
+		})
 	}
 }
 

@@ -11,7 +11,7 @@ import (
 	"stillspin.app/server/internal/store"
 )
 
-// digest is what one check has to tell the user: problems by severity, then good news.
+// digest is the content of one check's notifications: problems by severity, then recoveries and launches.
 type digest struct {
 	Artist model.Artist
 	Items  []digestItem

@@ -40,7 +40,7 @@ type Outbox struct {
 	dependencies Dependencies
 }
 
-// deliverFunc returns nil without sending when the account no longer wants the entry.
+// deliverFunc returns nil without sending when the account's prefs or state exclude the entry.
 type deliverFunc func(outbox *Outbox, ctx context.Context, tx *store.Store, account model.Account, entry model.OutboxEntry) error
 
 var deliverFuncsByKind = map[model.OutboxKind]deliverFunc{

@@ -12,12 +12,12 @@ import (
 )
 
 // The app's clock type has millisecond precision, so detected_at is compared at that precision.
+const detectedUntilCondition = "date_trunc('milliseconds', alerts.detected_at) <= ?"
+
 const markUnreadAlertsReadSQL = `
 UPDATE alerts SET read_at = ?
-FROM artists
-WHERE artists.id = alerts.artist_id AND artists.id = ANY(?)
-  AND jsonb_exists(artists.monitored_platforms, alerts.platform::text)
-  AND alerts.read_at IS NULL AND date_trunc('milliseconds', alerts.detected_at) <= ?
+WHERE alerts.artist_id = ? AND alerts.platform IN ?
+  AND alerts.read_at IS NULL AND ` + detectedUntilCondition + `
 RETURNING alerts.group_id`
 
 // AlertSelection is the alerts of one group that a user's action applies to.
@@ -26,12 +26,17 @@ type AlertSelection struct {
 	// AlertID, when set, selects that alert only.
 	AlertID   string
 	Platforms []model.PlatformCode
+	// DetectedUntil, when set, leaves out the alerts that were detected after it.
+	DetectedUntil *time.Time
 }
 
 func (selection AlertSelection) applyTo(db *gorm.DB) *gorm.DB {
 	db = db.Where("group_id = ? AND platform IN ?", selection.GroupID, selection.Platforms)
 	if selection.AlertID != "" {
-		return db.Where("id = ?", selection.AlertID)
+		db = db.Where("id = ?", selection.AlertID)
+	}
+	if selection.DetectedUntil != nil {
+		db = db.Where(detectedUntilCondition, *selection.DetectedUntil)
 	}
 	return db
 }
@@ -44,12 +49,12 @@ func (s *Store) AdvanceAlertReadTime(ctx context.Context, selection AlertSelecti
 	return wrapError(err, "mark alerts of group %s read", selection.GroupID)
 }
 
-// MarkUnreadAlertsRead marks the artists' unread alerts on monitored platforms, up
+// MarkUnreadAlertsRead marks the artist's unread alerts on monitored platforms, up
 // to a detection time, and returns the IDs of their groups.
-func (s *Store) MarkUnreadAlertsRead(ctx context.Context, artistIDs []string, readAt, detectedUntil time.Time) ([]string, error) {
+func (s *Store) MarkUnreadAlertsRead(ctx context.Context, artist model.Artist, readAt, detectedUntil time.Time) ([]string, error) {
 	var groupIDs []string
-	err := s.db.WithContext(ctx).Raw(markUnreadAlertsReadSQL, readAt, formatIDArray(artistIDs), detectedUntil).Find(&groupIDs).Error
-	return lo.Uniq(groupIDs), wrapError(err, "mark alerts of %d artists read", len(artistIDs))
+	err := s.db.WithContext(ctx).Raw(markUnreadAlertsReadSQL, readAt, artist.ID, artist.MonitoredPlatforms, detectedUntil).Find(&groupIDs).Error
+	return lo.Uniq(groupIDs), wrapError(err, "mark alerts of artist %s read", artist.ID)
 }
 
 // CloseSelectedAlerts gives the selected open alerts a closed state and returns them.

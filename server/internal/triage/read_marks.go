@@ -2,11 +2,17 @@ package triage
 
 import (
 	"context"
+	"errors"
 	"time"
+
+	"golang.org/x/sync/errgroup"
 
 	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/store"
 )
+
+// concurrentReadMarkCount leaves most of the connection pool to other requests.
+const concurrentReadMarkCount = 4
 
 // BulkReadMark is one use of "Mark all read".
 type BulkReadMark struct {
@@ -18,33 +24,48 @@ type BulkReadMark struct {
 	DetectedUntil time.Time
 }
 
-// MarkAlertsRead marks the unread alerts on monitored platforms as read.
+// MarkAlertsRead marks the unread alerts on monitored platforms as read. Each artist
+// has its own transaction, so that a label's mark holds no lock for long, and the
+// retry of a request that timed out continues where that one stopped.
 func (s *Service) MarkAlertsRead(ctx context.Context, accountID string, mark BulkReadMark) error {
+	artists, err := s.listMarkedArtists(ctx, accountID, mark)
+	if err != nil {
+		return err
+	}
+	group, groupCtx := errgroup.WithContext(ctx)
+	group.SetLimit(concurrentReadMarkCount)
+	for _, artist := range artists {
+		group.Go(func() error { return s.markArtistAlertsRead(groupCtx, artist.ID, mark) })
+	}
+	err = group.Wait()
+	// After a failure, other artists' marks can have committed.
+	s.events.Publish(ctx, accountID, model.Event{Topic: model.TopicAlerts, ArtistID: mark.ArtistID})
+	return err
+}
+
+func (s *Service) listMarkedArtists(ctx context.Context, accountID string, mark BulkReadMark) ([]model.Artist, error) {
+	if mark.ArtistID == "" {
+		return s.store.ListArtists(ctx, accountID)
+	}
+	artist, err := s.store.GetArtist(ctx, accountID, mark.ArtistID)
+	return []model.Artist{artist}, err
+}
+
+// markArtistAlertsRead succeeds for an artist that was removed meanwhile.
+func (s *Service) markArtistAlertsRead(ctx context.Context, artistID string, mark BulkReadMark) error {
 	err := s.store.RunInTransaction(ctx, func(tx *store.Store) error {
-		artistIDs, err := lockMarkedArtists(ctx, tx, accountID, mark)
+		artist, err := tx.LockArtist(ctx, artistID)
 		if err != nil {
 			return err
 		}
-		groupIDs, err := tx.MarkUnreadAlertsRead(ctx, artistIDs, model.ClampClientTime(mark.ReadAt, s.now()), mark.DetectedUntil)
+		groupIDs, err := tx.MarkUnreadAlertsRead(ctx, artist, model.ClampClientTime(mark.ReadAt, s.now()), mark.DetectedUntil)
 		if err != nil {
 			return err
 		}
 		return tx.RefreshAlertGroups(ctx, groupIDs)
 	})
-	if err != nil {
-		return err
+	if errors.Is(err, model.ErrNotFound) {
+		return nil
 	}
-	s.events.Publish(ctx, accountID, model.Event{Topic: model.TopicAlerts, ArtistID: mark.ArtistID})
-	return nil
-}
-
-func lockMarkedArtists(ctx context.Context, tx *store.Store, accountID string, mark BulkReadMark) ([]string, error) {
-	if mark.ArtistID == "" {
-		return tx.LockAccountArtists(ctx, accountID)
-	}
-	if _, err := tx.GetArtist(ctx, accountID, mark.ArtistID); err != nil {
-		return nil, err
-	}
-	_, err := tx.LockArtist(ctx, mark.ArtistID)
-	return []string{mark.ArtistID}, err
+	return err
 }

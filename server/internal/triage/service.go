@@ -3,6 +3,7 @@
 package triage
 
 import (
+	"cmp"
 	"context"
 	"time"
 
@@ -32,6 +33,8 @@ type Update struct {
 	Claim *model.RecordingClaim
 	// ReadAt is a time on the user's device. The newest one wins.
 	ReadAt *time.Time
+	// DetectedUntil is the detection time of a group as the user saw it. It defaults to ReadAt.
+	DetectedUntil *time.Time
 }
 
 // UpdateAlert applies update to one of the account's alerts.
@@ -44,8 +47,8 @@ func (s *Service) UpdateAlert(ctx context.Context, accountID, alertID string, up
 	return s.updateAlerts(ctx, accountID, alert.ArtistID, selection, update)
 }
 
-// UpdateAlertGroup applies update to the group's alerts on monitored platforms,
-// which are those that the user saw.
+// UpdateAlertGroup applies update to the group's alerts that the user saw, which excludes
+// those on platforms that are turned off and those that joined the group later.
 func (s *Service) UpdateAlertGroup(ctx context.Context, accountID, groupID string, update Update) error {
 	group, err := s.store.GetAlertGroup(ctx, accountID, groupID)
 	if err != nil {
@@ -55,7 +58,9 @@ func (s *Service) UpdateAlertGroup(ctx context.Context, accountID, groupID strin
 	if err != nil {
 		return err
 	}
-	selection := store.AlertSelection{GroupID: group.ID, Platforms: artist.MonitoredPlatforms}
+	selection := store.AlertSelection{
+		GroupID: group.ID, Platforms: artist.MonitoredPlatforms, DetectedUntil: cmp.Or(update.DetectedUntil, update.ReadAt),
+	}
 	return s.updateAlerts(ctx, accountID, artist.ID, selection, update)
 }
 

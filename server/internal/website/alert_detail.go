@@ -1,6 +1,8 @@
 package website
 
 import (
+	"time"
+
 	"github.com/gin-gonic/gin"
 
 	"stillspin.app/server/internal/alerttext"
@@ -28,6 +30,8 @@ type alertGroupView struct {
 	Advice     string
 	Alerts     []model.Alert
 	Pagination pagination
+	// DetectedUntil keeps the buttons from closing alerts that joined the group after the page loaded.
+	DetectedUntil string
 }
 
 // showAlertGroup also marks the group as read.
@@ -51,31 +55,26 @@ func (s *server) showAlertGroup(c *gin.Context) error {
 		return err
 	}
 	return s.renderPage(c, "alerts/detail", alertGroupView{
-		Group:      group,
-		Artist:     artist,
-		Text:       alerttext.DescribeGroup(group),
-		Advice:     alerttext.GetAdvice(group, reference.GetGroupDistributorName(group, artist.DistributorID)),
-		Alerts:     alerts.Items,
-		Pagination: buildPagination(c, alerts.NextCursor),
+		Group:         group,
+		Artist:        artist,
+		Text:          alerttext.DescribeGroup(group),
+		Advice:        alerttext.GetAdvice(group, reference.GetGroupDistributorName(group, artist.DistributorID)),
+		Alerts:        alerts.Items,
+		Pagination:    buildPagination(c, alerts.NextCursor),
+		DetectedUntil: group.DetectedAt.Format(time.RFC3339Nano),
 	})
 }
 
 func (s *server) closeAlertGroup(c *gin.Context) error {
 	action, isKnown := alertActions[getFormValue(c, "action")]
-	if !isKnown {
+	detectedUntil, err := parseDetectedUntil(c)
+	if !isKnown || err != nil {
 		return errMalformedRequest
 	}
+	action.update.DetectedUntil = &detectedUntil
 	if err := s.Triage.UpdateAlertGroup(c.Request.Context(), getAccount(c).ID, c.Param("groupID"), action.update); err != nil {
 		return err
 	}
 	s.setNotice(c, toneGreen, action.confirmation)
 	return redirectTo(c, alertsPath)
-}
-
-// openAlertLink serves an email's link where no app intercepts it.
-func (s *server) openAlertLink(c *gin.Context) error {
-	if _, isSignedIn := findSession(c); isSignedIn {
-		return redirectTo(c, alertsPath+"/"+c.Param("groupID"))
-	}
-	return s.renderPage(c, "general/open_alert", c.Param("groupID"))
 }

@@ -77,7 +77,7 @@ func buildArtistFilter(c *gin.Context, artists []model.Artist) []navigationLink 
 
 func (s *server) markAlertsRead(c *gin.Context) error {
 	artistID := getFormValue(c, "artist")
-	detectedUntil, err := time.Parse(time.RFC3339Nano, getFormValue(c, "detectedUntil"))
+	detectedUntil, err := parseDetectedUntil(c)
 	if err != nil || (artistID != "" && !isID(artistID)) {
 		return errMalformedRequest
 	}
@@ -87,6 +87,10 @@ func (s *server) markAlertsRead(c *gin.Context) error {
 	}
 	s.setNotice(c, toneGreen, "Marked as read.")
 	return redirectTo(c, getAlertsPath(artistID))
+}
+
+func parseDetectedUntil(c *gin.Context) (time.Time, error) {
+	return time.Parse(time.RFC3339Nano, getFormValue(c, "detectedUntil"))
 }
 
 // getAlertsPath returns the list for one artist, or for all when artistID is empty.

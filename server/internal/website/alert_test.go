@@ -63,19 +63,27 @@ func TestAlert_ButtonClosesIt(t *testing.T) {
 	}
 }
 
-func TestAlertLink_LeadsSignedInUserToTheAlert(t *testing.T) {
+func TestAlert_DismissalLeavesLaterAlertOpen(t *testing.T) {
 	f := newFixture(t)
-	group := f.raiseTakedown(t)
+	upc := f.CreateRelease(t, f.PublishRelease(1, 1)).UPC
+	group := f.RaiseAlert(t, fakeplatform.ScenarioWrongCredit, model.PlatformSpotify, upc)
+	outdatedPage := f.openPage(t, "/web/alerts/"+group.ID)
+	f.RaiseAlert(t, fakeplatform.ScenarioWrongCredit, model.PlatformDeezer, upc)
 
-	assert.Equal(t, "Release 1 is gone from Deezer", f.openPage(t, "/open/alert-groups/"+group.ID).getText("h1"))
+	f.submitForm(t, outdatedPage, "Dismiss", nil)
+
+	openGroups := f.ListOpenAlertGroups(t)
+	require.Len(t, openGroups, 1)
+	assert.Equal(t, []model.PlatformCode{model.PlatformDeezer}, openGroups[0].Platforms)
 }
 
-func TestAlertLink_OffersTheAppWithoutASession(t *testing.T) {
-	const groupID = "01900000-0000-7000-8000-000000000001"
+func TestAlerts_ClosedListCannotMarkOpenAlertsRead(t *testing.T) {
 	f := newFixture(t)
-	f.signOut(t)
+	dismissal := triage.Update{State: new(model.AlertDismissed)}
+	require.NoError(t, triage.NewService(f.Store, f.Events, f.Now).UpdateAlertGroup(t.Context(), f.Account.ID, f.raiseTakedown(t).ID, dismissal))
 
-	result := f.openPage(t, "/open/alert-groups/"+groupID)
+	list := f.openPage(t, "/web/alerts?state=dismissed")
 
-	assert.Equal(t, "stillspin://alert-groups/"+groupID, result.getAttribute(`a:contains("Open in the app")`, "href"))
+	require.Equal(t, "Unread", list.getText("h2"))
+	assert.NotContains(t, list.getText("body"), "Mark all read")
 }

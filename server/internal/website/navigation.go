@@ -41,6 +41,10 @@ func getReleasesPath(artistID string) string {
 	return getArtistPath(artistID) + "/releases"
 }
 
+func getReleasePath(releaseID string) string {
+	return "/web/releases/" + releaseID
+}
+
 func getImportPath(importID string) string {
 	return "/web/imports/" + importID
 }

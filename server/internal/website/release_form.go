@@ -110,7 +110,7 @@ func newAdditionView(artist model.Artist) releaseFormView {
 }
 
 func newCorrectionView(release model.Release) releaseFormView {
-	return releaseFormView{ArtistID: release.ArtistID, Release: &release, Path: "/web/releases/" + release.ID}
+	return releaseFormView{ArtistID: release.ArtistID, Release: &release, Path: getReleasePath(release.ID)}
 }
 
 func getReleaseValues(release model.Release) url.Values {

@@ -55,7 +55,7 @@ func TestResources_OfAnotherAccountAreNotFound(t *testing.T) {
 
 	for _, path := range paths {
 		assert.Equal(t, http.StatusNotFound, f.openPage(t, path).status, path)
-		assert.Equal(t, http.StatusNotFound, f.postValues(t, path, url.Values{"action": {"resolved"}}).status, path)
+		assert.Equal(t, http.StatusNotFound, f.postValues(t, path, url.Values{"action": {"resolved"}, "detectedUntil": {"2027-01-09T00:00:00Z"}}).status, path)
 	}
 }
 

@@ -88,6 +88,7 @@ func (s *server) addPublicRoutes(routes gin.IRoutes) {
 	routes.POST("/web/unsubscribe", s.handle(s.submitUnsubscribe))
 	routes.GET("/web/catalog-template", downloadCatalogTemplate)
 	routes.GET("/open/alert-groups/:groupID", s.handle(s.loadSession), s.handle(s.openAlertLink))
+	routes.GET("/open/releases/:releaseID", s.handle(s.loadSession), s.handle(s.openReleaseLink))
 }
 
 func (s *server) addAccountRoutes(signedIn *gin.RouterGroup) {

@@ -54,6 +54,7 @@
   <fieldset class="actions" {{if .IsReadOnly}}disabled{{end}}>
     <a class="button button-filled" href="stillspin://alert-groups/{{$group.ID}}">{{template "icon" "cellphone"}}Open in the app</a>
     {{if eq $group.State "open"}}
+    <input type="hidden" name="detectedUntil" value="{{.Data.DetectedUntil}}">
     <button class="button" name="action" value="resolved">Mark resolved</button>
     <button class="button button-quiet" name="action" value="dismissed">Dismiss</button>
     {{if eq $group.Kind "foreign_release"}}

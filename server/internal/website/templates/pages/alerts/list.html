@@ -5,7 +5,7 @@
   <div>
     <div class="spread">
       <h1>Alerts</h1>
-      {{if .Data.UnreadRows}}
+      {{if and .Data.UnreadRows (eq .Data.State "open")}}
       <form method="post" action="/web/alerts/read">
         <input type="hidden" name="artist" value="{{.Data.ArtistID}}">
         <input type="hidden" name="detectedUntil" value="{{.Data.LoadedAt}}">
