@@ -47,6 +47,17 @@ func TestGetReport_ProblemIsPresentWhileAnyListingIsMissing(t *testing.T) {
 	assert.Equal(t, model.ProblemPresent, f.createReport(object{"platforms": []string{"spotify", "deezer"}}).ProblemState)
 }
 
+func TestGetReport_ProblemWithoutAlertEndsWhenListingReturns(t *testing.T) {
+	f := newFixture(t)
+	f.detectScenario(fakeplatform.ScenarioTakedown, model.PlatformDeezer)
+	report := f.createSentReport()
+
+	f.applyScenario(fakeplatform.ScenarioRestore, model.PlatformDeezer)
+	f.runCheck()
+
+	assert.Equal(t, model.ProblemEnded, f.getProblemState(report.ID))
+}
+
 func TestGetReport_DismissingDetailChangeDoesNotEndProblem(t *testing.T) {
 	f := newFixture(t)
 	f.detectScenario(fakeplatform.ScenarioTitleChange, model.PlatformDeezer)
@@ -65,6 +76,7 @@ func TestGetReport_ProblemIsUnknownWhereChecksCannotSeeIt(t *testing.T) {
 		arrange func(*fixture)
 	}{
 		"copy":                {model.ReportCopy, func(*fixture) {}},
+		"never seen missing":  {model.ReportMissingRelease, func(*fixture) {}},
 		"no linked alert":     {model.ReportWrongDetails, func(*fixture) {}},
 		"platform turned off": {model.ReportMissingRelease, func(f *fixture) { f.turnDeezerOff() }},
 		"stale listing":       {model.ReportMissingRelease, func(f *fixture) { f.advanceClock(26 * time.Hour) }},

@@ -12,10 +12,11 @@ import (
 
 // checkResults holds the listings and alert causes that a set of reports refers to.
 type checkResults struct {
-	artist          model.Artist
-	releasesByID    map[string]model.Release
-	causesByGroupID map[string][]store.AlertCause
-	now             time.Time
+	artist              model.Artist
+	releasesByID        map[string]model.Release
+	causesByGroupID     map[string][]store.AlertCause
+	arrivalsByReleaseID map[string][]store.ListingArrival
+	now                 time.Time
 }
 
 func (results checkResults) getProblemState(report model.Report) model.ProblemState {
@@ -24,7 +25,7 @@ func (results checkResults) getProblemState(report model.Report) model.ProblemSt
 		// A copy is under another artist's name, where no check looks.
 		return model.ProblemUnknown
 	case model.ReportMissingRelease:
-		return combineProblemStates(results.listListingProblems(report))
+		return results.getMissingReleaseProblem(report)
 	default:
 		return combineProblemStates(results.listAlertProblems(report))
 	}
@@ -40,6 +41,27 @@ func combineProblemStates(states []model.ProblemState) model.ProblemState {
 	default:
 		return model.ProblemEnded
 	}
+}
+
+func (results checkResults) getMissingReleaseProblem(report model.Report) model.ProblemState {
+	state := combineProblemStates(results.listListingProblems(report))
+	// A user can report a listing that checks have always found, so a live listing alone shows no fix.
+	if state == model.ProblemEnded && !results.hasObservedRecovery(report) {
+		return model.ProblemUnknown
+	}
+	return state
+}
+
+func (results checkResults) hasObservedRecovery(report model.Report) bool {
+	reportedAt := lo.FromPtrOr(report.SentAt, report.UpdatedAt)
+	for _, releaseID := range report.ReleaseIDs {
+		for _, arrival := range results.arrivalsByReleaseID[releaseID] {
+			if slices.Contains(report.Platforms, arrival.Platform) && arrival.OccurredAt.After(reportedAt) {
+				return true
+			}
+		}
+	}
+	return slices.Contains(results.listAlertProblems(report), model.ProblemEnded)
 }
 
 func (results checkResults) listListingProblems(report model.Report) []model.ProblemState {

@@ -46,8 +46,12 @@ func (s *Service) List(ctx context.Context, accountID, artistID string, request 
 }
 
 func (s *Service) summarizeReports(ctx context.Context, artist model.Artist, reports []model.Report) ([]Summary, error) {
-	releaseIDs := lo.FlatMap(reports, func(report model.Report, _ int) []string { return report.ReleaseIDs })
-	releases, err := s.store.ListReleaseStatesByID(ctx, artist.ID, lo.Uniq(releaseIDs))
+	releaseIDs := lo.Uniq(lo.FlatMap(reports, func(report model.Report, _ int) []string { return report.ReleaseIDs }))
+	releases, err := s.store.ListReleaseStatesByID(ctx, artist.ID, releaseIDs)
+	if err != nil {
+		return nil, err
+	}
+	arrivals, err := s.store.ListListingArrivals(ctx, releaseIDs)
 	if err != nil {
 		return nil, err
 	}
@@ -60,10 +64,11 @@ func (s *Service) summarizeReports(ctx context.Context, artist model.Artist, rep
 	}
 
 	results := checkResults{
-		artist:          artist,
-		releasesByID:    lo.KeyBy(releases, func(release model.Release) string { return release.ID }),
-		causesByGroupID: lo.GroupBy(causes, func(cause store.AlertCause) string { return cause.GroupID }),
-		now:             s.now(),
+		artist:              artist,
+		releasesByID:        lo.KeyBy(releases, func(release model.Release) string { return release.ID }),
+		causesByGroupID:     lo.GroupBy(causes, func(cause store.AlertCause) string { return cause.GroupID }),
+		arrivalsByReleaseID: lo.GroupBy(arrivals, func(arrival store.ListingArrival) string { return arrival.ReleaseID }),
+		now:                 s.now(),
 	}
 	return lo.Map(reports, func(report model.Report, _ int) Summary {
 		return Summary{
