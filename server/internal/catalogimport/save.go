@@ -22,7 +22,17 @@ func (service *Service) prepareItems(ctx context.Context, artist model.Artist, i
 		items[index].CoverKey = service.copyCover(ctx, artist.AccountID, item.CoverURL)
 		items[index].IsPending = false
 	})
-	return service.deps.Store.UpdateImportItems(ctx, items)
+	if err := service.deps.Store.UpdateImportItems(ctx, items); err != nil {
+		// No row has the keys, so the next attempt copies the covers again.
+		service.deleteUnusedCovers(context.WithoutCancel(ctx), items)
+		return err
+	}
+	return nil
+}
+
+// deleteUnusedCovers relies on an item losing its CoverKey when a release takes the cover.
+func (service *Service) deleteUnusedCovers(ctx context.Context, items []model.ImportItem) {
+	service.deps.Catalog.DeleteCovers(ctx, lo.Map(items, func(item model.ImportItem, _ int) string { return item.CoverKey }))
 }
 
 // copyCover returns "" on failure: the release is monitored without a cover, and a later import adds it.
@@ -40,13 +50,11 @@ func (service *Service) copyCover(ctx context.Context, accountID, coverURL strin
 // saveSelection writes all selected releases in one transaction, because a check
 // of a partial catalog would raise wrong-credit alerts for the rest.
 func (service *Service) saveSelection(ctx context.Context, artist model.Artist, catalogImport model.CatalogImport) error {
-	var unusedCoverKeys []string
-	err := service.deps.Catalog.ChangeCatalog(ctx, artist, func(tx *store.Store) error {
-		items, err := service.saveItems(ctx, tx, catalogImport)
-		if err != nil {
+	var items []model.ImportItem
+	err := service.deps.Catalog.ChangeCatalog(ctx, artist, func(tx *store.Store) (err error) {
+		if items, err = service.saveItems(ctx, tx, catalogImport); err != nil {
 			return err
 		}
-		unusedCoverKeys = lo.Map(items, func(item model.ImportItem, _ int) string { return item.CoverKey })
 		if !catalogImport.IsProfileSelected {
 			return nil
 		}
@@ -55,7 +63,7 @@ func (service *Service) saveSelection(ctx context.Context, artist model.Artist, 
 	if err != nil {
 		return err
 	}
-	service.deps.Catalog.DeleteCovers(ctx, unusedCoverKeys)
+	service.deleteUnusedCovers(ctx, items)
 	return nil
 }
 

@@ -83,9 +83,7 @@ func (service *Service) processClaim(ctx context.Context, claimed model.CatalogI
 // runStep advances catalogImport by one unit of work. Every step can be repeated.
 func (service *Service) runStep(ctx context.Context, catalogImport *model.CatalogImport) error {
 	if catalogImport.AttemptCount > maxAttemptCount {
-		catalogImport.State = model.ImportFailed
-		catalogImport.Problem = "Something went wrong on our side. Trying again won't create duplicates."
-		return nil
+		return service.failImport(ctx, catalogImport)
 	}
 	artist, err := service.deps.Store.GetImportArtist(ctx, *catalogImport)
 	if err != nil {
@@ -111,4 +109,15 @@ func (service *Service) runStep(ctx context.Context, catalogImport *model.Catalo
 		catalogImport.State = model.ImportPreview
 		return nil
 	}
+}
+
+func (service *Service) failImport(ctx context.Context, catalogImport *model.CatalogImport) error {
+	items, err := service.deps.Store.ListImportItems(ctx, catalogImport.ID)
+	if err != nil {
+		return err
+	}
+	service.deleteUnusedCovers(ctx, items)
+	catalogImport.State = model.ImportFailed
+	catalogImport.Problem = "Something went wrong on our side. Trying again won't create duplicates."
+	return nil
 }

@@ -53,12 +53,33 @@ func TestProcessDueImports_FailsImportAfterFiveAbandonedAttempts(t *testing.T) {
 	f := newFixture(t)
 	importID := lo.Must(f.service.StartUPCListImport(t.Context(), f.Artist, unpublishedUPC))
 
-	for range 5 {
-		f.claimImport(t)
-		f.AdvanceClock(leaseDuration)
-	}
+	f.abandonAttempts(t, 5)
 
 	assert.Equal(t, model.ImportFailed, f.processImport(t, importID).State)
+}
+
+func TestProcessDueImports_DeletesCoversOfFailedImport(t *testing.T) {
+	f := newFixture(t)
+	catalogImport := f.lookUpUPC(t, f.PublishRelease(1, 1).UPC)
+	require.NoError(t, f.service.Confirm(t.Context(), catalogImport, f.selectAll(t, catalogImport, ItemInput{})))
+	require.NoError(t, f.service.processClaim(t.Context(), f.claimImport(t)))
+	require.Len(t, f.Storage.ListKeys(), 1)
+	f.abandonAttempts(t, 5)
+
+	require.Equal(t, model.ImportFailed, f.processImport(t, catalogImport.ID).State)
+
+	assert.Empty(t, f.Storage.ListKeys())
+}
+
+func TestPrepareItems_DeletesCoversWhoseKeysWereNotStored(t *testing.T) {
+	f := newFixture(t)
+	catalogImport := f.lookUpUPC(t, f.PublishRelease(1, 1).UPC)
+	items := lo.Must(f.Store.ListImportItems(t.Context(), catalogImport.ID))
+	require.NoError(t, f.Catalog.RemoveArtist(t.Context(), f.Artist))
+
+	require.Error(t, f.service.prepareItems(t.Context(), f.Artist, items))
+
+	assert.Empty(t, f.Storage.ListKeys())
 }
 
 func TestPruneImports_DeletesImportsOlderThanSevenDays(t *testing.T) {
@@ -82,4 +103,12 @@ func (f fixture) claimImport(t *testing.T) model.CatalogImport {
 	require.NoError(t, err)
 	require.NotNil(t, claimed)
 	return *claimed
+}
+
+func (f fixture) abandonAttempts(t *testing.T, attemptCount int) {
+	t.Helper()
+	for range attemptCount {
+		f.claimImport(t)
+		f.AdvanceClock(leaseDuration)
+	}
 }

@@ -78,6 +78,16 @@ func TestRegisterRoutes_ServesCacheableCover(t *testing.T) {
 	assert.Equal(t, "public, max-age=31536000, immutable", response.Header().Get("Cache-Control"))
 }
 
+func TestRegisterRoutes_SendsEachCoversOwnLength(t *testing.T) {
+	smallBucket, _ := coverstest.NewBucket(t, coverstest.ServeContent(coverstest.PNG))
+	largeBucket, _ := coverstest.NewBucket(t, coverstest.ServeContent(coverstest.PNG+"data"))
+	getCover(t, smallBucket, copyCover(t, smallBucket, accountID))
+
+	response := getCover(t, largeBucket, copyCover(t, largeBucket, accountID))
+
+	assert.Equal(t, "12", response.Header().Get("Content-Length"))
+}
+
 func TestRegisterRoutes_DeletedCoverIsNotFound(t *testing.T) {
 	bucket, _ := coverstest.NewBucket(t, coverstest.ServeContent(coverstest.PNG))
 	key := copyCover(t, bucket, accountID)
