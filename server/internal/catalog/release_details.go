@@ -63,7 +63,10 @@ func BuildTracks(release model.Release, recordings []model.Recording) []model.Tr
 		tracks[index] = model.Track{ID: model.NewID(), ReleaseID: release.ID, Title: recording.Title, ISRC: recording.ISRC, Position: index + 1}
 		matchIndex := slices.IndexFunc(unmatchedTracks, func(track model.Track) bool { return track.ISRC != "" && track.ISRC == recording.ISRC })
 		if matchIndex < 0 {
-			matchIndex = slices.IndexFunc(unmatchedTracks, func(track model.Track) bool { return track.Title == recording.Title })
+			// An album can have two tracks named "Interlude", so a track that matches by ISRC cannot match by title.
+			matchIndex = slices.IndexFunc(unmatchedTracks, func(track model.Track) bool {
+				return track.Title == recording.Title && !containsISRC(recordings, track.ISRC)
+			})
 		}
 		if matchIndex >= 0 {
 			tracks[index].ID = unmatchedTracks[matchIndex].ID
@@ -71,4 +74,8 @@ func BuildTracks(release model.Release, recordings []model.Recording) []model.Tr
 		}
 	}
 	return tracks
+}
+
+func containsISRC(recordings []model.Recording, isrc model.ISRC) bool {
+	return isrc != "" && slices.ContainsFunc(recordings, func(recording model.Recording) bool { return recording.ISRC == isrc })
 }
