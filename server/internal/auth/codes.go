@@ -60,11 +60,10 @@ func (s *Service) RequestCode(ctx context.Context, flow Flow, emailText, clientI
 }
 
 func (s *Service) sendCode(ctx context.Context, email string) error {
-	number, err := rand.Int(rand.Reader, big.NewInt(codeValueCount))
+	code, err := generateCode()
 	if err != nil {
-		return fmt.Errorf("generate sign-in code: %w", err)
+		return err
 	}
-	code := fmt.Sprintf("%06d", number)
 	stored := model.SignInCode{Email: email, CodeHash: s.hashCode(email, code), ExpiresAt: s.now().Add(codeLifetime)}
 	if err := s.store.ReplaceSignInCode(ctx, stored); err != nil {
 		return err
@@ -73,6 +72,14 @@ func (s *Service) sendCode(ctx context.Context, email string) error {
 		return fmt.Errorf("%w: %w", ErrMailUnavailable, err)
 	}
 	return nil
+}
+
+func generateCode() (string, error) {
+	number, err := rand.Int(rand.Reader, big.NewInt(codeValueCount))
+	if err != nil {
+		return "", fmt.Errorf("generate sign-in code: %w", err)
+	}
+	return fmt.Sprintf("%06d", number), nil
 }
 
 // VerifyCode exchanges the address's newest code, once, for a session.

@@ -59,6 +59,15 @@ func TestVerifyCode_AcceptsCodeOnce(t *testing.T) {
 	assert.ErrorIs(t, f.verifyCode(code), auth.ErrCodeExpired)
 }
 
+func TestVerifyCode_AcceptsCodeForTenMinutes(t *testing.T) {
+	f := newFixture(t)
+	code := f.requestCode(auth.FlowApp, email)
+
+	f.advanceClock(10*time.Minute - time.Second)
+
+	assert.NoError(t, f.verifyCode(code))
+}
+
 func TestVerifyCode_RefusesCodeAfterTenMinutes(t *testing.T) {
 	f := newFixture(t)
 	code := f.requestCode(auth.FlowApp, email)
@@ -134,4 +143,13 @@ func TestVerifyCode_SignUpSignsExistingAccountIn(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, f.account.ID, grant.AccountID)
+}
+
+func TestVerifyCode_AppCreatesNoAccountFromSignUpCode(t *testing.T) {
+	f := newFixture(t)
+	code := f.requestCode(auth.FlowSignUp, "new@example.test")
+
+	_, err := f.service.VerifyCode(t.Context(), auth.FlowApp, "new@example.test", code)
+
+	assert.ErrorIs(t, err, auth.ErrAccountNotFound)
 }

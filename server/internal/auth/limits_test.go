@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"stillspin.app/server/internal/auth"
+	"stillspin.app/server/internal/store/storetest"
 )
 
 func TestVerifyCode_CountsDownRemainingAttempts(t *testing.T) {
@@ -57,6 +58,37 @@ func TestVerifyCode_ResendKeepsLock(t *testing.T) {
 	code := f.requestCode(auth.FlowApp, email)
 
 	assert.ErrorAs(t, f.verifyCode(code), new(*auth.TooManyAttemptsError))
+}
+
+func TestVerifyCode_ResendKeepsFailureCount(t *testing.T) {
+	f := newFixture(t)
+	f.requestCode(auth.FlowApp, email)
+	f.enterWrongCodes(3)
+
+	f.requestCode(auth.FlowApp, email)
+
+	assert.Equal(t, &auth.WrongCodeError{RemainingAttemptCount: 1}, f.verifyCode(wrongCode))
+}
+
+func TestVerifyCode_AllowsFiveMoreAttemptsAfterLock(t *testing.T) {
+	f := newFixture(t)
+	f.requestCode(auth.FlowApp, email)
+	f.enterWrongCodes(5)
+
+	f.advanceClock(60 * time.Second)
+
+	assert.Equal(t, &auth.WrongCodeError{RemainingAttemptCount: 4}, f.verifyCode(wrongCode))
+}
+
+func TestVerifyCode_TwentiethFailureReportsDailyLimit(t *testing.T) {
+	f := newFixture(t)
+	f.requestCode(auth.FlowApp, email)
+	f.enterWrongCodes(1)
+	storetest.ExecuteSQL(t, f.databaseURL, "UPDATE rate_limit_windows SET hit_count = 19 WHERE key LIKE 'code_failures:%'")
+
+	err := f.verifyCode(wrongCode)
+
+	assert.Equal(t, &auth.WrongCodeError{RemainingAttemptCount: 0, NextAllowedAt: new(startTime.Add(day))}, err)
 }
 
 func (f *fixture) exhaustDailyFailures() {
@@ -128,6 +160,30 @@ func TestRequestCode_AddressLimitEndsWithItsWindow(t *testing.T) {
 	f.advanceClock(15 * time.Minute)
 
 	assert.NoError(t, f.service.RequestCode(t.Context(), auth.FlowApp, email, clientIP))
+}
+
+func TestRequestCode_LimitsAddressInLaterWindow(t *testing.T) {
+	f := newFixture(t)
+	f.requestCode(auth.FlowApp, email)
+	f.advanceClock(15 * time.Minute)
+	for range 10 {
+		f.requestCode(auth.FlowApp, email)
+	}
+
+	err := f.service.RequestCode(t.Context(), auth.FlowApp, email, clientIP)
+
+	assert.ErrorAs(t, err, new(*auth.TooManyRequestsError))
+}
+
+func TestBeginPasskeySignIn_LimitsClient(t *testing.T) {
+	f := newFixture(t)
+	for range 50 {
+		lo.Must(f.service.BeginPasskeySignIn(t.Context(), clientIP))
+	}
+
+	_, err := f.service.BeginPasskeySignIn(t.Context(), clientIP)
+
+	assert.ErrorAs(t, err, new(*auth.TooManyRequestsError))
 }
 
 func TestRequestCode_LimitsClientNetworkAcrossAddresses(t *testing.T) {

@@ -10,6 +10,7 @@ import (
 
 	"stillspin.app/server/internal/auth"
 	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/store/storetest"
 )
 
 func (f *fixture) createWebLinkToken() (appSession model.Session, token string) {
@@ -21,6 +22,24 @@ func (f *fixture) createWebLinkToken() (appSession model.Session, token string) 
 	linkURL, err := url.Parse(link)
 	require.NoError(f.t, err)
 	return appSession, linkURL.Query().Get("token")
+}
+
+func TestCreateWebLink_StoresHashOfToken(t *testing.T) {
+	f := newFixture(t)
+
+	_, token := f.createWebLinkToken()
+
+	assert.Equal(t, 1, storetest.CountRows(t, f.databaseURL, "web_links WHERE token_hash = sha256($1)", []byte(token)))
+}
+
+func TestCreateWebLink_RefusesOtherAccountsArtist(t *testing.T) {
+	f := newFixture(t)
+	otherAccount := storetest.CreateAccount(t, f.database, "other@example.test")
+	artist := storetest.CreateArtist(t, f.database, otherAccount.ID, "Static Orchard")
+
+	_, err := f.service.CreateWebLink(t.Context(), storetest.CreateSession(t, f.database, f.account.ID), model.WebPageImport, artist.ID)
+
+	assert.ErrorIs(t, err, model.ErrNotFound)
 }
 
 func TestRedeemWebLink_OpensWebsiteSession(t *testing.T) {
