@@ -10,8 +10,8 @@ import (
 	"stillspin.app/server/internal/store"
 )
 
-// RequestDeletion records the request, revokes every token and replaces unsent mail
-// with a confirmation, in one transaction. Checks skip an account with a recorded
+// RequestDeletion records the request, revokes every token and queues a confirmation,
+// in one transaction. Checks and other notifications skip an account with a recorded
 // request. Repeating the request does not postpone the purge.
 func (s *Service) RequestDeletion(ctx context.Context, accountID string) error {
 	err := s.changeAccount(ctx, accountID, func(tx *store.Store, account model.Account) error {
