@@ -780,7 +780,17 @@ components:
       pattern: '^[A-Z]{2}$'
     PlatformCode:
       type: string
-      enum: [spotify, apple_music, youtube_music, amazon_music, deezer, tidal, soundcloud, pandora]
+      enum:
+        [
+          spotify,
+          apple_music,
+          youtube_music,
+          amazon_music,
+          deezer,
+          tidal,
+          soundcloud,
+          pandora,
+        ]
       x-go-type: model.PlatformCode
 
     ErrorCode:
@@ -922,7 +932,8 @@ components:
           items: { $ref: '#/components/schemas/Artist' }
     WebPage:
       type: string
-      enum: [setup, plan, artists, distributor, profiles, import, releases, alerts]
+      enum:
+        [setup, plan, artists, distributor, profiles, import, releases, alerts]
       x-go-type: model.WebPage
     WebLinkRequest:
       type: object
@@ -977,11 +988,32 @@ components:
     Artist:
       type: object
       description: The alert counts are of alert groups on monitored platforms, as the Alerts tab lists them.
-      required: [id, name, market, monitoringOn, monitoredPlatforms, status, isChecking, isCheckOverdue, hasCheckFailed, releaseCount, openAlertCount, openTakedownCount, unreadAlertCount, openReportCount, activeMoveCount]
+      required:
+        [
+          id,
+          name,
+          market,
+          monitoringOn,
+          monitoredPlatforms,
+          status,
+          isChecking,
+          isCheckOverdue,
+          hasCheckFailed,
+          releaseCount,
+          openAlertCount,
+          openTakedownCount,
+          unreadAlertCount,
+          openReportCount,
+          activeMoveCount,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         name: { type: string }
-        coverUrl: { type: string, description: The cover of the newest release that has one. }
+        coverUrl:
+          {
+            type: string,
+            description: The cover of the newest release that has one.,
+          }
         distributorId: { type: string }
         market: { $ref: '#/components/schemas/Market' }
         monitoringOn: { type: boolean }
@@ -1019,13 +1051,39 @@ components:
           items: { $ref: '#/components/schemas/PlatformCode' }
     UnknownReason:
       type: string
-      enum: [not_configured, not_checked_yet, confirming, credentials_rejected, rate_limited, quota_exhausted, timeout, unavailable, invalid_response, unverifiable, profile_required, market_unsupported, platform_incident, deferred, overdue]
+      enum:
+        [
+          not_configured,
+          not_checked_yet,
+          confirming,
+          credentials_rejected,
+          rate_limited,
+          quota_exhausted,
+          timeout,
+          unavailable,
+          invalid_response,
+          unverifiable,
+          profile_required,
+          market_unsupported,
+          platform_incident,
+          deferred,
+          overdue,
+        ]
       x-go-type: model.UnknownReason
     Overview:
       type: object
-      required: [releaseCount, liveEverywhereCount, missingSomewhereCount, takenDownCount, upcomingCount, platforms]
+      required:
+        [
+          releaseCount,
+          liveEverywhereCount,
+          missingSomewhereCount,
+          takenDownCount,
+          upcomingCount,
+          platforms,
+        ]
       properties:
-        releaseCount: { type: integer, description: Includes upcoming releases. }
+        releaseCount:
+          { type: integer, description: Includes upcoming releases. }
         liveEverywhereCount: { type: integer }
         missingSomewhereCount: { type: integer }
         takenDownCount:
@@ -1038,7 +1096,8 @@ components:
     PlatformOverview:
       type: object
       description: '`unknownReason` is present when any listing lacks a current, conclusive result. `status` is then grey instead of green.'
-      required: [platform, status, liveCount, missingCount, unknownCount, hasProfile]
+      required:
+        [platform, status, liveCount, missingCount, unknownCount, hasProfile]
       properties:
         platform: { $ref: '#/components/schemas/PlatformCode' }
         status: { $ref: '#/components/schemas/ArtistStatus' }
@@ -1081,7 +1140,20 @@ components:
         unplayableTrackCount: { type: integer, minimum: 1 }
     Release:
       type: object
-      required: [id, artistId, title, type, upc, originalDate, isUpcoming, liveCount, monitoredCount, coverage, recordings]
+      required:
+        [
+          id,
+          artistId,
+          title,
+          type,
+          upc,
+          originalDate,
+          isUpcoming,
+          liveCount,
+          monitoredCount,
+          coverage,
+          recordings,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         artistId: { $ref: '#/components/schemas/Uuid' }
@@ -1089,7 +1161,8 @@ components:
         type: { $ref: '#/components/schemas/ReleaseType' }
         upc: { $ref: '#/components/schemas/Upc' }
         originalDate: { $ref: '#/components/schemas/ReleaseDate' }
-        coverUrl: { type: string, description: A path relative to the API address. }
+        coverUrl:
+          { type: string, description: A path relative to the API address. }
         distributorId: { type: string }
         isUpcoming: { type: boolean }
         liveCount: { type: integer, description: Live and changed listings. }
@@ -1171,7 +1244,18 @@ components:
         isNotDelivered: { type: boolean }
     ListingEventType:
       type: string
-      enum: [first_seen, changed, change_reverted, missing, blocked, back, track_unplayable, track_back, moved]
+      enum:
+        [
+          first_seen,
+          changed,
+          change_reverted,
+          missing,
+          blocked,
+          back,
+          track_unplayable,
+          track_back,
+          moved,
+        ]
       x-go-type: model.ListingEventType
     ListingEvent:
       type: object
@@ -1236,7 +1320,17 @@ components:
     AlertKind:
       type: string
       description: The rule that raised the alert. The first four are takedowns and the next two wrong credits.
-      enum: [release_removed, market_blocked, track_unplayable, release_no_show, foreign_release, misfiled_release, details_changed, move_mismatch]
+      enum:
+        [
+          release_removed,
+          market_blocked,
+          track_unplayable,
+          release_no_show,
+          foreign_release,
+          misfiled_release,
+          details_changed,
+          move_mismatch,
+        ]
       x-go-type: model.AlertKind
     AlertSeverity:
       type: string
@@ -1289,7 +1383,21 @@ components:
           description: The platform's retention rule removed the details.
     Alert:
       type: object
-      required: [id, groupId, artistId, type, kind, severity, state, platform, title, summary, detectedAt, evidence]
+      required:
+        [
+          id,
+          groupId,
+          artistId,
+          type,
+          kind,
+          severity,
+          state,
+          platform,
+          title,
+          summary,
+          detectedAt,
+          evidence,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         groupId: { $ref: '#/components/schemas/Uuid' }
@@ -1330,7 +1438,24 @@ components:
       description: |
         Alerts with one cause. A single alert is a group of one. While any alert is
         open, the counts and text describe the open ones.
-      required: [id, artistId, type, kind, severity, state, title, summary, advice, likelyCause, alertCount, releaseCount, platforms, detectedAt, firstAlert]
+      required:
+        [
+          id,
+          artistId,
+          type,
+          kind,
+          severity,
+          state,
+          title,
+          summary,
+          advice,
+          likelyCause,
+          alertCount,
+          releaseCount,
+          platforms,
+          detectedAt,
+          firstAlert,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         artistId: { $ref: '#/components/schemas/Uuid' }
@@ -1340,7 +1465,8 @@ components:
         state: { $ref: '#/components/schemas/AlertState' }
         title: { type: string }
         summary: { type: string }
-        advice: { type: string, description: The next step in the user's words. }
+        advice:
+          { type: string, description: The next step in the user's words. }
         likelyCause: { $ref: '#/components/schemas/LikelyCause' }
         alertCount: { type: integer }
         releaseCount: { type: integer }
@@ -1378,7 +1504,7 @@ components:
         readAt:
           type: string
           format: date-time
-          description: The newest value wins. A future time is clamped to the server's.
+          description: The newest value wins. A future time is clamped to the server's. On a group, the update leaves out alerts detected after it.
     BulkReadMark:
       type: object
       required: [readAt, detectedUntil]
@@ -1394,7 +1520,11 @@ components:
       type: object
       required: [id, name]
       properties:
-        id: { type: string, description: 'A slug such as `distrokid` or `other`.' }
+        id:
+          {
+            type: string,
+            description: 'A slug such as `distrokid` or `other`.',
+          }
         name: { type: string }
         supportEmail: { type: string }
         supportUrl: { type: string }
@@ -1420,10 +1550,12 @@ components:
         url: { type: string }
     Platform:
       type: object
-      required: [code, isEnabled, dashboard, copyrightChannel, wrongProfileChannel]
+      required:
+        [code, isEnabled, dashboard, copyrightChannel, wrongProfileChannel]
       properties:
         code: { $ref: '#/components/schemas/PlatformCode' }
-        isEnabled: { type: boolean, description: The operator has configured it. }
+        isEnabled:
+          { type: boolean, description: The operator has configured it. }
         dashboard: { $ref: '#/components/schemas/DashboardLink' }
         copyrightChannel: { $ref: '#/components/schemas/ReportChannel' }
         wrongProfileChannel: { $ref: '#/components/schemas/ReportChannel' }
@@ -1457,7 +1589,6 @@ components:
       properties:
         distributorAccount: { type: string, maxLength: 320 }
         hasNotRequestedTakedown: { type: boolean }
-        isBlockedInMarket: { type: boolean }
         recordings:
           type: array
           items: { $ref: '#/components/schemas/Recording' }
@@ -1516,7 +1647,24 @@ components:
     Report:
       type: object
       description: '`releaseId`, `releaseTitle` and `coverUrl` describe the first of `releaseIds`.'
-      required: [id, artistId, kind, releaseIds, platforms, step, state, facts, deliveryMethod, recipient, subject, body, isBodyEdited, problemState, updatedAt]
+      required:
+        [
+          id,
+          artistId,
+          kind,
+          releaseIds,
+          platforms,
+          step,
+          state,
+          facts,
+          deliveryMethod,
+          recipient,
+          subject,
+          body,
+          isBodyEdited,
+          problemState,
+          updatedAt,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         artistId: { $ref: '#/components/schemas/Uuid' }
@@ -1592,7 +1740,15 @@ components:
         ISRCs; a platform is waiting or found; in a distributor switch, the old
         version is already gone everywhere; both versions have been live for less
         than five days; otherwise ready.
-      enum: [mismatch, isrc_warning, waiting, old_version_removed, overlapping, ready]
+      enum:
+        [
+          mismatch,
+          isrc_warning,
+          waiting,
+          old_version_removed,
+          overlapping,
+          ready,
+        ]
       x-go-type: model.MoveVerdict
     UnverifiedReason:
       type: string
@@ -1601,7 +1757,16 @@ components:
       x-go-type: model.UnverifiedReason
     MovePlatform:
       type: object
-      required: [platform, state, differences, hasIsrcWarning, isDateUnverifiable, isConfirmedByUser, isOldVersionLive]
+      required:
+        [
+          platform,
+          state,
+          differences,
+          hasIsrcWarning,
+          isDateUnverifiable,
+          isConfirmedByUser,
+          isOldVersionLive,
+        ]
       properties:
         platform: { $ref: '#/components/schemas/PlatformCode' }
         state: { $ref: '#/components/schemas/MovePlatformState' }
@@ -1621,7 +1786,22 @@ components:
         foundAt: { type: string, format: date-time }
     Move:
       type: object
-      required: [id, artistId, releaseId, reason, newDistributorId, expectedDate, state, verdict, isOverdue, kit, perPlatform, platforms, createdAt]
+      required:
+        [
+          id,
+          artistId,
+          releaseId,
+          reason,
+          newDistributorId,
+          expectedDate,
+          state,
+          verdict,
+          isOverdue,
+          kit,
+          perPlatform,
+          platforms,
+          createdAt,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         artistId: { $ref: '#/components/schemas/Uuid' }
@@ -1642,7 +1822,8 @@ components:
         perPlatform:
           type: object
           description: The state of each entry of `platforms`, by platform code.
-          additionalProperties: { $ref: '#/components/schemas/MovePlatformState' }
+          additionalProperties:
+            { $ref: '#/components/schemas/MovePlatformState' }
         platforms:
           type: array
           items: { $ref: '#/components/schemas/MovePlatform' }
