@@ -31,7 +31,7 @@ function restrictImports(files, directories, packages = NATIVE_ONLY_PACKAGES) {
 }
 
 module.exports = [
-  { ignores: ['android', 'ios', 'out', 'server', '**/*.gen.ts'] },
+  { ignores: ['android', 'ios', 'out', '**/*.gen.ts'] },
   ...reactNativeConfig,
   {
     rules: {
@@ -51,6 +51,11 @@ module.exports = [
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+  {
+    // The website's and the dev console's scripts run in a browser.
+    files: ['server/**/*.js'],
+    languageOptions: { globals: { Option: 'readonly' } },
   },
   restrictImports(
     ['App.tsx', 'components/**', 'navigation/**'],
