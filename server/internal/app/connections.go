@@ -36,7 +36,7 @@ func openStore(settings config.Database, log *slog.Logger) (*store.Store, error)
 // DescribeDatabaseFailure returns a one-line error, although pgx reports each connection attempt on its own line.
 func DescribeDatabaseFailure(cause error) error {
 	causeLine := strings.Join(strings.Fields(cause.Error()), " ")
-	return fmt.Errorf("cannot reach PostgreSQL: start it, or set DATABASE_URL to its address (%s)", causeLine)
+	return fmt.Errorf("cannot reach PostgreSQL: start it, or set DATABASE_URL to its address, as postgres://USER:PASSWORD@HOST/DATABASE (%s)", causeLine)
 }
 
 func requireCurrentSchema(ctx context.Context, database *store.Store) error {
