@@ -38,6 +38,10 @@ export class FakePushService implements PushService {
     };
   }
 
+  async removeDisplayedMessages(): Promise<void> {
+    this.store.setState({ displayedMessages: [] });
+  }
+
   async displayMessage(message: PushMessage): Promise<void> {
     this.store.setState(({ displayedMessages }) => ({
       displayedMessages: [...displayedMessages, message],

@@ -78,6 +78,7 @@ export interface PushService {
   /** Calls `listener` for each tapped notification, including the one that launched the app. */
   onMessage(listener: (message: PushMessage) => void): Unsubscribe;
   displayMessage(message: PushMessage): Promise<void>;
+  removeDisplayedMessages(): Promise<void>;
 }
 
 export interface PlanService {

@@ -84,6 +84,10 @@ export class NotifeePushService implements PushService {
     });
   }
 
+  removeDisplayedMessages(): Promise<void> {
+    return notifee.cancelDisplayedNotifications();
+  }
+
   private async loadDeviceToken(): Promise<string> {
     const storedToken = await this.storage.getItem(DEVICE_TOKEN_KEY);
     if (storedToken) {

@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
+import { buildPushMessage } from '../../test/fixtures/pushMessages';
 import { buildWorkspace } from '../../test/fixtures/workspace';
 import { queryKeys } from '../cache/queryKeys';
 import { startRuntime, type Runtime } from '../runtime';
@@ -114,6 +115,15 @@ describe('SessionManager', () => {
       expect(await services.keyValueStorage.getAllKeys()).toEqual([]);
     },
   );
+
+  it("removes the account's notifications on a sign-out", async () => {
+    const { push } = await startSessionWithCache();
+    await push.displayMessage(buildPushMessage());
+
+    await runtime.sessionManager.signOut('user');
+
+    expect(push.store.getState().displayedMessages).toEqual([]);
+  });
 
   it('ignores a late 401 to an earlier session', async () => {
     const services = await startSessionWithCache();

@@ -51,6 +51,7 @@ export class SessionManager {
     if (reason !== 'expired') {
       await eraseAccountData(this.services.keyValueStorage);
     }
+    await this.services.push.removeDisplayedMessages();
   }
 
   closeSession(): void {
