@@ -16,5 +16,9 @@ export const browserTokenStorage: TokenStorage = {
   load: async () => JSON.parse(localStorage.getItem(CREDENTIALS_KEY) ?? 'null'),
   save: async credentials =>
     localStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials)),
-  clear: async () => localStorage.removeItem(CREDENTIALS_KEY),
+  clear: async () => {
+    localStorage.removeItem(CREDENTIALS_KEY);
+    // The next session would read the last screen's address as a deep link.
+    window.history.replaceState(null, '', '/');
+  },
 };
