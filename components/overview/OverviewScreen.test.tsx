@@ -248,3 +248,12 @@ describe('a cold start offline after a week', () => {
     ).toBeOnTheScreen();
   });
 });
+
+it('gives no all-clear before the releases have loaded', async () => {
+  services.api.withholdResponse('get', '/artists/{id}/releases');
+
+  await renderApp(services);
+
+  expect(screen.getByText('Monitoring is on')).toBeOnTheScreen();
+  expect(screen.queryByText('All releases are live')).toBeNull();
+});

@@ -17,17 +17,19 @@ export function OverviewScreen(): ReactElement {
   const artist = useCurrentArtist();
   const query = useOverview(artist.id);
   const isOutdated = useIsOverviewOutdated(query);
-  const { data: releases = [] } = useReleases(artist.id);
+  const releasesQuery = useReleases(artist.id);
+  const releases = releasesQuery.data ?? [];
   const overview = query.data;
 
   return (
     <TabScreen query={query}>
       <ScrollContent key={artist.id} isRefreshable>
-        {overview ? (
+        {/* Only the releases show an unplayable track, so an all-clear needs both. */}
+        {overview && releasesQuery.data ? (
           <StatusSummary facts={{ artist, overview, releases, isOutdated }} />
         ) : (
           <QueryStatus
-            query={query}
+            query={overview ? releasesQuery : query}
             subject="this artist's status"
             skeleton={<StatusSummarySkeleton />}
           />
