@@ -2,8 +2,9 @@ package catalogfile
 
 import (
 	"cmp"
-
-	"github.com/samber/lo"
+	"slices"
+	"strings"
+	"sync"
 
 	"stillspin.app/server/internal/model"
 )
@@ -63,14 +64,20 @@ func (builder *catalogBuilder) addToRelease(item entry) {
 	builder.trackCount += len(draft.tracks) - previousTrackCount
 }
 
+// addPending copies the values that it keeps, which would otherwise keep their whole row in memory.
 func (builder *catalogBuilder) addPending(key pendingKey, item entry) {
-	if !builder.pendingKeys[key] {
-		builder.pendingKeys[key] = true
-		builder.pendingEntries = append(builder.pendingEntries, new(item))
+	if builder.pendingKeys[key] {
+		return
 	}
+	builder.pendingKeys[pendingKey{key.isrc, strings.Clone(key.title)}] = true
+	item.releaseTitle, item.trackTitle = strings.Clone(item.releaseTitle), strings.Clone(item.trackTitle)
+	item.artistName, item.problems = strings.Clone(item.artistName), slices.Clone(item.problems)
+	builder.pendingEntries = append(builder.pendingEntries, new(item))
 }
 
 func (builder *catalogBuilder) build() (Catalog, error) {
+	// No row follows, and the catalog needs the memory.
+	builder.pendingKeys = nil
 	catalog := Catalog{Releases: make([]Release, 0, len(builder.releases)), RecordingsWithoutUPC: builder.matchPendingISRCs()}
 	for _, draft := range builder.releases {
 		release, err := draft.build(&builder.problems)
@@ -90,27 +97,33 @@ func (builder *catalogBuilder) build() (Catalog, error) {
 // matchPendingISRCs merges each pending entry into the release that has its ISRC, and
 // returns the recordings that are on no release.
 func (builder *catalogBuilder) matchPendingISRCs() []Recording {
-	releasesByISRC := map[model.ISRC][]*releaseDraft{}
-	for _, draft := range builder.releases {
-		for _, track := range draft.tracks {
-			releasesByISRC[track.ISRC] = append(releasesByISRC[track.ISRC], draft)
-		}
-	}
-	var recordings []Recording
+	recordings := make([]Recording, 0, len(builder.pendingEntries))
+	getReleasesByISRC := sync.OnceValue(builder.indexReleasesByISRC)
+	isRecorded := map[model.ISRC]bool{}
 	for _, item := range builder.pendingEntries {
-		if item.isrc == "" {
+		if item.isrc == "" || isRecorded[item.isrc] {
 			continue
 		}
-		drafts := releasesByISRC[item.isrc]
+		drafts := getReleasesByISRC()[item.isrc]
 		if len(drafts) == 0 {
-			recordings = append(recordings, newRecording(item))
+			recordings, isRecorded[item.isrc] = append(recordings, newRecording(item)), true
 		}
 		// One recording can be on a single and an album, which must not take each other's title or date.
 		if len(drafts) == 1 && len(item.problems) == 0 && drafts[0].acceptsTitle(item.releaseTitle) {
 			drafts[0].merge(*item)
 		}
 	}
-	return lo.UniqBy(recordings, func(recording Recording) model.ISRC { return recording.ISRC })
+	return recordings
+}
+
+func (builder *catalogBuilder) indexReleasesByISRC() map[model.ISRC][]*releaseDraft {
+	releasesByISRC := map[model.ISRC][]*releaseDraft{}
+	for _, draft := range builder.releases {
+		for _, track := range draft.tracks {
+			releasesByISRC[track.ISRC] = append(releasesByISRC[track.ISRC], draft)
+		}
+	}
+	return releasesByISRC
 }
 
 func newRecording(item *entry) Recording {
@@ -124,16 +137,13 @@ func newRecording(item *entry) Recording {
 
 // reportUnidentified adds a problem for each pending title that catalog does not contain.
 func (builder *catalogBuilder) reportUnidentified(catalog Catalog) {
-	if len(builder.pendingEntries) == 0 {
-		return
-	}
-	knownTitles := collectTitles(catalog)
+	getKnownTitles := sync.OnceValue(func() map[string]bool { return collectTitles(catalog) })
 	for _, item := range builder.pendingEntries {
 		title, missingCodes := item.releaseTitle, "UPC"
 		if item.isrc == "" {
 			title, missingCodes = cmp.Or(item.trackTitle, item.releaseTitle), "UPC or ISRC"
 		}
-		if title != "" && len(item.problems) == 0 && !knownTitles[model.NormalizeText(title)] {
+		if title != "" && len(item.problems) == 0 && !getKnownTitles()[model.NormalizeText(title)] {
 			builder.problems.add(item.location,
 				quoteText(title)+" has no "+missingCodes+". Add one from your distributor, or import it by link.")
 		}

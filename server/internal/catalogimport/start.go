@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"iter"
 	"slices"
 	"strings"
 
@@ -79,50 +80,67 @@ func (service *Service) StartFileImport(ctx context.Context, artist model.Artist
 
 func (service *Service) startCatalogImport(ctx context.Context, artist model.Artist, content catalogfile.Catalog, field string) (string, error) {
 	rowErrors := lo.Map(content.Errors, func(rowError catalogfile.RowError, _ int) string { return rowError.Message })
-	ownItems, otherItems := lo.FilterReject(buildItems(content, artist.Name), func(item model.ImportItem, _ int) bool {
-		return item.Warning == ""
-	})
+	var ownItems, otherItems []model.ImportItem
+	omittedCount := 0
+	for item := range iterateItems(content) {
+		switch {
+		case item.ArtistName == "" || titlematch.CreditsArtist(item.ArtistName, artist.Name):
+			ownItems = append(ownItems, item)
+		case len(otherItems) < maxOtherArtistItemCount:
+			item.Warning = model.WarningOtherArtist
+			otherItems = append(otherItems, item)
+		default:
+			omittedCount++
+		}
+		if len(ownItems) > maxItemCount {
+			return "", &model.ValidationError{Field: field, Message: "That's more than 2,000 releases. Import them in smaller parts."}
+		}
+	}
 	if len(ownItems)+len(otherItems) == 0 {
 		causes := lo.Slice(rowErrors, 0, maxQuotedRowErrorCount)
 		return "", &model.ValidationError{Field: field, Message: strings.Join(append([]string{"We found nothing to import."}, causes...), " ")}
 	}
-	if len(ownItems) > maxItemCount {
-		return "", &model.ValidationError{Field: field, Message: "That's more than 2,000 releases. Import them in smaller parts."}
-	}
-	if omittedCount := len(otherItems) - maxOtherArtistItemCount; omittedCount > 0 {
-		otherItems = otherItems[:maxOtherArtistItemCount]
+	if omittedCount > 0 {
 		rowErrors = append(rowErrors, fmt.Sprintf("We left out %d more by other artists. Import this file for each of them.", omittedCount))
 	}
 	return service.createImport(ctx, model.CatalogImport{ArtistID: artist.ID, RowErrors: rowErrors}, slices.Concat(ownItems, otherItems))
 }
 
-func buildItems(content catalogfile.Catalog, artistName string) []model.ImportItem {
-	var items []model.ImportItem
-	for _, release := range content.Releases {
-		items = append(items, model.ImportItem{
-			RowNumber:    release.Row,
-			UPC:          release.UPC,
-			Title:        release.Title,
-			ArtistName:   release.ArtistName,
-			Type:         release.Type,
-			OriginalDate: release.OriginalDate,
-			Tracks:       release.Tracks,
-		})
-	}
-	for _, recording := range content.RecordingsWithoutUPC {
-		items = append(items, model.ImportItem{
-			RowNumber:  recording.Row,
-			Title:      recording.ReleaseTitle,
-			ArtistName: recording.ArtistName,
-			Tracks:     []model.Recording{recording.Recording},
-		})
-	}
-	for index, item := range items {
-		if item.ArtistName != "" && !titlematch.CreditsArtist(item.ArtistName, artistName) {
-			items[index].Warning = model.WarningOtherArtist
+// iterateItems builds no slice, because a file can have 100 times the items that an import takes.
+func iterateItems(content catalogfile.Catalog) iter.Seq[model.ImportItem] {
+	return func(yield func(model.ImportItem) bool) {
+		for _, release := range content.Releases {
+			if !yield(convertFileRelease(release)) {
+				return
+			}
+		}
+		for _, recording := range content.RecordingsWithoutUPC {
+			if !yield(convertFileRecording(recording)) {
+				return
+			}
 		}
 	}
-	return items
+}
+
+func convertFileRelease(release catalogfile.Release) model.ImportItem {
+	return model.ImportItem{
+		RowNumber:    release.Row,
+		UPC:          release.UPC,
+		Title:        release.Title,
+		ArtistName:   release.ArtistName,
+		Type:         release.Type,
+		OriginalDate: release.OriginalDate,
+		Tracks:       release.Tracks,
+	}
+}
+
+func convertFileRecording(recording catalogfile.Recording) model.ImportItem {
+	return model.ImportItem{
+		RowNumber:  recording.Row,
+		Title:      recording.ReleaseTitle,
+		ArtistName: recording.ArtistName,
+		Tracks:     []model.Recording{recording.Recording},
+	}
 }
 
 func (service *Service) createImport(ctx context.Context, catalogImport model.CatalogImport, items []model.ImportItem) (string, error) {
