@@ -65,7 +65,7 @@ func (s *Service) applyResult(ctx context.Context, tx *store.Store, artist *mode
 }
 
 func loadDetectionState(ctx context.Context, tx *store.Store, artist model.Artist, result jobResult) (detection.PlatformState, error) {
-	state, err := loadPlatformState(ctx, tx, artist, result.check, result.platform)
+	state, err := loadPlatformState(ctx, tx, artist, result.check.ReleaseID, result.platform)
 	if err != nil {
 		return state, err
 	}

@@ -66,7 +66,12 @@ func (s *Service) observe(ctx context.Context, check model.Check, job job) (jobR
 	if err != nil || !isAllowed {
 		return result, err
 	}
-	state, err := loadPlatformState(ctx, s.store, artist, check, job.Platform)
+	releaseID := check.ReleaseID
+	if client, isConfigured := s.clients[job.Platform]; isConfigured && !client.Capabilities().HasUPC {
+		// Without UPCs, only the whole catalog tells this release's edition from another release's.
+		releaseID = nil
+	}
+	state, err := loadPlatformState(ctx, s.store, artist, releaseID, job.Platform)
 	if err != nil {
 		return result, err
 	}

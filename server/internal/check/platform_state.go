@@ -14,8 +14,9 @@ import (
 )
 
 // loadPlatformState reads what a request needs, which leaves out alerts and claims.
+// A nil releaseID selects the whole catalog.
 func loadPlatformState(
-	ctx context.Context, database *store.Store, artist model.Artist, check model.Check, code model.PlatformCode,
+	ctx context.Context, database *store.Store, artist model.Artist, releaseID *string, code model.PlatformCode,
 ) (state detection.PlatformState, err error) {
 	state.Artist = artist
 	if state.ArtistPlatform, err = database.GetArtistPlatform(ctx, artist.ID, code); err != nil {
@@ -27,10 +28,10 @@ func loadPlatformState(
 	}
 	state.Moves = lo.KeyBy(activeMoves, func(move model.Move) string { return move.ReleaseID })
 
-	if err := loadReleases(ctx, database, &state, check.ReleaseID); err != nil {
+	if err := loadReleases(ctx, database, &state, releaseID); err != nil {
 		return state, err
 	}
-	if check.ReleaseID != nil && state.NeedsEditionSearch(*check.ReleaseID) {
+	if releaseID != nil && state.NeedsEditionSearch(*releaseID) {
 		// Only the whole catalog tells a new version from another of the artist's releases.
 		err = loadReleases(ctx, database, &state, nil)
 	}
@@ -53,6 +54,7 @@ func buildRequest(state detection.PlatformState, check model.Check) platform.Req
 		ProfileIDs:      state.ArtistPlatform.ProfileIDs(),
 		ScanProfile:     check.IsFull(),
 		ScannedEditions: lo.KeyBy(state.ArtistPlatform.ScannedEditions, func(edition model.Edition) string { return edition.ID }),
+		CatalogEditions: state.ListEditions(),
 	}
 	for _, release := range state.Releases {
 		listing := state.Listings[release.ID]
@@ -67,6 +69,7 @@ func buildRequest(state detection.PlatformState, check model.Check) platform.Req
 			Recordings:        release.Recordings(),
 			StoredEdition:     listing.Edition,
 			FindOtherEditions: state.NeedsEditionSearch(release.ID),
+			NewEditionID:      state.GetNewEditionID(release.ID),
 		})
 	}
 	return request

@@ -13,12 +13,13 @@ import (
 	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/platform"
 	"stillspin.app/server/internal/store"
+	"stillspin.app/server/internal/store/storetest"
 )
 
 func TestMain(m *testing.M) {
 	// The platform transport logs each pause to the default logger.
 	slog.SetDefault(slog.New(slog.DiscardHandler))
-	m.Run()
+	storetest.RunTests(m)
 }
 
 type alertKinds = map[model.PlatformCode][]model.AlertKind

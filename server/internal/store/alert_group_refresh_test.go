@@ -29,7 +29,7 @@ type alertGroupFixture struct {
 func newAlertGroupFixture(t *testing.T) *alertGroupFixture {
 	t.Helper()
 	t.Parallel()
-	f := &alertGroupFixture{databaseURL: storetest.CreateSchema(t)}
+	f := &alertGroupFixture{databaseURL: storetest.AcquireSchema(t)}
 	f.database = storetest.OpenStore(t, f.databaseURL)
 	account := storetest.CreateAccount(t, f.database, "owner@example.test")
 	f.artist = storetest.CreateArtist(t, f.database, account.ID, "Harbor Lanterns")

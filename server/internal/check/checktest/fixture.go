@@ -24,8 +24,7 @@ import (
 )
 
 const (
-	trackCount = 3
-	// waitTimeout also covers the largest benchmark.
+	trackCount   = 3
 	waitTimeout  = 5 * time.Minute
 	pollInterval = 10 * time.Millisecond
 )
@@ -45,7 +44,7 @@ type Fixture struct {
 // NewFixture returns a fixture without releases. No worker runs until StartWorkers.
 func NewFixture(t testing.TB) *Fixture {
 	t.Helper()
-	f := &Fixture{DatabaseURL: storetest.CreateSchema(t), Platforms: fakeplatform.Start(), Clock: NewClock(), Metrics: prometheus.NewRegistry(), t: t}
+	f := &Fixture{DatabaseURL: storetest.AcquireSchema(t), Platforms: fakeplatform.Start(), Clock: NewClock(), Metrics: prometheus.NewRegistry(), t: t}
 	t.Cleanup(f.Platforms.Close)
 	clients, err := registry.NewClients(f.Platforms.Config(), fakeplatform.NewTransportOptions())
 	require.NoError(t, err)
@@ -103,12 +102,18 @@ func (f *Fixture) AddRelease(number int, codes ...model.PlatformCode) model.Rele
 
 // ImportRelease adds delivery to the artist's catalog without publishing it.
 func (f *Fixture) ImportRelease(delivery fakeplatform.Release) model.Release {
-	release := model.Release{ID: model.NewID(), ArtistID: f.Artist.ID, Title: delivery.Title, Type: model.ReleaseSingle, UPC: delivery.UPC, OriginalDate: delivery.Date}
+	release := BuildRelease(f.Artist.ID, delivery)
 	release.IsAwaitingLaunch = release.IsUpcoming(f.Now())
+	require.NoError(f.t, f.Store.CreateReleases(f.t.Context(), []model.Release{release}))
+	return release
+}
+
+// BuildRelease returns delivery as a release in the artist's catalog.
+func BuildRelease(artistID string, delivery fakeplatform.Release) model.Release {
+	release := model.Release{ID: model.NewID(), ArtistID: artistID, Title: delivery.Title, Type: model.ReleaseSingle, UPC: delivery.UPC, OriginalDate: delivery.Date}
 	release.Tracks = lo.Map(delivery.Tracks, func(track fakeplatform.Track, index int) model.Track {
 		return model.Track{ID: model.NewID(), Title: track.Title, ISRC: track.ISRC, Position: index + 1}
 	})
-	require.NoError(f.t, f.Store.CreateReleases(f.t.Context(), []model.Release{release}))
 	return release
 }
 
