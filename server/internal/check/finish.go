@@ -52,12 +52,15 @@ func recordCheckResult(ctx context.Context, tx *store.Store, artist model.Artist
 // hasFailedPlatform counts an unconfigured platform only when the check has no other.
 func hasFailedPlatform(parts []model.CheckPlatform) bool {
 	configuredParts := lo.Reject(parts, func(part model.CheckPlatform, _ int) bool { return part.UnknownReason == model.ReasonNotConfigured })
-	return len(configuredParts) == 0 || slices.ContainsFunc(configuredParts, func(part model.CheckPlatform) bool { return part.State == model.CheckFailed })
+	hasFailed := func(part model.CheckPlatform) bool { return part.State == model.CheckFailed }
+	return len(configuredParts) == 0 || slices.ContainsFunc(configuredParts, hasFailed)
 }
 
 // applyCrossPlatformRules runs the rules that compare platforms. It reads the whole
 // catalog only for an artist with an open takedown or a launching release.
-func applyCrossPlatformRules(ctx context.Context, tx *store.Store, artist model.Artist, checkID string, now time.Time) (launchedReleaseIDs []string, err error) {
+func applyCrossPlatformRules(
+	ctx context.Context, tx *store.Store, artist model.Artist, checkID string, now time.Time,
+) (launchedReleaseIDs []string, err error) {
 	openGroups, err := tx.ListOpenAlertGroups(ctx, artist.ID)
 	if err != nil {
 		return nil, err

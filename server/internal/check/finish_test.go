@@ -58,6 +58,34 @@ func TestFinish_CheckFailsWhenNoPlatformAnswered(t *testing.T) {
 	assert.True(t, f.GetArtistSummary().HasCheckFailed)
 }
 
+func TestFinish_CheckFailsWhenNoPlatformIsConfigured(t *testing.T) {
+	t.Parallel()
+	f := checktest.NewFixture(t)
+	f.AddRelease(1)
+	clear(f.Clients)
+
+	assert.Equal(t, model.CheckFailed, f.RunChecks(1).State)
+}
+
+func TestFinish_CheckWithoutLookupsIsNotTheLastCheck(t *testing.T) {
+	t.Parallel()
+	f := checktest.NewFixture(t)
+
+	f.RunChecks(1)
+
+	assert.Nil(t, f.GetArtistSummary().LastCheckAt)
+}
+
+func TestFinish_CheckOfOneReleaseIsNotTheLastCheck(t *testing.T) {
+	t.Parallel()
+	f := checktest.NewFixture(t)
+	requestCheck(t, f, f.AddRelease(1))
+
+	runQueuedJobs(t, f)
+
+	assert.Nil(t, f.GetArtistSummary().LastCheckAt)
+}
+
 func TestFinish_MassTakedownGivesOneGroupAndOneNotification(t *testing.T) {
 	t.Parallel()
 

@@ -54,12 +54,15 @@ func reviseSchedule(artist model.Artist, needsCheck bool, now time.Time) model.A
 	return artist
 }
 
-func resetListings(ctx context.Context, tx *store.Store, artistID string, code model.PlatformCode, reset func(model.Listing) model.Listing) error {
+func resetListings(
+	ctx context.Context, tx *store.Store, artistID string, code model.PlatformCode, reset func(model.Listing) model.Listing,
+) error {
 	releases, err := tx.ListReleasesOnPlatform(ctx, artistID, nil, code)
 	if err != nil {
 		return err
 	}
-	return tx.UpdateListings(ctx, lo.Map(releases, func(release model.Release, _ int) model.Listing { return reset(release.GetListing(code)) }))
+	listings := lo.Map(releases, func(release model.Release, _ int) model.Listing { return reset(release.GetListing(code)) })
+	return tx.UpdateListings(ctx, listings)
 }
 
 func resetForNewMarket(ctx context.Context, tx *store.Store, artistID string, now time.Time) error {

@@ -2,6 +2,7 @@ package check_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
@@ -76,6 +77,81 @@ func TestApplyArtistSettings_AbsenceFromNewMarketIsNoTakedown(t *testing.T) {
 	assert.Empty(t, f.ListAlerts())
 }
 
+func TestApplyArtistSettings_NewMarketWithdrawsOnlyMarketBlocks(t *testing.T) {
+	t.Parallel()
+	f, release := checktest.NewLiveFixture(t)
+	f.Apply(fakeplatform.ScenarioMarketBlock, model.PlatformDeezer, release)
+	f.Apply(fakeplatform.ScenarioTakedown, model.PlatformSpotify, release)
+	f.RunChecks(2)
+
+	setMarket(f, "DE")
+
+	assert.Equal(t, buildAlertKinds(model.KindReleaseRemoved, model.PlatformSpotify), f.GetOpenAlertKinds())
+}
+
+func TestApplyArtistSettings_AdvancesNextCheckToEndOfCooldown(t *testing.T) {
+	t.Parallel()
+	testCases := map[string]struct {
+		wasMonitoringOn bool
+		update          func(artist *model.Artist)
+		isAdvanced      bool
+	}{
+		"new market":    {true, func(artist *model.Artist) { artist.Market = "DE" }, true},
+		"platform on":   {true, func(artist *model.Artist) { artist.MonitoredPlatforms = model.AllPlatforms }, true},
+		"monitoring on": {false, func(artist *model.Artist) { artist.MonitoringOn = true }, true},
+		"new name":      {true, func(artist *model.Artist) { artist.Name = "Lanterns" }, false},
+	}
+	for name, testCase := range testCases {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			f := checktest.NewFixture(t)
+			f.SetMonitoredPlatforms(model.PlatformDeezer)
+			f.AddRelease(1)
+			f.RunChecks(1)
+			f.UpdateSettings(func(artist *model.Artist) { artist.MonitoringOn = testCase.wasMonitoringOn })
+
+			f.UpdateSettings(testCase.update)
+
+			assert.Equal(t, testCase.isAdvanced, f.GetArtistSummary().NextCheckAt.Sub(f.Now()) == 15*time.Minute)
+		})
+	}
+}
+
+func TestApplyArtistSettings_MonitoringOffCancelsConfirmation(t *testing.T) {
+	t.Parallel()
+	f, release := checktest.NewLiveFixture(t)
+	f.Apply(fakeplatform.ScenarioTakedown, model.PlatformSpotify, release)
+	f.RunChecks(1)
+
+	f.UpdateSettings(func(artist *model.Artist) { artist.MonitoringOn = false })
+
+	assert.Nil(t, f.GetArtistSummary().ConfirmationAt)
+}
+
+func TestSetProfiles_ReplacementWithdrawsAlertsAndAdditionDoesNot(t *testing.T) {
+	t.Parallel()
+	f, release := checktest.NewLiveFixture(t)
+	f.Apply(fakeplatform.ScenarioWrongCredit, fakeplatform.AllPlatforms, release)
+	f.RunChecks(1)
+	deezerProfile := model.Profile{ID: f.Platforms.GetProfileID(model.PlatformDeezer, f.Artist.Name)}
+
+	f.SetProfiles(model.PlatformSpotify, model.Profile{ID: "other"})
+	f.SetProfiles(model.PlatformDeezer, model.Profile{ID: "other"}, deezerProfile)
+
+	assert.Equal(t, buildAlertKinds(model.KindForeignRelease, platformsWithoutSpotify...), f.GetOpenAlertKinds())
+}
+
+func TestSetProfiles_KeepsOtherTypesOfAlert(t *testing.T) {
+	t.Parallel()
+	f, release := checktest.NewLiveFixture(t)
+	f.Apply(fakeplatform.ScenarioTitleChange, model.PlatformSpotify, release)
+	f.RunChecks(1)
+
+	f.SetProfiles(model.PlatformSpotify)
+
+	assert.Equal(t, buildAlertKinds(model.KindDetailsChanged, model.PlatformSpotify), f.GetOpenAlertKinds())
+}
+
 func TestSetProfiles_WithdrawsAlertsOfRemovedProfile(t *testing.T) {
 	t.Parallel()
 	f, release := checktest.NewLiveFixture(t)
@@ -122,4 +198,16 @@ func TestSetNotDelivered_ClosesNoShowAlert(t *testing.T) {
 	f.RunChecks(1)
 
 	assert.Equal(t, buildAlertKinds(model.KindReleaseNoShow, platformsWithoutSpotify...), f.GetOpenAlertKinds())
+}
+
+func TestSetNotDelivered_KeepsAlertOfAnotherRelease(t *testing.T) {
+	t.Parallel()
+	f, liveRelease := checktest.NewLiveFixture(t)
+	release := f.ImportRelease(f.GenerateDelivery(2))
+	f.Apply(fakeplatform.ScenarioTitleChange, model.PlatformSpotify, liveRelease)
+	f.RunChecks(1)
+
+	require.NoError(t, f.Checks.SetNotDelivered(t.Context(), f.Artist.AccountID, release.ID, model.PlatformSpotify, true))
+
+	assert.Equal(t, buildAlertKinds(model.KindDetailsChanged, model.PlatformSpotify), f.GetOpenAlertKinds())
 }

@@ -6,7 +6,6 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"stillspin.app/server/internal/detection"
 	"stillspin.app/server/internal/model"
 )
 
@@ -83,27 +82,6 @@ func TestApplyObservation_OnlyReturnToBaselineResolvesDetailChange(t *testing.T)
 	}
 }
 
-func TestAcceptDetailChange_MakesEveryChangedValueTheBaseline(t *testing.T) {
-	simulator := simulateLookups(foundLookup, buildChangedLookup(
-		setTitle("Undertow II"), setDate("2025"), setCredit("Lanterns"), removeLastTrack, setPlayability(0, model.PlaybackRestricted),
-	))
-
-	simulator.dismissAlerts()
-
-	assert.Equal(t, model.ListingLive, simulator.getListing().State)
-	assert.Equal(t, &model.Snapshot{Title: "Undertow II", Date: "2025", ArtistName: "Lanterns", TrackCount: 2, RestrictedTrackCount: 1}, simulator.getListing().Baseline)
-}
-
-func TestAcceptDetailChange_LaterChangeRaisesNewAlert(t *testing.T) {
-	simulator := simulateLookups(foundLookup, buildChangedLookup(setTitle("Undertow II")))
-	simulator.dismissAlerts()
-
-	simulator.applyLookups(buildChangedLookup(setTitle("Undertow II")), buildChangedLookup(setTitle("Undertow III")))
-
-	assert.Equal(t, []string{"dismissed details_changed", "open details_changed"}, simulator.describeAlerts())
-	assert.Equal(t, []model.ListingEventType{"first_seen", "changed", "changed"}, simulator.eventTypes)
-}
-
 func TestApplyObservation_OmittedFieldDoesNotResolveItsChange(t *testing.T) {
 	testCases := map[string][2]editionChange{
 		"title":       {setTitle("Undertow II"), setTitle("")},
@@ -142,42 +120,8 @@ func TestApplyObservation_AlertFollowsNewURLOfListing(t *testing.T) {
 	assert.Equal(t, "https://example.test/new", simulator.alerts[0].Evidence.URL)
 }
 
-func TestApplyObservation_NewBaselineClosesChangeWithoutClaimingItWasReverted(t *testing.T) {
-	retitled := buildChangedLookup(setTitle("Undertow II"))
-	simulator := simulateLookups(foundLookup, retitled)
-	simulator.updateListing(expireEdition)
+func TestApplyObservation_ReplacementInheritsNoOmittedField(t *testing.T) {
+	simulator := simulateLookups(foundLookup, buildChangedLookup(setID("replacement"), setDate("")))
 
-	simulator.applyLookups(retitled)
-
-	assert.Equal(t, []string{"resolved details_changed"}, simulator.describeAlerts())
-	assert.Nil(t, simulator.alerts[0].CauseEndedAt)
-}
-
-func TestApplyObservation_LateTrackIsNoChangeOnlyOnYouTube(t *testing.T) {
-	for platform, expectedAlertCount := range map[model.PlatformCode]int{"youtube_music": 0, "spotify": 1} {
-		t.Run(string(platform), func(t *testing.T) {
-			simulator := newSimulator()
-			simulator.updateListing(func(listing *model.Listing) { listing.Platform = platform })
-
-			simulator.applyLookups(buildChangedLookup(removeLastTrack), foundLookup)
-
-			assert.Len(t, simulator.alerts, expectedAlertCount)
-		})
-	}
-}
-
-func TestAcceptDetailChange_IsNotLaterReportedAsReverted(t *testing.T) {
-	retitled := buildChangedLookup(setTitle("Undertow II"))
-	simulator := simulateLookups(foundLookup, retitled)
-	simulator.dismissAlerts()
-
-	simulator.applyLookups(retitled)
-
-	assert.Nil(t, simulator.alerts[0].CauseEndedAt)
-}
-
-func TestAcceptDetailChange_KeepsRemovedListingMissing(t *testing.T) {
-	listing, _ := detection.AcceptDetailChange(removedListing, model.Alert{})
-
-	assert.Equal(t, model.ListingMissing, listing.State)
+	assert.Empty(t, simulator.getListing().Edition.Date)
 }

@@ -135,3 +135,9 @@ func TestEvaluateLaunches_RaisesNoShowOnlyForAwaitedDayOnMonitoredPlatform(t *te
 		})
 	}
 }
+
+func TestEvaluateLaunches_ExpectsFirstReleaseOnEveryPlatform(t *testing.T) {
+	result := evaluateLaunch([]model.Listing{liveListing, liveListing, neverLiveListing}, nil, launchTime)
+
+	assert.Empty(t, result.LaunchedReleaseIDs)
+}

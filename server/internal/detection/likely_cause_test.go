@@ -28,7 +28,7 @@ func TestGetLikelyCause_DependsOnWhatIsStillAvailable(t *testing.T) {
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {
-			releases := []model.Release{buildListedRelease(releaseID, testCase.listings), buildListedRelease("other", testCase.otherListings)}
+			releases := []model.Release{buildListedRelease("other", testCase.otherListings), buildListedRelease(releaseID, testCase.listings)}
 
 			assert.Equal(t, testCase.expected, detection.GetLikelyCause(model.NewArtist("account", "Harbor Lanterns"), releases, []string{releaseID}))
 		})

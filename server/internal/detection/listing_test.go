@@ -163,3 +163,23 @@ func TestApplyObservation_EventNamesListingAndTime(t *testing.T) {
 
 	assert.Equal(t, []model.ListingEvent{{ListingID: simulator.getListing().ID, Type: "first_seen", OccurredAt: simulator.now}}, result.Events)
 }
+
+func TestApplyObservation_NeverLiveListingRecordsMarketBlock(t *testing.T) {
+	assert.True(t, simulateLookups(blockedLookup).getListing().IsBlockedInMarket)
+}
+
+func TestApplyObservation_ConfirmedStreakStopsCounting(t *testing.T) {
+	simulator := simulateLookups(foundLookup, absentLookup, absentLookup, absentLookup)
+
+	assert.Equal(t, model.MissStreak{
+		MissCount: 2, FirstMissedAt: new(startTime.Add(2 * time.Hour)), LastMissedAt: new(startTime.Add(3 * time.Hour)),
+	}, simulator.getListing().Misses)
+}
+
+func TestApplyObservation_SecondMissNeedsNoConfirmation(t *testing.T) {
+	simulator := simulateLookups(foundLookup, absentLookup)
+
+	result := simulator.applyInput(simulator.buildNextInput(absentLookup))
+
+	assert.False(t, result.NeedsConfirmation)
+}

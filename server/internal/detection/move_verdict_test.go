@@ -53,6 +53,7 @@ func TestGetMoveVerdict_ReturnsFirstThatApplies(t *testing.T) {
 		{"distributor_switch", []model.MovePlatform{fullOverlapRow, shortOverlapRow}, "overlapping", new(startTime.AddDate(0, 0, 1))},
 		{"distributor_switch", []model.MovePlatform{fullOverlapRow}, "ready", nil},
 		{"reupload", []model.MovePlatform{onlyNewRow}, "ready", nil},
+		{"reupload", []model.MovePlatform{shortOverlapRow}, "overlapping", new(startTime.AddDate(0, 0, 1))},
 	}
 	for _, testCase := range testCases {
 		t.Run(string(testCase.reason)+" "+string(testCase.expected), func(t *testing.T) {

@@ -37,6 +37,7 @@ func TestApplyObservation_FollowsBothVersionsOverTime(t *testing.T) {
 	}{
 		"only the old version":           {[]model.Lookup{foundLookup}, "waiting", nil},
 		"same UPC without overlap":       {[]model.Lookup{onlyNew, onlyNew}, "found", nil},
+		"overlap seen later":             {[]model.Lookup{onlyNew, overlap}, "matched", nil},
 		"new UPC without overlap":        {[]model.Lookup{onlyNewUPC, onlyNewUPC}, "matched", nil},
 		"old removed after overlap":      {[]model.Lookup{overlap, onlyNew, onlyNew}, "matched", nil},
 		"new version disappears":         {[]model.Lookup{overlap, foundLookup}, "waiting", nil},
@@ -84,18 +85,6 @@ func TestApplyObservation_ReturningListingIsNewVersionOnlyInReuploadAfterConfirm
 			simulator.applyLookups(append(testCase.misses, foundLookup, foundLookup)...)
 
 			assert.Equal(t, testCase.expectedState, simulator.getMovePlatform().State)
-		})
-	}
-}
-
-func TestApplyObservation_NewIDWithoutOverlapIsUnverifiedOnlyInDistributorSwitch(t *testing.T) {
-	for reason, expected := range map[model.MoveReason]model.MovePlatformState{"distributor_switch": "found", "reupload": "matched"} {
-		t.Run(string(reason), func(t *testing.T) {
-			simulator := startMove(reason, foundLookup, absentLookup, absentLookup)
-
-			simulator.applyLookups(absentLookup, buildFoundLookup(buildNewVersion(setUPC(""))))
-
-			assert.Equal(t, expected, simulator.getMovePlatform().State)
 		})
 	}
 }
@@ -171,4 +160,28 @@ func TestApplyObservation_AnotherCatalogReleaseIsNoCandidate(t *testing.T) {
 			assert.Equal(t, testCase.expectedState, simulator.getMovePlatform().State)
 		})
 	}
+}
+
+func TestApplyObservation_NewVersionWithAnotherUPCBecomesTheListing(t *testing.T) {
+	simulator := startMove(model.MoveDistributorSwitch, foundLookup)
+
+	simulator.applyLookups(model.Lookup{Outcome: model.OutcomeAbsent, OtherEditions: []model.Edition{buildNewVersion(setNewUPC)}})
+
+	assert.Equal(t, "new", simulator.getListing().Edition.ID)
+}
+
+func TestApplyObservation_ReuploadUnderOldIDIsNoDetailChange(t *testing.T) {
+	simulator := startMove(model.MoveReupload, foundLookup, absentLookup, absentLookup)
+
+	simulator.applyLookups(buildChangedLookup(setTitle("Undertow II")))
+
+	assert.Equal(t, []string{"resolved release_removed"}, simulator.describeAlerts())
+}
+
+func TestApplyObservation_FirstListingOnAPlatformHasNotMoved(t *testing.T) {
+	simulator := startMove(model.MoveDistributorSwitch, absentLookup)
+
+	simulator.applyLookups(foundLookup)
+
+	assert.Equal(t, []model.ListingEventType{"first_seen"}, simulator.eventTypes)
 }

@@ -50,3 +50,12 @@ func TestApplyObservation_AdoptsProfileWithArtistNameOnMostListings(t *testing.T
 func TestApplyObservation_DoesNotAdoptProfileThatUserRemoved(t *testing.T) {
 	assert.Empty(t, adoptProfiles(model.ArtistPlatform{IsProfileSetByUser: true}, foundLookup))
 }
+
+func TestApplyObservation_CheckOfOneReleaseAdoptsNoProfile(t *testing.T) {
+	simulator := newSimulator()
+	simulator.state.ArtistPlatform.Profiles = nil
+	input := simulator.buildNextInput(foundLookup)
+	input.Check.RequestedBy = model.RequestedByUser
+
+	assert.Empty(t, simulator.applyInput(input).ArtistPlatform.Profiles)
+}

@@ -2,6 +2,7 @@ package detection_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -127,4 +128,13 @@ func TestApplyObservation_PairsUnplayableTrackWithCatalogTrack(t *testing.T) {
 			assert.Equal(t, testCase.expectedTrackIDs, simulator.getListing().ListUnplayableTrackIDs())
 		})
 	}
+}
+
+func TestApplyObservation_TrackTakedownShowsItsTimes(t *testing.T) {
+	missLookup := buildChangedLookup(setPlayability(2, model.Unplayable))
+
+	evidence := simulateLookups(foundLookup, missLookup, missLookup).alerts[0].Evidence
+
+	assert.Equal(t, new(startTime.Add(time.Hour)), evidence.LastSeenAt)
+	assert.Equal(t, new(startTime.Add(2*time.Hour)), evidence.FirstMissedAt)
 }

@@ -36,6 +36,7 @@ func TestApplyObservation_RaisesWrongCreditOnlyForForeignRecordings(t *testing.T
 		"credited track without profiles":   {buildForeignEdition(setCredit("Various Artists"), setTracks(guestTrack)), 1},
 		"artist's name without profiles":    {buildForeignEdition(setCredit("Harbor Lanterns")), 1},
 		"own listing's ID":                  {buildForeignEdition(setID("old")), 0},
+		"uncredited track of a namesake":    {buildForeignEdition(setCredit("Harbor Lanterns", namesakeProfile)), 0},
 		"credited track of another":         {buildForeignEdition(setCredit("Mira Voss", otherProfile), setTracks(guestTrack)), 1},
 	}
 	for name, testCase := range testCases {
@@ -139,4 +140,13 @@ func TestApplyObservation_ClaimedRecordingIsNotForeign(t *testing.T) {
 			assert.Empty(t, simulator.alerts)
 		})
 	}
+}
+
+func TestApplyObservation_ClaimWithoutISRCCoversOnlyItsTitle(t *testing.T) {
+	simulator := newSimulator()
+	simulator.state.Claims = []model.ClaimedRecording{{Title: "Rain Sounds"}}
+
+	simulator.scanEditions(buildForeignEdition(setISRCs("")))
+
+	assert.Len(t, simulator.alerts, 1)
 }

@@ -128,6 +128,26 @@ func TestEndingMove_ClosesMismatchAlertsWithoutClaimingAFix(t *testing.T) {
 	}
 }
 
+func TestFinish_ClosesOnlyDetailChangesOfReplacedVersion(t *testing.T) {
+	t.Parallel()
+	f := startDistributorSwitch(t)
+	otherRelease := f.AddRelease(2)
+	f.Apply(fakeplatform.ScenarioMoveMatch, model.PlatformSpotify, f.release)
+	f.Apply(fakeplatform.ScenarioMoveMatch, model.PlatformTidal, f.release)
+	f.RunChecks(1)
+	f.Apply(fakeplatform.ScenarioTitleChange, model.PlatformSpotify, f.release)
+	f.Apply(fakeplatform.ScenarioNamesakeProfile, model.PlatformSpotify, f.release)
+	f.Apply(fakeplatform.ScenarioTitleChange, model.PlatformDeezer, f.release)
+	f.Apply(fakeplatform.ScenarioTitleChange, model.PlatformTidal, otherRelease)
+	f.RunChecks(1)
+
+	f.finishMove()
+
+	assert.Equal(t, map[model.PlatformCode][]model.AlertKind{
+		"spotify": {"misfiled_release"}, "deezer": {"details_changed"}, "tidal": {"details_changed"},
+	}, f.GetOpenAlertKinds())
+}
+
 func TestFinish_RefusesEndedMove(t *testing.T) {
 	t.Parallel()
 	f := startDistributorSwitch(t)

@@ -90,6 +90,17 @@ func TestGet_SaysWhyPlatformIsWaiting(t *testing.T) {
 	assert.Equal(t, model.ReasonUnavailable, f.getProgress().Platforms[0].UnknownReason)
 }
 
+func TestGet_LinksToNewVersionOnceFound(t *testing.T) {
+	t.Parallel()
+	f := startDistributorSwitch(t)
+	f.Apply(fakeplatform.ScenarioMoveMatch, model.PlatformSpotify, f.release)
+
+	f.RunChecks(1)
+
+	row := f.getProgress().Platforms[0]
+	assert.Equal(t, row.NewEdition.URL, row.URL)
+}
+
 func TestConfirmPlatform_LeadsToReadyAfterFiveDaysOfOverlap(t *testing.T) {
 	t.Parallel()
 	f := startDistributorSwitch(t)

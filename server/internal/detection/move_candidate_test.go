@@ -1,0 +1,94 @@
+package detection_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"stillspin.app/server/internal/model"
+)
+
+func TestApplyObservation_OverlapStartsWithCorrectDelivery(t *testing.T) {
+	unverifiable := buildNewVersion(setUPC(""), setISRCs("", "", ""))
+	redelivery := buildNewVersion(setID("redelivery"))
+	testCases := map[string]struct {
+		first, second model.Edition
+		expectedHour  int
+	}{
+		"unchanged version":          {buildNewVersion(), buildNewVersion(), 2},
+		"unchanged and unverifiable": {unverifiable, unverifiable, 2},
+		"replaced ID":                {buildNewVersion(), redelivery, 2},
+		"replaced and unverifiable":  {unverifiable, redelivery, 3},
+		"corrected date":             {buildNewVersion(setDate("2027")), buildNewVersion(), 3},
+		"corrected ISRCs":            {buildNewVersion(setNewISRCs), redelivery, 3},
+	}
+	for name, testCase := range testCases {
+		t.Run(name, func(t *testing.T) {
+			simulator := startMove(model.MoveDistributorSwitch, foundLookup)
+
+			simulator.applyLookups(buildOverlapLookup(testCase.first), buildOverlapLookup(testCase.second))
+
+			assert.Equal(t, testCase.expectedHour, simulator.getMovePlatform().FoundAt.Hour())
+		})
+	}
+}
+
+func TestApplyObservation_SelectsBestOfTwoNewVersions(t *testing.T) {
+	setLaterID := setID("later")
+	testCases := map[string]struct {
+		known, later model.Edition
+		expectedID   string
+	}{
+		"match over mismatch":       {buildNewVersion(setDate("2027")), buildNewVersion(setLaterID, setNewISRCs), "later"},
+		"new UPC over ISRC warning": {buildNewVersion(setNewISRCs), buildNewVersion(setLaterID, setNewUPC), "later"},
+		"known match over mismatch": {buildNewVersion(), buildNewVersion(setLaterID, setDate("2027")), "new"},
+		"fewer differences":         {buildNewVersion(setNewUPC), buildNewVersion(setLaterID), "later"},
+		"known version in a tie":    {buildNewVersion(), buildNewVersion(setLaterID), "new"},
+	}
+	for name, testCase := range testCases {
+		t.Run(name, func(t *testing.T) {
+			simulator := startMove(model.MoveDistributorSwitch, foundLookup)
+
+			simulator.applyLookups(buildOverlapLookup(testCase.known), buildOverlapLookup(testCase.later, testCase.known))
+
+			assert.Equal(t, testCase.expectedID, simulator.getMovePlatform().NewEdition.ID)
+		})
+	}
+}
+
+func TestConfirmMovePlatform_HoldsUntilContradicted(t *testing.T) {
+	unverifiable := buildNewVersion(setUPC(""), setISRCs("", "", ""))
+	mismatching := buildNewVersion(setID("recoded"), setNewUPC, setNewISRCs)
+	testCases := map[string]struct {
+		lookups       []model.Lookup
+		expectedState model.MovePlatformState
+	}{
+		"platform kept its ID":            {[]model.Lookup{foundLookup, foundLookup}, "matched"},
+		"unverifiable version":            {[]model.Lookup{buildOverlapLookup(unverifiable), buildOverlapLookup(unverifiable)}, "matched"},
+		"unverifiable version disappears": {[]model.Lookup{buildOverlapLookup(unverifiable), foundLookup}, "waiting"},
+		"mismatching version":             {[]model.Lookup{buildOverlapLookup(mismatching)}, "mismatch"},
+		"mismatch beside unverifiable":    {[]model.Lookup{buildOverlapLookup(unverifiable, mismatching)}, "mismatch"},
+	}
+	for name, testCase := range testCases {
+		t.Run(name, func(t *testing.T) {
+			simulator := startMove(model.MoveDistributorSwitch, foundLookup)
+			simulator.confirmMovePlatform()
+
+			simulator.applyLookups(testCase.lookups...)
+
+			assert.Equal(t, testCase.expectedState, simulator.getMovePlatform().State)
+		})
+	}
+}
+
+func TestApplyObservation_NewIDWithoutOverlapIsUnverifiedOnlyInDistributorSwitch(t *testing.T) {
+	for reason, expected := range map[model.MoveReason]model.MovePlatformState{"distributor_switch": "found", "reupload": "matched"} {
+		t.Run(string(reason), func(t *testing.T) {
+			simulator := startMove(reason, foundLookup, absentLookup, absentLookup)
+
+			simulator.applyLookups(absentLookup, buildFoundLookup(buildNewVersion(setUPC(""))))
+
+			assert.Equal(t, expected, simulator.getMovePlatform().State)
+		})
+	}
+}
