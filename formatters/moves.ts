@@ -99,6 +99,12 @@ function describeFoundPlatform(
   row: MovePlatform,
   name: string,
 ): PlatformDescription {
+  if (row.unverifiedReason === 'wrong_profile') {
+    return {
+      summary: "On another artist's profile",
+      explanation: `The new version on ${name} isn't on your profile. Ask your new distributor to move it there before you take the old version down.`,
+    };
+  }
   const reason =
     row.unverifiedReason === 'never_overlapped'
       ? `${name} replaced the old page with a new one, which platforms also do on their own.`

@@ -1753,7 +1753,7 @@ components:
     UnverifiedReason:
       type: string
       description: Why a found version is not matched.
-      enum: [no_identifiers, never_overlapped]
+      enum: [no_identifiers, never_overlapped, wrong_profile]
       x-go-type: model.UnverifiedReason
     MovePlatform:
       type: object

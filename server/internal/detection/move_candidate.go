@@ -54,7 +54,7 @@ func (evaluator *evaluator) evaluateCandidate(
 	if isKnownVersion(previous, edition) {
 		row.HasOverlapped = row.HasOverlapped || previous.HasOverlapped
 		// The overlap that links play counts starts with a correct delivery.
-		if previous.State != model.MovePlatformMismatch && !previous.HasISRCWarning {
+		if !isFaultyDelivery(previous) {
 			row.FoundAt = previous.FoundAt
 		}
 	}
@@ -63,7 +63,15 @@ func (evaluator *evaluator) evaluateCandidate(
 	if row.State == model.MovePlatformMatched && canBeReplacedID && !row.HasOverlapped {
 		row.State, row.UnverifiedReason = model.MovePlatformFound, model.UnverifiedNeverOverlapped
 	}
+	// Taking the old version down would leave the artist's own profile without the release.
+	if row.State != model.MovePlatformMismatch && evaluator.isMisfiled(edition) {
+		row.State, row.UnverifiedReason = model.MovePlatformFound, model.UnverifiedWrongProfile
+	}
 	return row
+}
+
+func isFaultyDelivery(row model.MovePlatform) bool {
+	return row.State == model.MovePlatformMismatch || row.HasISRCWarning || row.UnverifiedReason == model.UnverifiedWrongProfile
 }
 
 // isKnownVersion treats a matched version as the same one when the platform replaces its ID.

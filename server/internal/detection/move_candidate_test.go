@@ -21,6 +21,7 @@ func TestApplyObservation_OverlapStartsWithCorrectDelivery(t *testing.T) {
 		"replaced and unverifiable":  {unverifiable, redelivery, 3},
 		"corrected date":             {buildNewVersion(setDate("2027")), buildNewVersion(), 3},
 		"corrected ISRCs":            {buildNewVersion(setNewISRCs), redelivery, 3},
+		"corrected profile":          {buildNewVersion(setCredit("Harbor Lanterns", namesakeProfile)), buildNewVersion(), 3},
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {
@@ -91,4 +92,14 @@ func TestApplyObservation_NewIDWithoutOverlapIsUnverifiedOnlyInDistributorSwitch
 			assert.Equal(t, expected, simulator.getMovePlatform().State)
 		})
 	}
+}
+
+func TestApplyObservation_NewVersionOnNamesakeProfileStopsAtFound(t *testing.T) {
+	simulator := startMove(model.MoveDistributorSwitch, foundLookup)
+
+	simulator.applyLookups(buildOverlapLookup(buildNewVersion(setCredit("Harbor Lanterns", namesakeProfile))))
+
+	row := simulator.getMovePlatform()
+	assert.Equal(t, model.MovePlatformFound, row.State)
+	assert.Equal(t, model.UnverifiedWrongProfile, row.UnverifiedReason)
 }

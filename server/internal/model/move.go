@@ -40,6 +40,8 @@ const (
 	UnverifiedNoIdentifiers UnverifiedReason = "no_identifiers"
 	// UnverifiedNeverOverlapped means that the platform may only have replaced the old ID.
 	UnverifiedNeverOverlapped UnverifiedReason = "never_overlapped"
+	// UnverifiedWrongProfile means that the version is on someone else's profile.
+	UnverifiedWrongProfile UnverifiedReason = "wrong_profile"
 )
 
 // MoveVerdict answers whether the old version can be taken down. openapi.yaml defines the order.
