@@ -15,7 +15,7 @@ import (
 
 const (
 	// secretKey is constant, so that sessions survive a restart.
-	secretKey = "stillspin-development-only-secret-key"
+	secretKey = "stillspin-development-only-secret-key" //nolint:gosec // It signs tokens only for the loopback dev server.
 	// maxConnectionCount lets several dev servers share PostgreSQL's default limit of 100.
 	maxConnectionCount = 8
 )
