@@ -87,6 +87,18 @@ describe('switching artists on the Alerts tab', () => {
   });
 });
 
+it("shows an artist's cached releases before any response", async () => {
+  const { api, user } = await switchToSecondArtist('releases');
+  api.withholdResponse('get', '/workspace');
+  api.withholdResponse('patch', '/prefs');
+  api.withholdResponse('get', '/artists/{id}/releases');
+
+  await user.press(screen.getByLabelText(/^Switch artist/));
+  await user.press(screen.getByRole('radio', { name: /^Harbor Lanterns/ }));
+
+  expect(await screen.findByText('Low Tide Radio')).toBeOnTheScreen();
+});
+
 it('returns to the tab after a switch on a pushed screen', async () => {
   await switchToSecondArtist('releases/release-1');
 

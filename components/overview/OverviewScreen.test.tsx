@@ -249,6 +249,18 @@ describe('a cold start offline after a week', () => {
   });
 });
 
+it('shows cached content on a cold start before any response', async () => {
+  await renderApp(services);
+  await screen.findByText('All releases are live');
+  services.api.withholdResponse('get', '/workspace');
+  services.api.withholdResponse('get', '/artists/{id}/overview');
+  services.api.withholdResponse('get', '/artists/{id}/releases');
+
+  await restartApp(services, 'releases');
+
+  expect(await screen.findByText('Low Tide Radio')).toBeOnTheScreen();
+});
+
 it('gives no all-clear before the releases have loaded', async () => {
   services.api.withholdResponse('get', '/artists/{id}/releases');
 
