@@ -31,6 +31,29 @@ LEFT JOIN (
 WHERE artist_id = @ID AND platform IN @MonitoredPlatforms
 ORDER BY platform`
 
+const getRosterTotalsSQL = `
+SELECT count(*) AS artist_count, min(name) AS artist_name,
+       sum((SELECT count(*) FROM releases WHERE artist_id = artists.id))::bigint AS release_count,
+       (array_remove(array_agg(distributor_id ORDER BY ` + artistOrder + `), NULL))[1] AS distributor_id
+FROM artists WHERE account_id = ?`
+
+// RosterTotals sums up an account's artists.
+type RosterTotals struct {
+	ArtistCount  int
+	ReleaseCount int
+	// ArtistName is that of any one artist.
+	ArtistName string
+	// DistributorID is that of the first artist that has one.
+	DistributorID *string
+}
+
+// GetRosterTotals returns the zero value for an account without artists.
+func (s *Store) GetRosterTotals(ctx context.Context, accountID string) (RosterTotals, error) {
+	var totals RosterTotals
+	err := s.db.WithContext(ctx).Raw(getRosterTotalsSQL, accountID).Find(&totals).Error
+	return totals, wrapError(err, "get roster totals of account %s", accountID)
+}
+
 // ListArtistSummaries returns the account's artists by name, with their counts.
 func (s *Store) ListArtistSummaries(ctx context.Context, accountID string) ([]model.ArtistSummary, error) {
 	var summaries []model.ArtistSummary

@@ -46,23 +46,18 @@ func (s *Store) LockArtist(ctx context.Context, artistID string) (model.Artist, 
 	return artist, wrapError(err, "lock artist %s", artistID)
 }
 
-// LockAccountArtists takes LockArtist's lock on all of an account's artists, in a
-// fixed order, and returns their IDs.
-func (s *Store) LockAccountArtists(ctx context.Context, accountID string) ([]string, error) {
-	var artistIDs []string
-	err := s.db.WithContext(ctx).Model(&model.Artist{}).
-		Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).
-		Where("account_id = ?", accountID).
-		Order("id").
-		Pluck("id", &artistIDs).Error
-	return artistIDs, wrapError(err, "lock artists of account %s", accountID)
-}
-
 // ListArtists returns the account's artists by name.
 func (s *Store) ListArtists(ctx context.Context, accountID string) ([]model.Artist, error) {
 	var artists []model.Artist
 	err := s.db.WithContext(ctx).Where("account_id = ?", accountID).Order(artistOrder).Find(&artists).Error
 	return artists, wrapError(err, "list artists of account %s", accountID)
+}
+
+// ListArtistNames is ListArtists with only ID and Name, for a menu of a whole roster.
+func (s *Store) ListArtistNames(ctx context.Context, accountID string) ([]model.Artist, error) {
+	var artists []model.Artist
+	err := s.db.WithContext(ctx).Select("id", "name").Where("account_id = ?", accountID).Order(artistOrder).Find(&artists).Error
+	return artists, wrapError(err, "list artist names of account %s", accountID)
 }
 
 // ListArtistProfiles returns the artist's row for every platform, without ScannedEditions.

@@ -40,7 +40,7 @@ func (s *server) listAlerts(c *gin.Context) error {
 	if state := model.AlertState(c.Query("state")); lo.Contains(alertStates, state) {
 		view.State = state
 	}
-	artists, err := s.Store.ListArtists(ctx, accountID)
+	artists, err := s.Store.ListArtistNames(ctx, accountID)
 	if err != nil {
 		return err
 	}

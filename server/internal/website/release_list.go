@@ -44,7 +44,7 @@ func (s *server) listReleases(c *gin.Context, artist model.Artist) error {
 	if err != nil {
 		return err
 	}
-	artists, err := s.Store.ListArtists(c.Request.Context(), artist.AccountID)
+	artists, err := s.Store.ListArtistNames(c.Request.Context(), artist.AccountID)
 	if err != nil {
 		return err
 	}

@@ -10,6 +10,7 @@ import (
 	"stillspin.app/server/internal/alerttext"
 	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/reference"
+	"stillspin.app/server/internal/store"
 )
 
 // artistSubpaths has the pages that belong to one artist.
@@ -65,16 +66,16 @@ func (s *server) continueSetup(c *gin.Context, donePath string) error {
 }
 
 func (s *server) loadSetup(c *gin.Context, account model.Account) (setupView, error) {
-	artists, err := s.Store.ListArtistSummaries(c.Request.Context(), account.ID)
+	roster, err := s.Store.GetRosterTotals(c.Request.Context(), account.ID)
 	if err != nil {
 		return setupView{}, err
 	}
-	steps := buildSetupSteps(account, artists, s.Now())
+	steps := buildSetupSteps(account, roster, s.Now())
 	pendingSteps := lo.Reject(steps, func(step setupStep, _ int) bool { return step.IsDone })
 	return setupView{Steps: steps, PendingCount: len(pendingSteps), NextPath: lo.FirstOrEmpty(pendingSteps).Path}, nil
 }
 
-func buildSetupSteps(account model.Account, artists []model.ArtistSummary, now time.Time) []setupStep {
+func buildSetupSteps(account model.Account, roster store.RosterTotals, now time.Time) []setupStep {
 	plan := setupStep{Title: "Start your plan", Caption: "Checks run while a plan is active", Path: planPath}
 	if !account.IsReadOnly(now) {
 		plan.IsDone, plan.Caption = true, account.PlanName
@@ -84,20 +85,20 @@ func buildSetupSteps(account model.Account, artists []model.ArtistSummary, now t
 	}
 
 	artist := setupStep{Title: "Add an artist", Caption: "Whose music we should watch", Path: artistsPath}
-	if len(artists) > 0 {
+	if roster.ArtistCount > 0 {
 		artist.IsDone = true
-		artist.Caption = lo.Ternary(len(artists) == 1, artists[0].Name, alerttext.FormatCount(len(artists), "artist"))
+		artist.Caption = lo.Ternary(roster.ArtistCount == 1, roster.ArtistName, alerttext.FormatCount(roster.ArtistCount, "artist"))
 	}
 
 	distributor := setupStep{Title: "Choose your distributor", Caption: "So reports reach the right people", Path: "/web/distributor"}
-	if summary, isChosen := lo.Find(artists, func(summary model.ArtistSummary) bool { return summary.DistributorID != nil }); isChosen {
-		chosen, _ := reference.FindDistributor(*summary.DistributorID)
+	if roster.DistributorID != nil {
+		chosen, _ := reference.FindDistributor(*roster.DistributorID)
 		distributor.IsDone, distributor.Caption = true, chosen.Name
 	}
 
 	releases := setupStep{Title: "Import your releases", Caption: "Paste a link or upload a file", Path: "/web/import"}
-	if count := lo.SumBy(artists, func(summary model.ArtistSummary) int { return summary.ReleaseCount }); count > 0 {
-		releases.IsDone, releases.Caption = true, alerttext.FormatCount(count, "release")
+	if roster.ReleaseCount > 0 {
+		releases.IsDone, releases.Caption = true, alerttext.FormatCount(roster.ReleaseCount, "release")
 	}
 	return []setupStep{plan, artist, distributor, releases}
 }
