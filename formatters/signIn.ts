@@ -39,7 +39,9 @@ export function formatSignInError(
     case 'wrong_code':
       return {
         title: "Code didn't match; try again",
-        detail: `${formatCount(remainingAttemptCount ?? 0, 'try', 'tries')} left before a short wait.`,
+        detail: nextAllowedAt
+          ? `No tries left until ${formatTime(nextAllowedAt)}.`
+          : `${formatCount(remainingAttemptCount ?? 0, 'try', 'tries')} left before a short wait.`,
       };
     case 'code_expired':
       return {

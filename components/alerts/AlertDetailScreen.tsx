@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { markLeftToRight } from '../../formatters/text';
 import { useAlertGroup, useCloseAlertGroup } from '../../hooks/useAlerts';
 import { useOwningArtist } from '../../hooks/useArtist';
 import { useMarkGroupRead } from '../../hooks/useReadMarks';
@@ -6,7 +7,7 @@ import type { AlertGroup } from '../../model/alert';
 import type { AccountScreenProps } from '../../navigation/routes';
 import { hasErrorCode } from '../../services/api/ApiError';
 import { Column } from '../../theme/layout';
-import { Body, Heading } from '../../theme/typography';
+import { Body, Heading, Title } from '../../theme/typography';
 import { QueryFallback } from '../common/QueryFallback';
 import { ScrollContent } from '../common/ScrollContent';
 import { Section } from '../common/Section';
@@ -19,6 +20,9 @@ import { AlertReleaseLink } from './AlertReleaseLink';
 import { ClaimButtons } from './ClaimButtons';
 import { GroupEvidence } from './GroupEvidence';
 import { SentReportLink } from './SentReportLink';
+
+/** A longer title would push the evidence off the screen at the heading's size. */
+const MAX_HEADING_LENGTH = 70;
 
 const SKELETON = (
   <>
@@ -53,6 +57,7 @@ export function AlertDetailScreen({
 function AlertDetail({ group }: { group: AlertGroup }): ReactElement {
   const closeGroup = useCloseAlertGroup(group.id);
   useMarkGroupRead(group);
+  const TitleText = group.title.length > MAX_HEADING_LENGTH ? Title : Heading;
 
   return (
     <>
@@ -63,7 +68,7 @@ function AlertDetail({ group }: { group: AlertGroup }): ReactElement {
             severity={group.severity}
             state={group.state}
           />
-          <Heading>{group.title}</Heading>
+          <TitleText role="heading">{markLeftToRight(group.title)}</TitleText>
           <Body $color="textSecondary">{group.summary}</Body>
         </Column>
         {group.releaseCount === 1 && <AlertReleaseLink group={group} />}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { formatDayAndTime } from '../../formatters/dates';
 import { capitalizeText } from '../../formatters/text';
 import type { Alert } from '../../model/alert';
@@ -24,9 +25,7 @@ export function EvidenceTimeline({ alert }: { alert: Alert }): ReactElement {
           <ListRow
             title={label}
             leading={<Icon name={icon} color={color} size={20} />}
-            trailing={
-              <Caption>{capitalizeText(formatDayAndTime(time))}</Caption>
-            }
+            trailing={<Time>{capitalizeText(formatDayAndTime(time))}</Time>}
           />
         </Column>
       ))}
@@ -76,3 +75,8 @@ function listDetectionSteps({
     },
   ];
 }
+
+const Time = styled(Caption)`
+  max-width: 40%;
+  text-align: right;
+`;

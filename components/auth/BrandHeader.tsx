@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { PLATFORM_CODES } from '../../model/platform';
 import { Column } from '../../theme/layout';
@@ -6,16 +7,19 @@ import { spacing } from '../../theme/metrics';
 import { Body, Heading } from '../../theme/typography';
 import { StatusIndicator, type RimArc } from '../common/StatusIndicator';
 
+/** Leaves room for the form and one message on a small phone. */
+const LOGO_WINDOW_HEIGHT_RATIO = 0.27;
 const LOGO_ARCS = PLATFORM_CODES.map((): RimArc => ({ color: 'accent' }));
 
 export function BrandHeader(): ReactElement {
+  const { height } = useWindowDimensions();
   return (
     <Layout $gap="sm">
       <StatusIndicator
         accessibilityLabel="Stillspin logo"
         color="accent"
         arcs={LOGO_ARCS}
-        size={240}
+        size={height * LOGO_WINDOW_HEIGHT_RATIO}
       />
       <Wordmark>Stillspin</Wordmark>
       <Tagline $color="textSecondary" $isCentered>

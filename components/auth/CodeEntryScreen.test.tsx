@@ -40,6 +40,21 @@ describe('CodeEntryScreen', () => {
     expect(await screen.findByText('Monitoring is on')).toBeOnTheScreen();
   });
 
+  it('says when to try again after the last wrong code', async () => {
+    const services = createSignedOutServices();
+    services.api.respondWithError('post', '/auth/code/verify', 400, {
+      code: 'wrong_code',
+      remainingAttemptCount: 0,
+      nextAllowedAt: '2027-01-08T14:13:00Z',
+    });
+
+    await enterCode(services);
+
+    expect(
+      await screen.findByText('No tries left until 14:13.'),
+    ).toBeOnTheScreen();
+  });
+
   it('accepts a code pasted with a space', async () => {
     const services = createSignedOutServices();
 

@@ -23,6 +23,13 @@ const COLORS_BY_VARIANT = {
   text: { label: 'link' },
 } satisfies Record<string, ButtonColors>;
 
+/** A dimmed accent fill would make its label unreadable. */
+const DISABLED_FILLED_COLORS: ButtonColors = {
+  label: 'textPrimary',
+  border: 'border',
+  fill: 'border',
+};
+
 export interface ButtonProps {
   label: string;
   onPress(): void;
@@ -41,7 +48,10 @@ export function Button({
   isBusy,
 }: ButtonProps): ReactElement {
   const theme = useTheme();
-  const colors: ButtonColors = COLORS_BY_VARIANT[variant];
+  const colors: ButtonColors =
+    variant === 'filled' && isDisabled && !isBusy
+      ? DISABLED_FILLED_COLORS
+      : COLORS_BY_VARIANT[variant];
   return (
     <Frame
       $colors={colors}

@@ -17,6 +17,7 @@ export function Skeleton({ children }: PropsWithChildren): ReactElement {
   return (
     <Animated.View
       accessible
+      tabIndex={0}
       role="progressbar"
       aria-label="Loading"
       style={{ opacity }}

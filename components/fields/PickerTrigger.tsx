@@ -120,6 +120,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: '100%',
     height: '100%',
+    color: 'transparent',
+    backgroundColor: 'transparent',
+    // TalkBack skips a view whose opacity is 0.
     opacity: 0.01,
   },
   disabled: { opacity: 0.45 },

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { formatPlanSummary } from '../../formatters/plan';
 import { formatCount } from '../../formatters/text';
@@ -6,6 +7,7 @@ import { usePlan } from '../../hooks/usePlan';
 import { useDistributor } from '../../hooks/useReferenceData';
 import { SETUP_STEPS, type SetupStep } from '../../model/setup';
 import { countReleases } from '../../model/workspace';
+import { spacing } from '../../theme/metrics';
 import { Icon } from '../common/Icon';
 import { ListPanel } from '../common/ListPanel';
 import { ListRow, PressableRow } from '../common/ListRow';
@@ -50,31 +52,39 @@ export function SetupChecklist({
 
   return (
     <ListPanel>
-      {SETUP_STEPS.map(step =>
-        pendingSteps.includes(step) ? (
-          <PressableRow
-            key={step}
-            role="link"
-            title={STEP_TEXTS[step].title}
-            isTitleStrong
-            subtitle={`Pending · ${STEP_TEXTS[step].purpose}`}
-            leading={
-              <Icon name="circle-outline" color="warningFill" size={26} />
-            }
-            trailing={<Icon name="open-in-new" color="link" size={20} />}
-            onPress={() => onOpenStep(step)}
-          />
-        ) : (
-          <ListRow
-            key={step}
-            title={STEP_TEXTS[step].title}
-            isTitleStrong
-            subtitle={resultsByStep[step]}
-            value="Done"
-            leading={<Icon name="check-circle" color="success" size={26} />}
-          />
-        ),
-      )}
+      {SETUP_STEPS.map(step => (
+        <RowMargin key={step}>
+          {pendingSteps.includes(step) ? (
+            <PressableRow
+              role="link"
+              title={
+                step === 'plan' && plan.planStatus === 'canceled'
+                  ? 'Renew your plan'
+                  : STEP_TEXTS[step].title
+              }
+              isTitleStrong
+              subtitle={`Pending · ${STEP_TEXTS[step].purpose}`}
+              leading={
+                <Icon name="circle-outline" color="warningFill" size={26} />
+              }
+              trailing={<Icon name="open-in-new" color="link" size={20} />}
+              onPress={() => onOpenStep(step)}
+            />
+          ) : (
+            <ListRow
+              title={STEP_TEXTS[step].title}
+              isTitleStrong
+              subtitle={resultsByStep[step]}
+              value="Done"
+              leading={<Icon name="check-circle" color="success" size={26} />}
+            />
+          )}
+        </RowMargin>
+      ))}
     </ListPanel>
   );
 }
+
+const RowMargin = styled.View`
+  padding: ${spacing.xs}px 0;
+`;
