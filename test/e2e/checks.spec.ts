@@ -5,7 +5,6 @@ import {
   getAlertRows,
   getButton,
   getHeading,
-  getText,
   openRelease,
   openTab,
 } from './support/app';

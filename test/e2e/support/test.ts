@@ -6,7 +6,7 @@ export { expect };
 /** Starts every test from the seed data, and fails it on an uncaught error in any page. */
 export const test = baseTest.extend<{ seedData: void; pageErrorCheck: void }>({
   seedData: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+    // Playwright reads a fixture's dependencies from this pattern.
     async ({}, runTest) => {
       await resetServer();
       await runTest();
