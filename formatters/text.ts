@@ -1,6 +1,3 @@
-const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff]/;
-const LEFT_TO_RIGHT_MARK = '\u200e';
-
 /** "1 release", "2 releases" */
 export function formatCount(
   count: number,
@@ -19,11 +16,4 @@ export function formatList(items: readonly string[]): string {
 
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-/** Keeps the word order of an English sentence that starts with an Arabic or Hebrew name. */
-export function markLeftToRight(sentence: string): string {
-  return RIGHT_TO_LEFT_CHARACTER.test(sentence)
-    ? LEFT_TO_RIGHT_MARK + sentence
-    : sentence;
 }

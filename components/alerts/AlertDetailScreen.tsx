@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { markLeftToRight } from '../../formatters/text';
 import { useAlertGroup, useCloseAlertGroup } from '../../hooks/useAlerts';
 import { useOwningArtist } from '../../hooks/useArtist';
 import { useMarkGroupRead } from '../../hooks/useReadMarks';
@@ -68,7 +67,7 @@ function AlertDetail({ group }: { group: AlertGroup }): ReactElement {
             severity={group.severity}
             state={group.state}
           />
-          <TitleText role="heading">{markLeftToRight(group.title)}</TitleText>
+          <TitleText role="heading">{group.title}</TitleText>
           <Body $color="textSecondary">{group.summary}</Body>
         </Column>
         {group.releaseCount === 1 && <AlertReleaseLink group={group} />}

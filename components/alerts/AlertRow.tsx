@@ -3,7 +3,6 @@ import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { formatAlertLabel } from '../../formatters/alerts';
 import { formatAge } from '../../formatters/dates';
-import { markLeftToRight } from '../../formatters/text';
 import type { AlertClassification, AlertGroup } from '../../model/alert';
 import { Fill, Row } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
@@ -79,8 +78,8 @@ function RowContent({
             <Caption>{age}</Caption>
             {isUnread && <StatusDot $color="link" />}
           </Row>
-          <TitleText>{markLeftToRight(title)}</TitleText>
-          <Caption>{markLeftToRight(summary)}</Caption>
+          <TitleText>{title}</TitleText>
+          <Caption>{summary}</Caption>
         </Fill>
       </Layout>
     </Touchable>

@@ -22,9 +22,9 @@ func DescribeAlert(alert model.Alert) Text {
 // DescribeGroup returns the text of a group whose FirstAlert.Release is loaded.
 func DescribeGroup(group model.AlertGroup) Text {
 	if hasEnded(group) {
-		return describeEndedGroup(group)
+		return describeEndedGroup(group).markLeftToRight()
 	}
-	return describeCurrentGroup(group)
+	return describeCurrentGroup(group).markLeftToRight()
 }
 
 // SummarizeAlerts returns a group that holds only alerts, which share one stored
@@ -57,5 +57,5 @@ func DescribeLaunch(release model.Release) Text {
 	return Text{
 		Title:   CollapseWhitespace(release.Title) + " is live everywhere",
 		Summary: "Found on every platform where we expected it",
-	}
+	}.markLeftToRight()
 }
