@@ -57,7 +57,10 @@ export function SwipeToDelete({
             <BodyStrong $color="onAccent">Delete</BodyStrong>
           </DeleteBackground>
         )}
-        <Foreground style={{ transform: [{ translateX }] }}>
+        <Foreground
+          pointerEvents={isSwiping ? 'none' : 'auto'}
+          style={{ transform: [{ translateX }] }}
+        >
           {children}
         </Foreground>
       </Viewport>
