@@ -14,11 +14,6 @@ import (
 // DefaultProvider delivers a Release that names no provider.
 const DefaultProvider = "Harbor Digital"
 
-const (
-	maxSingleTrackCount = 3
-	maxEPTrackCount     = 6
-)
-
 // Release is what a distributor delivers to the platforms.
 type Release struct {
 	UPC        model.UPC
@@ -81,7 +76,7 @@ func buildAlbum(content *catalog.Catalog, release Release) catalog.Album {
 		UPC:      release.UPC,
 		Title:    release.Title,
 		Date:     release.Date,
-		Type:     cmp.Or(release.Type, inferReleaseType(len(release.Tracks))),
+		Type:     cmp.Or(release.Type, model.InferReleaseType(len(release.Tracks))),
 		Profiles: profiles,
 		Provider: cmp.Or(release.Provider, DefaultProvider),
 		CoverURL: release.CoverURL,
@@ -93,16 +88,5 @@ func buildAlbum(content *catalog.Catalog, release Release) catalog.Album {
 				IsPlayable: true,
 			}
 		}),
-	}
-}
-
-func inferReleaseType(trackCount int) model.ReleaseType {
-	switch {
-	case trackCount <= maxSingleTrackCount:
-		return model.ReleaseSingle
-	case trackCount <= maxEPTrackCount:
-		return model.ReleaseEP
-	default:
-		return model.ReleaseAlbum
 	}
 }

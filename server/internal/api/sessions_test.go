@@ -13,7 +13,11 @@ import (
 // requestWrongCode requests a code and returns a verification with a different one.
 func (f *fixture) requestWrongCode() object {
 	f.post("/auth/code/request", object{"email": ownerEmail}).requireSuccess()
-	return object{"email": ownerEmail, "code": lo.Ternary(f.inbox.GetNewestCode(ownerEmail) == "000000", "111111", "000000")}
+	wrongCode := "000000"
+	if f.inbox.GetNewestCode(ownerEmail) == "000000" {
+		wrongCode = "111111"
+	}
+	return object{"email": ownerEmail, "code": wrongCode}
 }
 
 func TestRequestSignInCode_UnknownAddressIsAccountNotFound(t *testing.T) {

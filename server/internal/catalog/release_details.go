@@ -8,12 +8,6 @@ import (
 	"stillspin.app/server/internal/model"
 )
 
-// Stores derive a release's type from these limits.
-const (
-	maxSingleTrackCount = 3
-	maxEPTrackCount     = 6
-)
-
 // ReleaseDetails are the validated values of a release.
 type ReleaseDetails struct {
 	Title string
@@ -36,22 +30,11 @@ func applyDetails(release model.Release, details ReleaseDetails, now time.Time) 
 		release.IsAwaitingLaunch = release.IsUpcoming(now)
 	}
 	release.Title = details.Title
-	release.Type = cmp.Or(details.Type, inferReleaseType(len(details.Recordings)))
+	release.Type = cmp.Or(details.Type, model.InferReleaseType(len(details.Recordings)))
 	release.UPC = details.UPC
 	release.DistributorID = details.DistributorID
 	release.Tracks = BuildTracks(release, details.Recordings)
 	return release
-}
-
-func inferReleaseType(trackCount int) model.ReleaseType {
-	switch {
-	case trackCount <= maxSingleTrackCount:
-		return model.ReleaseSingle
-	case trackCount <= maxEPTrackCount:
-		return model.ReleaseEP
-	default:
-		return model.ReleaseAlbum
-	}
 }
 
 // BuildTracks returns the release's tracks for recordings. A track whose ISRC or

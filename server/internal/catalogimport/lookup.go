@@ -83,7 +83,11 @@ func (service *Service) findReleasesByISRC(ctx context.Context, artist model.Art
 		if len(releases) > 0 {
 			return releases
 		}
-		source.setOutcome(recording, lo.Ternary(err == nil, model.OutcomeAbsent, model.OutcomeInconclusive))
+		outcome := model.OutcomeInconclusive
+		if err == nil {
+			outcome = model.OutcomeAbsent
+		}
+		source.setOutcome(recording, outcome)
 	}
 	return nil
 }

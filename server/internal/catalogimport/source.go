@@ -45,7 +45,10 @@ func (source source) mergeEdition(item *model.ImportItem, edition model.Edition,
 	isFirstEdition := !item.HasOutcome(model.OutcomeFound)
 	if isFirstEdition {
 		isOwn := titlematch.CreditsArtist(item.ArtistName, artistName) || creditsArtist(edition, artistName)
-		item.Warning = lo.Ternary(isOwn, "", model.WarningOtherArtist)
+		item.Warning = model.WarningOtherArtist
+		if isOwn {
+			item.Warning = ""
+		}
 		item.Title = cmp.Or(model.RemoveStoreSuffix(edition.Title), item.Title)
 		item.ArtistName = cmp.Or(edition.ArtistName, item.ArtistName)
 	}

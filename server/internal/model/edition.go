@@ -11,6 +11,23 @@ const (
 	ReleaseAlbum  ReleaseType = "album"
 )
 
+const (
+	maxSingleTrackCount = 3
+	maxEPTrackCount     = 6
+)
+
+// InferReleaseType returns the type that stores give a release of trackCount tracks.
+func InferReleaseType(trackCount int) ReleaseType {
+	switch {
+	case trackCount <= maxSingleTrackCount:
+		return ReleaseSingle
+	case trackCount <= maxEPTrackCount:
+		return ReleaseEP
+	default:
+		return ReleaseAlbum
+	}
+}
+
 // MatchMethod is the evidence that ties an edition to a release.
 type MatchMethod string
 

@@ -91,7 +91,10 @@ func buildSection(publicURL string, artist model.Artist, item digestItem) emailS
 	section.Link = link{Label: appLinkLabel, URL: publicURL + "/open/alert-groups/" + item.Group.ID}
 	if item.IsProblem {
 		section.Label = alerttext.GetTypeLabel(item.Group.Type) + " · " + alerttext.GetSeverityLabel(item.Group.Severity)
-		section.Tone = lo.Ternary(item.Group.Severity == model.SeverityHigh, "danger", "warning")
+		section.Tone = "warning"
+		if item.Group.Severity == model.SeverityHigh {
+			section.Tone = "danger"
+		}
 		section.Advice = alerttext.GetAdvice(item.Group, reference.GetGroupDistributorName(item.Group, artist.DistributorID))
 	}
 	heading, rows := listSectionRows(item)

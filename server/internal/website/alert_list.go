@@ -55,7 +55,11 @@ func (s *server) listAlerts(c *gin.Context) error {
 
 	showsNames := len(artists) > 1 && view.ArtistID == ""
 	rows := lo.Map(groups.Items, func(group model.AlertGroup, _ int) alertRow {
-		return alertRow{AlertGroup: group, Text: alerttext.DescribeGroup(group), ArtistName: lo.Ternary(showsNames, namesByID[group.ArtistID], "")}
+		artistName := ""
+		if showsNames {
+			artistName = namesByID[group.ArtistID]
+		}
+		return alertRow{AlertGroup: group, Text: alerttext.DescribeGroup(group), ArtistName: artistName}
 	})
 	view.UnreadRows, view.ReadRows = lo.FilterReject(rows, func(row alertRow, _ int) bool { return row.ReadAt == nil })
 	view.ArtistLinks = buildArtistFilter(c, artists)

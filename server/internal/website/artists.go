@@ -99,7 +99,11 @@ func (s *server) setDistributor(c *gin.Context, artist model.Artist) error {
 		return err
 	}
 	s.setNotice(c, toneGreen, "Distributor saved.")
-	return redirectTo(c, lo.Ternary(hasReleases, setupPath, getArtistPath(artist.ID)+"/import"))
+	nextPath := getArtistPath(artist.ID) + "/import"
+	if hasReleases {
+		nextPath = setupPath
+	}
+	return redirectTo(c, nextPath)
 }
 
 func (s *server) showArtistRemoval(c *gin.Context, artist model.Artist) error {

@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/gin-gonic/gin"
-	"github.com/samber/lo"
 )
 
 const (
@@ -41,7 +40,11 @@ func (s *server) deleteCookie(c *gin.Context, name string) {
 
 // getCookieName adds the prefix with which browsers refuse the cookie from a sibling domain.
 func (s *server) getCookieName(name string) string {
-	return lo.Ternary(s.isHTTPS(), "__Host-stillspin_", "stillspin_") + name
+	prefix := "stillspin_"
+	if s.isHTTPS() {
+		prefix = "__Host-stillspin_"
+	}
+	return prefix + name
 }
 
 func (s *server) isHTTPS() bool {

@@ -78,7 +78,10 @@ func (s *server) renderPreview(c *gin.Context, catalogImport model.CatalogImport
 		ProblemCount:           len(catalogImport.RowErrors) + len(preview.UnidentifiedRecordings),
 		IsProfileNameEqual:     model.IsSameText(lo.FromPtr(catalogImport.Profile).Name, artist.Name),
 	}
-	view.IsProfileChecked = lo.Ternary(values.values == nil, view.IsProfileNameEqual, values.values.Has(profileField))
+	view.IsProfileChecked = values.values.Has(profileField)
+	if values.values == nil {
+		view.IsProfileChecked = view.IsProfileNameEqual
+	}
 	for _, candidate := range preview.Candidates {
 		if candidate.IsSelectable() {
 			view.Selectable = append(view.Selectable, buildCandidateRow(candidate, values, isSelected(candidate)))

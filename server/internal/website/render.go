@@ -52,7 +52,11 @@ func (s *server) renderPage(c *gin.Context, name string, data any) error {
 }
 
 func (s *server) renderForm(c *gin.Context, name string, data any, values form) error {
-	return s.renderWithStatus(c, lo.Ternary(len(values.errors) == 0, http.StatusOK, http.StatusUnprocessableEntity), name, data, values)
+	status := http.StatusUnprocessableEntity
+	if len(values.errors) == 0 {
+		status = http.StatusOK
+	}
+	return s.renderWithStatus(c, status, name, data, values)
 }
 
 func (s *server) renderWithStatus(c *gin.Context, status int, name string, data any, values form) error {

@@ -40,7 +40,11 @@ func (s *server) showHome(c *gin.Context) error {
 	if err != nil {
 		return err
 	}
-	return redirectTo(c, lo.Ternary(setup.PendingCount > 0, setupPath, artistsPath))
+	nextPath := artistsPath
+	if setup.PendingCount > 0 {
+		nextPath = setupPath
+	}
+	return redirectTo(c, nextPath)
 }
 
 func (s *server) showSetup(c *gin.Context) error {
@@ -87,7 +91,10 @@ func buildSetupSteps(account model.Account, roster store.RosterTotals, now time.
 	artist := setupStep{Title: "Add an artist", Caption: "Whose music we should watch", Path: artistsPath}
 	if roster.ArtistCount > 0 {
 		artist.IsDone = true
-		artist.Caption = lo.Ternary(roster.ArtistCount == 1, roster.ArtistName, alerttext.FormatCount(roster.ArtistCount, "artist"))
+		artist.Caption = alerttext.FormatCount(roster.ArtistCount, "artist")
+		if roster.ArtistCount == 1 {
+			artist.Caption = roster.ArtistName
+		}
 	}
 
 	distributor := setupStep{Title: "Choose your distributor", Caption: "So reports reach the right people", Path: "/web/distributor"}
@@ -122,7 +129,11 @@ func (s *server) redirectToPage(c *gin.Context, account model.Account, target mo
 	case target == model.WebPagePlan:
 		return redirectTo(c, planPath)
 	case target == model.WebPageAlerts:
-		return redirectTo(c, getAlertsPath(lo.Ternary(c.Query("artist") == "", "", artist.ID)))
+		artistID := artist.ID
+		if c.Query("artist") == "" {
+			artistID = ""
+		}
+		return redirectTo(c, getAlertsPath(artistID))
 	case target != model.WebPageArtists && !needsArtist:
 		return redirectTo(c, setupPath)
 	case len(artists) == 0 && account.IsReadOnly(s.Now()):

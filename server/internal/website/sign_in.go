@@ -8,7 +8,6 @@ import (
 	"time"
 
 	"github.com/gin-gonic/gin"
-	"github.com/samber/lo"
 
 	"stillspin.app/server/internal/alerttext"
 	"stillspin.app/server/internal/auth"
@@ -25,7 +24,10 @@ type pendingSignIn struct {
 }
 
 func (pending pendingSignIn) getFlow() auth.Flow {
-	return lo.Ternary(pending.IsSignUp, auth.FlowSignUp, auth.FlowWebsite)
+	if pending.IsSignUp {
+		return auth.FlowSignUp
+	}
+	return auth.FlowWebsite
 }
 
 func (s *server) showSignIn(c *gin.Context) error {

@@ -35,7 +35,10 @@ func TestSignIn_UnknownEmailKeepsTypedText(t *testing.T) {
 func TestSignIn_ReportsWrongCode(t *testing.T) {
 	f := newFixture(t)
 	codePage := f.postValues(t, "/web/sign-in", url.Values{"email": {catalogtest.Email}})
-	wrongCode := lo.Ternary(f.inbox.GetNewestCode(catalogtest.Email) == "000000", "111111", "000000")
+	wrongCode := "000000"
+	if f.inbox.GetNewestCode(catalogtest.Email) == "000000" {
+		wrongCode = "111111"
+	}
 
 	result := f.submitForm(t, codePage, "Sign in", url.Values{"code": {wrongCode}})
 
