@@ -14,7 +14,7 @@ const TEST_TIMEOUT_MS = 240_000;
 const STEP_TIMEOUT_MS = 45_000;
 
 export default defineConfig({
-  outputDir: `${ROOT_DIRECTORY}/out/playwright`,
+  outputDir: `${ROOT_DIRECTORY}/out/playwright/${SERVER_ENVIRONMENT.PORT}`,
   // Every test resets the one server.
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
