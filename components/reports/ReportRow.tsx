@@ -47,22 +47,30 @@ export function ReportRow({
       testID={`swipe-${report.id}`}
       onDelete={onDelete}
     >
-      <Row>
-        <Fill>
-          <ReportLink report={report} />
-        </Fill>
-        <DeleteTarget
-          aria-label={`Delete draft: ${formatReportTitle(report)}`}
-          onPress={onDelete}
-        >
-          <Icon name="trash-can-outline" size={20} />
-        </DeleteTarget>
-      </Row>
+      {isSwiping => (
+        <Row>
+          <Fill>
+            <ReportLink report={report} isPressIgnored={isSwiping} />
+          </Fill>
+          <DeleteTarget
+            aria-label={`Delete draft: ${formatReportTitle(report)}`}
+            onPress={onDelete}
+          >
+            <Icon name="trash-can-outline" size={20} />
+          </DeleteTarget>
+        </Row>
+      )}
     </SwipeToDelete>
   );
 }
 
-function ReportLink({ report }: { report: Report }): ReactElement {
+function ReportLink({
+  report,
+  isPressIgnored,
+}: {
+  report: Report;
+  isPressIgnored?: boolean;
+}): ReactElement {
   const navigation = useNavigation();
   const syncState = useReportSyncState(report.id);
   const syncLabel =
@@ -77,17 +85,19 @@ function ReportLink({ report }: { report: Report }): ReactElement {
   );
   const summary = `${formatReportSummary(report)} · ${date}`;
 
+  function openReport(): void {
+    navigation.navigate(
+      isReportUnsent(report) ? 'ReportWizard' : 'SentReport',
+      { reportId: report.id },
+    );
+  }
+
   return (
     <Link
       aria-label={[title, status, summary, syncLabel?.label]
         .filter(Boolean)
         .join(', ')}
-      onPress={() =>
-        navigation.navigate(
-          isReportUnsent(report) ? 'ReportWizard' : 'SentReport',
-          { reportId: report.id },
-        )
-      }
+      onPress={isPressIgnored ? undefined : openReport}
     >
       {report.coverUrl ? (
         <CoverArt coverUrl={report.coverUrl} size={COVER_SIZE} />

@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
@@ -11,11 +11,15 @@ import { Icon } from '../common/Icon';
 const ACTIVATION_DISTANCE = 10;
 const DELETE_DISTANCE = 120;
 const RETURN_DURATION_MS = 160;
+/** A duration of 0 would end the swipe synchronously, before the row's press event. */
+const REDUCED_RETURN_DURATION_MS = 1;
 
-interface SwipeToDeleteProps extends PropsWithChildren {
+interface SwipeToDeleteProps {
   /** Identifies the gesture to gesture-handler's test utilities. */
   testID: string;
   onDelete(): void;
+  /** Releasing a mouse ends a swipe with a press, which the row must ignore. */
+  children(isSwiping: boolean): ReactElement;
 }
 
 /** Deletes on a swipe to the left. The row needs a delete button too, for users who cannot swipe. */
@@ -42,7 +46,9 @@ export function SwipeToDelete({
       }
       Animated.timing(translateX, {
         toValue: 0,
-        duration: isMotionReduced ? 0 : RETURN_DURATION_MS,
+        duration: isMotionReduced
+          ? REDUCED_RETURN_DURATION_MS
+          : RETURN_DURATION_MS,
         useNativeDriver: true,
       }).start(({ finished }) => setIsSwiping(!finished));
     },
@@ -57,11 +63,8 @@ export function SwipeToDelete({
             <BodyStrong $color="onAccent">Delete</BodyStrong>
           </DeleteBackground>
         )}
-        <Foreground
-          pointerEvents={isSwiping ? 'none' : 'auto'}
-          style={{ transform: [{ translateX }] }}
-        >
-          {children}
+        <Foreground style={{ transform: [{ translateX }] }}>
+          {children(isSwiping)}
         </Foreground>
       </Viewport>
     </GestureDetector>
