@@ -32,7 +32,13 @@ linters:
     depguard:
       rules:
         production:
-          files: ['**/internal/**', '**/cmd/**', '!$test', '!**/internal/**/*test/**']
+          files:
+            [
+              '**/internal/**',
+              '**/cmd/**',
+              '!$test',
+              '!**/internal/**/*test/**',
+            ]
           deny:
             - pkg: stillspin.app/server/dev
               desc: stand-ins are handed in by the dev entry point
@@ -42,9 +48,17 @@ linters:
             - pkg: stillspin.app/server
               desc: model imports no other package
         pure:
-          files: ['**/internal/detection/**', '**/internal/alerttext/**', '!$test']
+          files:
+            ['**/internal/detection/**', '**/internal/alerttext/**', '!$test']
           list-mode: strict
-          allow: [$gostd, github.com/samber/lo, golang.org/x/text, stillspin.app/server/internal/model, stillspin.app/server/internal/platform/titlematch]
+          allow:
+            [
+              $gostd,
+              github.com/samber/lo,
+              golang.org/x/text,
+              stillspin.app/server/internal/model,
+              stillspin.app/server/internal/platform/titlematch,
+            ]
         lower-layer:
           files: ['**/internal/store/**', '**/internal/platform/**', '!$test']
           deny:
@@ -53,7 +67,14 @@ linters:
             - pkg: stillspin.app/server/internal/check
             - pkg: stillspin.app/server/internal/notify
         handlers:
-          files: ['**/internal/**', '!**/internal/app/**', '!**/internal/api/**', '!**/internal/website/**', '!$test']
+          files:
+            [
+              '**/internal/**',
+              '!**/internal/app/**',
+              '!**/internal/api/**',
+              '!**/internal/website/**',
+              '!$test',
+            ]
           deny:
             - pkg: stillspin.app/server/internal/api
             - pkg: stillspin.app/server/internal/website
