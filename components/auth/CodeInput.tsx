@@ -66,6 +66,7 @@ export function CodeInput({
 
 const DigitBox = styled(Fill)<{ $borderColor: ColorName }>`
   min-height: 60px;
+  align-self: stretch;
   align-items: center;
   justify-content: center;
   border-radius: ${radius.control}px;

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { FIELD_LABELS, formatFieldValue } from '../../formatters/fieldChanges';
 import type { FieldChange } from '../../model/alert';
-import { Fill, Panel, Row } from '../../theme/layout';
+import { Fill, Panel, WrappingRow } from '../../theme/layout';
 import { Body, BodyStrong, Caption } from '../../theme/typography';
 import { Icon } from './Icon';
+
+const MIN_COLUMN_WIDTH = 90;
 
 const ReplacedValue = styled(Body).attrs({ $color: 'textSecondary' })`
   text-decoration-line: line-through;
@@ -39,32 +42,35 @@ interface FieldDiffProps {
   variant: keyof typeof VARIANTS;
 }
 
-/** Two values of one field, side by side. */
+/** Two values of one field, side by side unless the text is large. */
 export function FieldDiff({ change, variant }: FieldDiffProps): ReactElement {
   const { beforeLabel, afterLabel, icon, afterColor, BeforeValue } =
     VARIANTS[variant];
+  const { fontScale } = useWindowDimensions();
+  const minWidth = MIN_COLUMN_WIDTH * fontScale;
   return (
     <Panel $gap="xs" accessible>
       <BodyStrong>{FIELD_LABELS[change.field]}</BodyStrong>
-      <Row $gap="sm">
-        <ValueColumn>
+      <WrappingRow $gap="sm">
+        <ValueColumn $minWidth={minWidth}>
           <Caption>{beforeLabel}</Caption>
           <BeforeValue>
             {formatFieldValue(change.field, change.before)}
           </BeforeValue>
         </ValueColumn>
         <Icon name={icon} size={16} />
-        <ValueColumn>
+        <ValueColumn $minWidth={minWidth}>
           <Caption>{afterLabel}</Caption>
           <Body $color={afterColor}>
             {formatFieldValue(change.field, change.after)}
           </Body>
         </ValueColumn>
-      </Row>
+      </WrappingRow>
     </Panel>
   );
 }
 
-const ValueColumn = styled(Fill)`
+const ValueColumn = styled(Fill)<{ $minWidth: number }>`
+  min-width: ${({ $minWidth }) => $minWidth}px;
   align-self: flex-start;
 `;

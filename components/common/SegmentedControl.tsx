@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { radius } from '../../theme/metrics';
+import { radius, spacing } from '../../theme/metrics';
 import { Caption, CaptionStrong } from '../../theme/typography';
 import type { Option } from './Option';
 import { Touchable } from './Touchable';
@@ -46,12 +46,17 @@ export function SegmentedControl<Value extends string>({
 
 const Track = styled.View`
   flex-direction: row;
+  flex-wrap: wrap;
   border-radius: ${radius.panel}px;
   background-color: ${({ theme }) => theme.colors.surface};
 `;
 
+// A segment is never narrower than its label, so large text wraps between segments.
 const Segment = styled(Touchable)<{ $isSelected: boolean }>`
-  flex: 1;
+  flex-grow: 1;
+  flex-shrink: 1;
+  min-width: 30%;
+  padding: 0 ${spacing.xs}px;
   border-radius: ${radius.panel}px;
   border: 3px solid ${({ theme }) => theme.colors.surface};
   background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.border : theme.colors.surface)};

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { Row } from '../../theme/layout';
 import { CaptionStrong } from '../../theme/typography';
 import { Icon, type IconName } from './Icon';
@@ -19,15 +20,15 @@ export function TextLink({
   isDisabled,
 }: TextLinkProps): ReactElement {
   return (
-    <Touchable
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-    >
+    <Target aria-label={label} disabled={isDisabled} onPress={() => onPress()}>
       <Row $gap="xs">
         {icon && <Icon name={icon} color="link" size={18} />}
         <CaptionStrong $color="link">{label}</CaptionStrong>
       </Row>
-    </Touchable>
+    </Target>
   );
 }
+
+const Target = styled(Touchable)`
+  max-width: 100%;
+`;
