@@ -3,7 +3,7 @@ import { Animated } from 'react-native';
 import styled from 'styled-components/native';
 import { useLoopProgress } from '../../hooks/useAnimatedProgress';
 import { Column, Fill, Row, Tile } from '../../theme/layout';
-import { radius } from '../../theme/metrics';
+import { radius, spacing } from '../../theme/metrics';
 
 const PULSE_PERIOD_MS = 1_600;
 
@@ -47,12 +47,16 @@ export function SkeletonRows({
   tileSize = 56,
 }: SkeletonRowsProps): ReactElement[] {
   return Array.from({ length: rowCount }, (_, index) => (
-    <Row key={index} $gap="md">
+    <SkeletonRow key={index} $gap="md">
       <Tile $size={tileSize} />
       <Fill $gap="sm">
         <SkeletonBlock $height={16} $widthPercent={70} />
         <SkeletonBlock $height={12} $widthPercent={45} />
       </Fill>
-    </Row>
+    </SkeletonRow>
   ));
 }
+
+const SkeletonRow = styled(Row)`
+  padding-top: ${spacing.sm}px;
+`;
