@@ -7,9 +7,11 @@ interface TextOptions {
 }
 
 // Without an explicit alignment, Android moves right-to-left titles to the far edge of a row.
+// Without an explicit direction, a sentence that starts with such a title is reordered.
 export const Body = styled.Text<TextOptions>`
   color: ${({ theme, $color = 'textPrimary' }) => theme.colors[$color]};
   text-align: ${({ $isCentered }) => ($isCentered ? 'center' : 'left')};
+  writing-direction: ltr;
   font-size: 16px;
   line-height: 22px;
   font-variant: tabular-nums;
