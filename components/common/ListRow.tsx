@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { Fill, Row } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
@@ -6,6 +7,9 @@ import type { ColorName } from '../../theme/palettes';
 import { Body, BodyStrong, Caption } from '../../theme/typography';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
+
+/** Above this scale, a value beside the title would split the title's words. */
+const MAX_INLINE_VALUE_FONT_SCALE = 1.4;
 
 export interface ListRowProps {
   title: string;
@@ -29,6 +33,8 @@ export function ListRow({
   leading,
   trailing,
 }: ListRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const isValueInline = fontScale <= MAX_INLINE_VALUE_FONT_SCALE;
   const TitleText = isTitleStrong ? BodyStrong : Body;
   return (
     <Layout $gap="md">
@@ -36,8 +42,13 @@ export function ListRow({
       <Fill>
         <TitleText $color={titleColor}>{title}</TitleText>
         {subtitle ? <Caption $color={subtitleColor}>{subtitle}</Caption> : null}
+        {value && !isValueInline ? (
+          <Body $color="textSecondary">{value}</Body>
+        ) : null}
       </Fill>
-      {value ? <Value $color="textSecondary">{value}</Value> : null}
+      {value && isValueInline ? (
+        <Value $color="textSecondary">{value}</Value>
+      ) : null}
       {trailing}
     </Layout>
   );

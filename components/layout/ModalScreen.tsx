@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { Fill } from '../../theme/layout';
+import styled from 'styled-components/native';
+import { WrappingRow } from '../../theme/layout';
+import { spacing } from '../../theme/metrics';
 import { RowTitle } from '../../theme/typography';
 import { IconButton } from '../common/IconButton';
 import { HeaderBar, ScreenContainer } from './ScreenContainer';
@@ -22,12 +24,18 @@ export function ModalScreen({
     <ScreenContainer>
       <HeaderBar>
         <IconButton icon="close" label="Close" onPress={navigation.goBack} />
-        <Fill>
+        <TitleRow>
           <RowTitle role="heading">{title}</RowTitle>
-        </Fill>
-        {accessory}
+          {accessory}
+        </TitleRow>
       </HeaderBar>
       {children}
     </ScreenContainer>
   );
 }
+
+const TitleRow = styled(WrappingRow)`
+  flex: 1;
+  justify-content: space-between;
+  column-gap: ${spacing.sm}px;
+`;
