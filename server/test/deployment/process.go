@@ -95,5 +95,5 @@ func (d *Deployment) writeSettingsFile(path string) {
 	for name, value := range d.Settings {
 		content = fmt.Appendf(content, "%s='%s'\n", name, value)
 	}
-	require.NoError(d.t, os.WriteFile(path, content, 0o600))
+	require.NoError(d.t, os.WriteFile(path, content, 0o600)) //nolint:gosec // path is in the test's temporary directory.
 }
