@@ -9,7 +9,12 @@ import { Icon } from './Icon';
 
 const MIN_COLUMN_WIDTH = 90;
 
-const ReplacedValue = styled(Body).attrs({ $color: 'textSecondary' })`
+// At the body size, two ISRCs do not fit side by side on a small phone.
+const Value = styled(Body)<{ $field: FieldChange['field'] }>`
+  font-size: ${({ $field }) => ($field === 'isrcs' ? 14 : 16)}px;
+`;
+
+const ReplacedValue = styled(Value).attrs({ $color: 'textSecondary' })`
   text-decoration-line: line-through;
 `;
 
@@ -26,14 +31,14 @@ const VARIANTS = {
     afterLabel: 'After',
     icon: 'arrow-right',
     afterColor: 'textPrimary',
-    BeforeValue: Body,
+    BeforeValue: Value,
   },
   mismatch: {
     beforeLabel: 'Expected',
     afterLabel: 'Found',
     icon: 'not-equal-variant',
     afterColor: 'danger',
-    BeforeValue: Body,
+    BeforeValue: Value,
   },
 } as const;
 
@@ -54,16 +59,16 @@ export function FieldDiff({ change, variant }: FieldDiffProps): ReactElement {
       <WrappingRow $gap="sm">
         <ValueColumn $minWidth={minWidth}>
           <Caption>{beforeLabel}</Caption>
-          <BeforeValue>
+          <BeforeValue $field={change.field}>
             {formatFieldValue(change.field, change.before)}
           </BeforeValue>
         </ValueColumn>
         <Icon name={icon} size={16} />
         <ValueColumn $minWidth={minWidth}>
           <Caption>{afterLabel}</Caption>
-          <Body $color={afterColor}>
+          <Value $field={change.field} $color={afterColor}>
             {formatFieldValue(change.field, change.after)}
-          </Body>
+          </Value>
         </ValueColumn>
       </WrappingRow>
     </Panel>
