@@ -33,15 +33,15 @@ export function PlanScreen({
 }: AccountScreenProps<'Plan'>): ReactElement {
   const workspace = useWorkspace();
   const { planName, planStatus, trialEndsAt } = usePlan();
+  const statusLabel = PLAN_STATUS_LABELS[planStatus];
 
   return (
     <StackScreen title="Plan" hasArtistSwitcher={false}>
       <ScrollContent isRefreshable>
         <Column $gap="sm">
-          <StateLabel
-            label={PLAN_STATUS_LABELS[planStatus]}
-            {...STATUS_STYLES[planStatus]}
-          />
+          {statusLabel !== planName && (
+            <StateLabel label={statusLabel} {...STATUS_STYLES[planStatus]} />
+          )}
           <Heading>{planName || 'No plan yet'}</Heading>
           <Body $color="textSecondary">
             {PLAN_STATUS_DESCRIPTIONS[planStatus]}
