@@ -420,7 +420,7 @@ main.narrow {
   justify-content: center;
   gap: 8px;
   min-height: 48px;
-  padding: 4px 16px;
+  padding: 4px 12px;
   border: 2px solid var(--accent);
   border-radius: 4px;
   background: none;
@@ -602,6 +602,7 @@ html:has(.action-bar) {
   font-variant-numeric: tabular-nums;
   appearance: none;
   resize: vertical;
+  text-overflow: ellipsis;
 }
 .input[type='date'] {
   padding-block: 10px;
@@ -831,6 +832,11 @@ label.row {
   flex-wrap: wrap;
   justify-content: space-between;
   gap: 0 16px;
+}
+@media (max-width: 22.5rem) {
+  .fact > dt {
+    width: 100%;
+  }
 }
 .fact > dt {
   color: var(--text-secondary);

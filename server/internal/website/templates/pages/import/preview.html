@@ -7,7 +7,7 @@
 <div class="stack stack-tight">
   <h1>{{template "title" .}}</h1>
   <p class="secondary">
-    {{if .Data.Selectable}}Tick every release by <strong><bdi>{{.Data.Artist.Name}}</bdi></strong>. Leave out any you don’t recognise: if it’s on your profile, we’ll raise an alert for it.
+    {{if .Data.Selectable}}Tick every release by <strong><bdi>{{.Data.Artist.Name}}</bdi></strong>. Leave out any you don’t recognize: if it’s on your profile, we’ll raise an alert for it.
     {{else if .Data.Imported}}Every release we found is already in the catalog.
     {{else}}We found no releases there. Try another link, a UPC list or a file.{{end}}
   </p>

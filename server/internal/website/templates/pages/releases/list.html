@@ -14,7 +14,7 @@
   {{if $hasCatalog}}
   <form class="input-frame" role="search" action="{{$path}}/releases">
     {{template "icon" "magnify"}}
-    <input class="input" type="search" name="q" value="{{.Data.Query}}" placeholder="Search title, track, UPC or ISRC" aria-label="Search releases">
+    <input class="input" type="search" name="q" value="{{.Data.Query}}" placeholder="Title, track, UPC or ISRC" aria-label="Search releases">
   </form>
   {{end}}
   {{if .Data.Rows}}
