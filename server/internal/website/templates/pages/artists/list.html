@@ -5,7 +5,7 @@
 <div class="stack">
   <div class="spread">
     <h1>Artists</h1>
-    <a class="button" href="#name">{{template "icon" "plus"}}New artist</a>
+    {{if not $.IsReadOnly}}<a class="button" href="#name">{{template "icon" "plus"}}New artist</a>{{end}}
   </div>
   <ul class="list">
     {{range .}}
