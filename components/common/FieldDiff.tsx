@@ -7,7 +7,7 @@ import { Fill, Panel, WrappingRow } from '../../theme/layout';
 import { Body, BodyStrong, Caption } from '../../theme/typography';
 import { Icon } from './Icon';
 
-const MIN_COLUMN_WIDTH = 90;
+const MIN_COLUMN_WIDTH = 100;
 
 // At the body size, two ISRCs do not fit side by side on a small phone.
 const Value = styled(Body)<{ $field: FieldChange['field'] }>`
@@ -47,7 +47,7 @@ interface FieldDiffProps {
   variant: keyof typeof VARIANTS;
 }
 
-/** Two values of one field, side by side unless the text is large. */
+/** Two values of one field, side by side where both fit. */
 export function FieldDiff({ change, variant }: FieldDiffProps): ReactElement {
   const { beforeLabel, afterLabel, icon, afterColor, BeforeValue } =
     VARIANTS[variant];
