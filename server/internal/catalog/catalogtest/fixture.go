@@ -26,7 +26,7 @@ import (
 )
 
 const (
-	Email      = "artist@example.com"
+	Email      = "owner@example.test"
 	ArtistName = "Harbor Lanterns"
 )
 
