@@ -13,7 +13,10 @@ export type FieldChange = Schemas['FieldChange'];
 export type AlertClassification = Pick<Alert, 'type' | 'severity' | 'state'>;
 
 /** The part of an alert update that closes it. */
-export type AlertClosure = Pick<Schemas['AlertUpdate'], 'state' | 'claim'>;
+export type AlertClosure = Pick<Schemas['AlertUpdate'], 'state' | 'claim'> & {
+  /** The `detectedAt` of the group on screen. Alerts that joined it later stay open. */
+  detectedUntil: string;
+};
 export type RecordingClaim = NonNullable<AlertClosure['claim']>;
 
 /** Without `artistId`, the filter covers every artist. */

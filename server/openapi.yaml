@@ -1504,7 +1504,11 @@ components:
         readAt:
           type: string
           format: date-time
-          description: The newest value wins. A future time is clamped to the server's. On a group, the update leaves out alerts detected after it.
+          description: The newest value wins. A future time is clamped to the server's.
+        detectedUntil:
+          type: string
+          format: date-time
+          description: On a group, the `detectedAt` that the user saw; the update leaves out later alerts. Defaults to `readAt`.
     BulkReadMark:
       type: object
       required: [readAt, detectedUntil]

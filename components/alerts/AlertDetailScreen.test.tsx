@@ -122,7 +122,7 @@ describe('next steps', () => {
     await advanceTime();
 
     expect(api.getRequests('patch', GROUP_ROUTE)).toMatchObject([
-      { body: { claim } },
+      { body: { claim, detectedUntil: firstAlert.detectedAt } },
     ]);
   });
 
@@ -152,6 +152,27 @@ describe('closing an alert', () => {
     await user.press(screen.getByLabelText(label));
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('covers only the alerts that were on screen', async () => {
+    const detectedAt = '2027-01-08T13:15:00.123456Z';
+    const { api, user } = await renderAlert({ ...READ_TAKEDOWN, detectedAt });
+
+    await user.press(screen.getByLabelText('Dismiss'));
+    await advanceTime();
+
+    expect(api.getRequests('patch', GROUP_ROUTE)).toMatchObject([
+      { body: { state: 'dismissed', detectedUntil: detectedAt } },
+    ]);
+  });
+
+  it('says so when a newer alert keeps the group open', async () => {
+    const { api, user } = await renderAlert(READ_TAKEDOWN);
+    api.respond('patch', GROUP_ROUTE, { ...READ_TAKEDOWN, detectedAt: NOW });
+
+    await user.press(screen.getByLabelText('Dismiss'));
+
+    expect(await screen.findByText(/this alert stays open/)).toBeOnTheScreen();
   });
 
   it('says that nothing was changed after a failure', async () => {

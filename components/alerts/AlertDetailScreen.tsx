@@ -79,7 +79,7 @@ function AlertDetail({ group }: { group: AlertGroup }): ReactElement {
           </Section>
         )}
         {group.kind === 'foreign_release' && group.state === 'open' && (
-          <ClaimButtons closeGroup={closeGroup} />
+          <ClaimButtons group={group} closeGroup={closeGroup} />
         )}
         <Section title="Next step">
           <Body>{group.advice}</Body>

@@ -22,7 +22,7 @@ export function AlertFooter({
     <ScreenFooter>
       <NextStepButtons group={group} />
       {group.state === 'open' ? (
-        <CloseButtons closeGroup={closeGroup} />
+        <CloseButtons group={group} closeGroup={closeGroup} />
       ) : (
         <ResultMessage
           tone={hasEnded(group) ? 'success' : 'neutral'}
@@ -33,11 +33,10 @@ export function AlertFooter({
   );
 }
 
-function CloseButtons({
-  closeGroup,
-}: Pick<AlertFooterProps, 'closeGroup'>): ReactElement {
+function CloseButtons({ group, closeGroup }: AlertFooterProps): ReactElement {
   const restriction = useWriteRestriction();
-  const { isPending, variables, error, mutate } = closeGroup;
+  const { isPending, data, variables, error, mutate } = closeGroup;
+  const detectedUntil = group.detectedAt;
   const isDisabled = restriction !== undefined || isPending;
   return (
     <>
@@ -47,18 +46,24 @@ function CloseButtons({
           label="Mark resolved"
           isBusy={isPending && variables.state === 'resolved'}
           isDisabled={isDisabled}
-          onPress={() => mutate({ state: 'resolved' })}
+          onPress={() => mutate({ state: 'resolved', detectedUntil })}
         />
         <Button
           variant="subtle"
           label="Dismiss"
           isBusy={isPending && variables.state === 'dismissed'}
           isDisabled={isDisabled}
-          onPress={() => mutate({ state: 'dismissed' })}
+          onPress={() => mutate({ state: 'dismissed', detectedUntil })}
         />
       </ButtonRow>
       <RestrictionNote restriction={restriction} action="act on this alert" />
       <WriteError action="close the alert" error={error} />
+      {data?.state === 'open' && (
+        <ResultMessage
+          tone="warning"
+          title="A check just found something new, so this alert stays open."
+        />
+      )}
     </>
   );
 }

@@ -1,7 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import type { CloseAlertGroup } from '../../hooks/useAlerts';
 import { useWriteRestriction } from '../../hooks/usePlan';
-import type { RecordingClaim } from '../../model/alert';
+import type {
+  AlertClosure,
+  AlertGroup,
+  RecordingClaim,
+} from '../../model/alert';
 import { Button, ButtonRow } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import type { Option } from '../common/Option';
@@ -12,14 +16,18 @@ const CLAIM_OPTIONS: Option<RecordingClaim>[] = [
   { value: 'featured', label: "I'm featured on it" },
 ];
 
+interface ClaimButtonsProps {
+  group: AlertGroup;
+  closeGroup: CloseAlertGroup;
+}
+
 /** Lets the artist say that a foreign release belongs on their profile. */
 export function ClaimButtons({
+  group,
   closeGroup,
-}: {
-  closeGroup: CloseAlertGroup;
-}): ReactElement {
+}: ClaimButtonsProps): ReactElement {
   const restriction = useWriteRestriction();
-  const [unconfirmedClaim, setUnconfirmedClaim] = useState<RecordingClaim>();
+  const [unconfirmedClaim, setUnconfirmedClaim] = useState<AlertClosure>();
   const { isPending, variables, mutate } = closeGroup;
 
   return (
@@ -32,7 +40,12 @@ export function ClaimButtons({
             label={label}
             isBusy={isPending && variables.claim === value}
             isDisabled={restriction !== undefined || isPending}
-            onPress={() => setUnconfirmedClaim(value)}
+            onPress={() =>
+              setUnconfirmedClaim({
+                claim: value,
+                detectedUntil: group.detectedAt,
+              })
+            }
           />
         ))}
       </ButtonRow>
@@ -42,7 +55,7 @@ export function ClaimButtons({
         message="We'll dismiss it on every platform and remember its tracks, so you won't be warned about them again."
         confirmLabel="Stop alerts"
         onClose={() => setUnconfirmedClaim(undefined)}
-        onConfirm={() => mutate({ claim: unconfirmedClaim })}
+        onConfirm={() => unconfirmedClaim && mutate(unconfirmedClaim)}
       />
     </Section>
   );

@@ -34,7 +34,9 @@ func (s *server) GetAlertGroup(ctx context.Context, request contract.GetAlertGro
 }
 
 func (s *server) UpdateAlertGroup(ctx context.Context, request contract.UpdateAlertGroupRequestObject) (contract.UpdateAlertGroupResponseObject, error) {
-	if err := s.Triage.UpdateAlertGroup(ctx, getAccountID(ctx), request.ID, convertAlertUpdate(*request.Body)); err != nil {
+	update := convertAlertUpdate(*request.Body)
+	update.DetectedUntil = request.Body.DetectedUntil
+	if err := s.Triage.UpdateAlertGroup(ctx, getAccountID(ctx), request.ID, update); err != nil {
 		return nil, err
 	}
 	group, err := s.getAlertGroup(ctx, request.ID)

@@ -101,3 +101,45 @@ func TestUpdateAlertGroup_ReadMarkLeavesLaterAlertUnread(t *testing.T) {
 	assert.NotNil(t, f.getAlert(seen.ID).ReadAt)
 	assert.Nil(t, f.getAlert(later.ID).ReadAt)
 }
+
+func TestUpdateAlertGroup_DismissalLeavesLaterAlertOpen(t *testing.T) {
+	f := newFixture(t)
+	seen := f.insertAlert(f.release, model.PlatformDeezer)
+	later := f.insertLaterAlert(seen.GroupID)
+
+	f.patch("/alert-groups/"+seen.GroupID, object{"state": "dismissed", "detectedUntil": seen.DetectedAt}).requireSuccess()
+
+	assert.Equal(t, model.AlertDismissed, f.getAlert(seen.ID).State)
+	assert.Equal(t, model.AlertOpen, f.getAlert(later.ID).State)
+}
+
+// detectWrongCreditOnTwoPlatforms returns the group as it was with Spotify's alert, before Deezer's joined it.
+func (f *fixture) detectWrongCreditOnTwoPlatforms() contract.AlertGroup {
+	f.detectScenario(fakeplatform.ScenarioWrongCredit, model.PlatformSpotify)
+	group := f.getOnlyAlertGroup()
+	f.advanceClock(time.Minute)
+	f.applyScenario(fakeplatform.ScenarioWrongCredit, model.PlatformDeezer)
+	f.runCheck()
+	require.Equal(f.t, 2, f.getOnlyAlertGroup().AlertCount)
+	return group
+}
+
+func TestUpdateAlertGroup_ClaimLeavesLaterAlertOpen(t *testing.T) {
+	f := newFixture(t)
+	seen := f.detectWrongCreditOnTwoPlatforms()
+
+	group := decodeBody[contract.AlertGroup](f.patch("/alert-groups/"+seen.ID, object{"claim": "mine", "detectedUntil": seen.DetectedAt}))
+
+	assert.Equal(t, model.AlertOpen, group.State)
+	assert.Equal(t, []model.PlatformCode{model.PlatformDeezer}, group.Platforms)
+}
+
+func TestUpdateAlertGroup_ClaimDismissesHiddenAlert(t *testing.T) {
+	f := newFixture(t)
+	seen := f.detectWrongCreditOnTwoPlatforms()
+	f.turnDeezerOff()
+
+	f.patch("/alert-groups/"+seen.ID, object{"claim": "mine", "detectedUntil": seen.DetectedAt}).requireSuccess()
+
+	assert.Equal(t, 2, f.countRows("alerts WHERE state = 'dismissed'"))
+}

@@ -11,10 +11,19 @@ import (
 	"stillspin.app/server/internal/store"
 )
 
-// claimForeignRelease remembers the recordings in a group's evidence and dismisses
-// its alerts, also on platforms that are turned off.
-func claimForeignRelease(ctx context.Context, tx *store.Store, groupID string, claim model.RecordingClaim, now time.Time) error {
-	selection := store.AlertSelection{GroupID: groupID, Platforms: model.AllPlatforms}
+// claimForeignRelease applies claim to the alerts of selection's group that the user
+// saw, and to those on platforms that are turned off.
+func claimForeignRelease(ctx context.Context, tx *store.Store, selection store.AlertSelection, claim model.RecordingClaim, now time.Time) error {
+	seen := store.AlertSelection{GroupID: selection.GroupID, Platforms: selection.Platforms, DetectedUntil: selection.DetectedUntil}
+	if err := claimSelectedAlerts(ctx, tx, seen, claim, now); err != nil {
+		return err
+	}
+	hidden := store.AlertSelection{GroupID: selection.GroupID, Platforms: lo.Without(model.AllPlatforms, selection.Platforms...)}
+	return claimSelectedAlerts(ctx, tx, hidden, claim, now)
+}
+
+// claimSelectedAlerts remembers the recordings in the alerts' evidence and dismisses the alerts.
+func claimSelectedAlerts(ctx context.Context, tx *store.Store, selection store.AlertSelection, claim model.RecordingClaim, now time.Time) error {
 	alerts, err := tx.ListSelectedAlerts(ctx, selection)
 	if err != nil {
 		return err

@@ -111,7 +111,7 @@ func applyUpdate(ctx context.Context, tx *store.Store, selection store.AlertSele
 		}
 	}
 	if update.Claim != nil {
-		return claimForeignRelease(ctx, tx, selection.GroupID, *update.Claim, now)
+		return claimForeignRelease(ctx, tx, selection, *update.Claim, now)
 	}
 	if update.State == nil {
 		return nil
