@@ -42,12 +42,12 @@ type Platforms struct {
 	servers map[model.PlatformCode]*server
 }
 
-// Start serves each platform, with an empty catalog, on its own loopback listener.
-func Start() *Platforms {
+// Start serves each of the platforms, or all when none is given, with an empty catalog on its own loopback listener.
+func Start(codes ...model.PlatformCode) *Platforms {
 	platforms := &Platforms{servers: map[model.PlatformCode]*server{}}
-	for code, newAPI := range apiConstructors {
+	for _, code := range lo.CoalesceSliceOrEmpty(codes, model.AllPlatforms) {
 		content := catalog.New(code)
-		platforms.servers[code] = startServer(content, newAPI(content))
+		platforms.servers[code] = startServer(content, apiConstructors[code](content))
 	}
 	return platforms
 }

@@ -3,9 +3,6 @@
 package amazon
 
 import (
-	"bytes"
-	"encoding/json"
-	"io"
 	"net/http"
 	"strconv"
 	"strings"
@@ -50,22 +47,14 @@ func NewAPI(content *catalog.Catalog) wire.API {
 	unauthorized := newError(http.StatusUnauthorized, "INVALID_ACCESS_TOKEN")
 	return wire.API{
 		Catalog: wire.RequireAuthorization(isAuthorized, unauthorized, routes),
-		Token:   wire.HandlerFunc(issueToken),
+		Token:   wire.HandlerFunc(wire.RedeemRefreshToken),
 		IsLaterPage: func(request *http.Request) bool {
-			return request.URL.Query().Has("cursor") || readSearch(request).Token != ""
+			return request.URL.Query().Has("cursor") || wire.PeekJSON[searchRequest](request).Token != ""
 		},
 		Unauthorized: unauthorized,
 		RateLimited:  newError(http.StatusTooManyRequests, "TOO_MANY_REQUESTS"),
 		ServerError:  newError(http.StatusInternalServerError, "INTERNAL_SERVER_ERROR"),
 	}
-}
-
-// issueToken serves only the refresh-token grant, with the client secret in the form.
-func issueToken(request *http.Request) wire.Response {
-	if request.PostFormValue("refresh_token") != wire.RefreshToken || request.PostFormValue("client_secret") != wire.ClientSecret {
-		return wire.Response{Status: http.StatusBadRequest, Body: wire.Object{"error": "invalid_grant"}}
-	}
-	return wire.OK(wire.Object{"access_token": wire.AccessToken, "refresh_token": wire.RefreshToken, "token_type": "bearer", "expires_in": 3600})
 }
 
 func (api handlers) getAlbum(request *http.Request) wire.Response {
@@ -117,7 +106,7 @@ func (api handlers) listArtistAlbums(request *http.Request) wire.Response {
 }
 
 func (api handlers) searchTracks(request *http.Request) wire.Response {
-	search := readSearch(request)
+	search := wire.PeekJSON[searchRequest](request)
 	filter := lo.FirstOrEmpty(search.SearchFilters)
 	var nodes []wire.Object
 	switch filter.Field {
@@ -133,15 +122,6 @@ func (api handlers) searchTracks(request *http.Request) wire.Response {
 		return badRequest
 	}
 	return renderData("searchTracks", renderConnection(nodes, search.Token))
-}
-
-// readSearch returns the zero value for another body, and leaves the body readable.
-func readSearch(request *http.Request) searchRequest {
-	body, _ := io.ReadAll(request.Body)
-	request.Body = io.NopCloser(bytes.NewReader(body))
-	var search searchRequest
-	_ = json.Unmarshal(body, &search)
-	return search
 }
 
 func newError(status int, code string) wire.Response {

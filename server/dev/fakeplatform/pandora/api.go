@@ -3,9 +3,7 @@
 package pandora
 
 import (
-	"bytes"
 	"encoding/json"
-	"io"
 	"net/http"
 	"strconv"
 	"strings"
@@ -87,13 +85,8 @@ func renderAlbum(album catalog.Album) wire.Object {
 	return wire.Object{"id": album.ID, "name": album.Title, "trackCount": len(album.Tracks), "artist": artist}
 }
 
-// readQuery returns "" for a body without a query, and leaves the body readable.
 func readQuery(request *http.Request) string {
-	body, _ := io.ReadAll(request.Body)
-	request.Body = io.NopCloser(bytes.NewReader(body))
-	var fields struct{ Query string }
-	_ = json.Unmarshal(body, &fields)
-	return fields.Query
+	return wire.PeekJSON[struct{ Query string }](request).Query
 }
 
 // getArgument returns the literal that follows "name:", or the zero value.

@@ -51,13 +51,12 @@ func NewAPI(content *catalog.Catalog) wire.API {
 // issueToken adds a refresh token to the client-credentials grant, and redeems it.
 func issueToken(request *http.Request) wire.Response {
 	if request.PostFormValue("grant_type") == "refresh_token" {
-		if request.PostFormValue("refresh_token") != wire.RefreshToken || request.PostFormValue("client_secret") != wire.ClientSecret {
-			return wire.Response{Status: http.StatusBadRequest, Body: wire.Object{"error": "invalid_grant"}}
-		}
-	} else if response := wire.IssueToken(request); response.Status != http.StatusOK {
+		return wire.RedeemRefreshToken(request)
+	}
+	if response := wire.IssueToken(request); response.Status != http.StatusOK {
 		return response
 	}
-	return wire.OK(wire.Object{"access_token": wire.AccessToken, "refresh_token": wire.RefreshToken, "token_type": "bearer", "expires_in": 3599})
+	return wire.RefreshableToken
 }
 
 func (api handlers) requireUser(handle func(*http.Request, catalog.Profile) wire.Response) wire.HandlerFunc {

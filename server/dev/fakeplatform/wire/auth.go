@@ -18,6 +18,9 @@ const TokenPath = "/oauth/token" //nolint:gosec // A URL path, not a credential.
 
 const tokenLifetimeSeconds = 3600
 
+// RefreshableToken is a token response that includes a refresh token.
+var RefreshableToken = OK(Object{"access_token": AccessToken, "refresh_token": RefreshToken, "token_type": "bearer", "expires_in": tokenLifetimeSeconds})
+
 // IssueToken serves the OAuth client credentials grant with HTTP Basic authentication.
 func IssueToken(request *http.Request) Response {
 	clientID, clientSecret, _ := request.BasicAuth()
@@ -28,6 +31,14 @@ func IssueToken(request *http.Request) Response {
 		return Response{Status: http.StatusBadRequest, Body: Object{"error": "unsupported_grant_type"}}
 	}
 	return OK(Object{"access_token": AccessToken, "token_type": "Bearer", "expires_in": tokenLifetimeSeconds})
+}
+
+// RedeemRefreshToken serves the OAuth refresh token grant with the client secret in the form.
+func RedeemRefreshToken(request *http.Request) Response {
+	if request.PostFormValue("refresh_token") != RefreshToken || request.PostFormValue("client_secret") != ClientSecret {
+		return Response{Status: http.StatusBadRequest, Body: Object{"error": "invalid_grant"}}
+	}
+	return RefreshableToken
 }
 
 // HasBearerToken reports whether the request carries AccessToken.

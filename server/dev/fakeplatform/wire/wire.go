@@ -2,7 +2,9 @@
 package wire
 
 import (
+	"bytes"
 	"encoding/json"
+	"io"
 	"log/slog"
 	"net/http"
 	"net/url"
@@ -21,7 +23,7 @@ type API struct {
 	// Token serves TokenPath. It is nil for a platform without a token endpoint.
 	Token http.Handler
 	// IsLaterPage reports whether a request asks for a page after the first.
-	// An implementation that reads the body must put it back.
+	// An implementation that reads the body must use PeekJSON.
 	IsLaterPage func(request *http.Request) bool
 
 	Unauthorized Response
@@ -86,4 +88,13 @@ func ReplaceParameter(address *url.URL, name, value string) string {
 // GetOrigin returns the scheme and host that the request was sent to, for absolute paging links.
 func GetOrigin(request *http.Request) string {
 	return "http://" + request.Host
+}
+
+// PeekJSON decodes the request body and leaves it readable. It returns the zero value for a body in another form.
+func PeekJSON[Body any](request *http.Request) Body {
+	encodedBody, _ := io.ReadAll(request.Body)
+	request.Body = io.NopCloser(bytes.NewReader(encodedBody))
+	var body Body
+	_ = json.Unmarshal(encodedBody, &body)
+	return body
 }

@@ -14,7 +14,7 @@ import (
 )
 
 func TestObserve_FindsReplacedIDOnProfileWhenSearchMissesIt(t *testing.T) {
-	fixture := newFixture(t, model.PlatformSpotify)
+	fixture := platformtest.NewFixture(t, model.PlatformSpotify)
 	release := fixture.PublishRelease(1)
 	request := fixture.NewRepeatRequest(release)
 	fixture.Apply(fakeplatform.ScenarioIDReplaced, release)
@@ -24,7 +24,7 @@ func TestObserve_FindsReplacedIDOnProfileWhenSearchMissesIt(t *testing.T) {
 }
 
 func TestObserve_DeletedProfileDoesNotHideTakedown(t *testing.T) {
-	fixture := newFixture(t, model.PlatformSpotify)
+	fixture := platformtest.NewFixture(t, model.PlatformSpotify)
 	release := fixture.PublishRelease(1)
 	request := fixture.NewRepeatRequest(release)
 	request.ProfileIDs = []string{"deleted"}
@@ -34,7 +34,7 @@ func TestObserve_DeletedProfileDoesNotHideTakedown(t *testing.T) {
 }
 
 func TestObserve_DeletedProfileFailsScan(t *testing.T) {
-	fixture := newFixture(t, model.PlatformSpotify)
+	fixture := platformtest.NewFixture(t, model.PlatformSpotify)
 	request := fixture.NewRequest()
 	request.ProfileIDs = []string{"deleted"}
 
@@ -45,7 +45,7 @@ func TestObserve_DeletedProfileFailsScan(t *testing.T) {
 }
 
 func TestObserve_RemovedIDWithFailedSearchIsInconclusive(t *testing.T) {
-	fixture := newFixture(t, model.PlatformSpotify)
+	fixture := platformtest.NewFixture(t, model.PlatformSpotify)
 	release := fixture.PublishRelease(1)
 	request := fixture.NewRepeatRequest(release)
 	fixture.Apply(fakeplatform.ScenarioTakedown, release)
@@ -55,7 +55,7 @@ func TestObserve_RemovedIDWithFailedSearchIsInconclusive(t *testing.T) {
 }
 
 func TestObserve_PrefersEditionOnOwnProfile(t *testing.T) {
-	fixture := newFixture(t, model.PlatformSpotify)
+	fixture := platformtest.NewFixture(t, model.PlatformSpotify)
 	release := fixture.PublishRelease(1)
 	fixture.Apply(fakeplatform.ScenarioNamesakeProfile, release)
 	fixture.Apply(fakeplatform.ScenarioMoveMatch, release)
@@ -66,7 +66,7 @@ func TestObserve_PrefersEditionOnOwnProfile(t *testing.T) {
 }
 
 func TestObserve_FirstCheckWithScanNeedsNoSearch(t *testing.T) {
-	fixture := newFixture(t, model.PlatformSpotify)
+	fixture := platformtest.NewFixture(t, model.PlatformSpotify)
 
 	fixture.Scan(fixture.NewRequest(fixture.PublishReleases(5, 2)...))
 
@@ -74,7 +74,7 @@ func TestObserve_FirstCheckWithScanNeedsNoSearch(t *testing.T) {
 }
 
 func TestObserve_ScanReusesScannedEditions(t *testing.T) {
-	fixture := newFixture(t, model.PlatformSpotify)
+	fixture := platformtest.NewFixture(t, model.PlatformSpotify)
 	fixture.PublishRelease(2)
 	request := fixture.NewRequest()
 	firstScan := fixture.Scan(request)
@@ -89,7 +89,7 @@ func TestObserve_ScanReusesScannedEditions(t *testing.T) {
 
 func TestObserve_StopsRequestsDuringOutage(t *testing.T) {
 	const failedLookupCount, attemptCount = 3, 3
-	fixture := newFixture(t, model.PlatformDeezer)
+	fixture := platformtest.NewFixture(t, model.PlatformDeezer)
 	request := fixture.NewRepeatRequest(fixture.PublishReleases(8, 1)...)
 	fixture.Platforms.SetFault(model.PlatformDeezer, fakeplatform.FaultServerError)
 
@@ -100,7 +100,7 @@ func TestObserve_StopsRequestsDuringOutage(t *testing.T) {
 }
 
 func TestObserve_FindsOtherEditionByLaterISRC(t *testing.T) {
-	fixture := newFixture(t, model.PlatformSpotify)
+	fixture := platformtest.NewFixture(t, model.PlatformSpotify)
 	release := fixture.PublishRelease(2)
 	request := fixture.NewMoveRequest(release)
 	compilation := fakeplatform.GenerateRelease("Various Artists", 2, 1)
@@ -114,7 +114,7 @@ func TestObserve_FindsOtherEditionByLaterISRC(t *testing.T) {
 }
 
 func TestObserve_FailedEditionSearchIsIncomplete(t *testing.T) {
-	fixture := newFixture(t, model.PlatformSpotify)
+	fixture := platformtest.NewFixture(t, model.PlatformSpotify)
 	request := fixture.NewMoveRequest(fixture.PublishRelease(1))
 	fixture.StubStatus("/v1/search?type=track", http.StatusServiceUnavailable, "")
 
@@ -125,7 +125,7 @@ func TestObserve_FailedEditionSearchIsIncomplete(t *testing.T) {
 }
 
 func TestObserve_RepeatingNextLinkFailsScan(t *testing.T) {
-	fixture := newFixture(t, model.PlatformSpotify)
+	fixture := platformtest.NewFixture(t, model.PlatformSpotify)
 	path := "/v1/artists/" + fixture.ProfileID() + "/albums"
 	fixture.Stub(path, `{"items":[],"next":"`+path+`"}`)
 
@@ -136,7 +136,7 @@ func TestObserve_RepeatingNextLinkFailsScan(t *testing.T) {
 }
 
 func TestObserve_RechecksNewVersionThatSearchesMiss(t *testing.T) {
-	fixture := newFixture(t, model.PlatformSpotify)
+	fixture := platformtest.NewFixture(t, model.PlatformSpotify)
 	release := fixture.PublishRelease(1)
 	request := fixture.NewMoveRequest(release)
 	fixture.Apply(fakeplatform.ScenarioMoveMatch, release)
@@ -148,7 +148,7 @@ func TestObserve_RechecksNewVersionThatSearchesMiss(t *testing.T) {
 }
 
 func TestObserve_DeletedProfileLeavesEditionSearchComplete(t *testing.T) {
-	fixture := newFixture(t, model.PlatformSpotify)
+	fixture := platformtest.NewFixture(t, model.PlatformSpotify)
 	request := fixture.NewMoveRequest(fixture.PublishRelease(1))
 	request.ProfileIDs = []string{"deleted"}
 

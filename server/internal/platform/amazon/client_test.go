@@ -40,7 +40,7 @@ func TestObserve_OnlyANotFoundCodeIsAMiss(t *testing.T) {
 	}
 	for _, testCase := range cases {
 		t.Run(testCase.name, func(t *testing.T) {
-			fixture := platformtest.NewFixture(t, adapter)
+			fixture := platformtest.NewFixture(t, platformCode)
 			fixture.StubStatus(storedAlbumPath, testCase.status, testCase.body)
 
 			assert.Equal(t, testCase.expected, fixture.LookUp(newStoredRequest(fixture)).Outcome)
@@ -52,7 +52,7 @@ func TestObserve_MissNeedsACompleteSearch(t *testing.T) {
 	bodies := []string{`{"data":{"searchTracks":null}}`, `{"data":{"searchTracks":{}}}`, `{"data":{"searchTracks":{"edges":[],"pageInfo":{"hasNextPage":true}}}}`}
 	for _, body := range bodies {
 		t.Run(body, func(t *testing.T) {
-			fixture := platformtest.NewFixture(t, adapter)
+			fixture := platformtest.NewFixture(t, platformCode)
 			fixture.Stub(searchPath, body)
 
 			platformtest.RequireInconclusive(t, fixture.LookUp(newStoredRequest(fixture)))
@@ -61,7 +61,7 @@ func TestObserve_MissNeedsACompleteSearch(t *testing.T) {
 }
 
 func TestObserve_SearchResultsWithoutDetailsAreInconclusive(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub("/v1/tracks", `{"data":{"tracks":[null]}}`)
 
 	platformtest.RequireInconclusive(t, fixture.LookUp(fixture.NewRequest(fixture.PublishRelease(1))))
@@ -70,7 +70,7 @@ func TestObserve_SearchResultsWithoutDetailsAreInconclusive(t *testing.T) {
 func TestObserve_ReadsAlbumsSinglyWhenTheBatchHasNone(t *testing.T) {
 	for status, body := range map[int]string{http.StatusNotFound: notFoundBody, http.StatusOK: `{"data":{"albumList":[]}}`} {
 		t.Run(body, func(t *testing.T) {
-			fixture := platformtest.NewFixture(t, adapter)
+			fixture := platformtest.NewFixture(t, platformCode)
 			request := fixture.NewRepeatRequest(fixture.PublishReleases(2, 1)...)
 			fixture.StubStatus("/v1/albums/", status, body)
 
@@ -80,7 +80,7 @@ func TestObserve_ReadsAlbumsSinglyWhenTheBatchHasNone(t *testing.T) {
 }
 
 func TestObserve_LongerEditionDoesNotReplaceARemovedAlbum(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	request := fixture.NewRepeatRequest(fixture.PublishRelease(4))
 	fixture.Platforms.Publish(fakeplatform.GenerateRelease(platformtest.ArtistName, 1, 5))
 
@@ -88,7 +88,7 @@ func TestObserve_LongerEditionDoesNotReplaceARemovedAlbum(t *testing.T) {
 }
 
 func TestObserve_FirstLookupAcceptsABonusTrack(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.PublishRelease(5)
 
 	lookup := fixture.LookUp(fixture.NewRequest(fakeplatform.GenerateRelease(platformtest.ArtistName, 1, 4)))
@@ -97,7 +97,7 @@ func TestObserve_FirstLookupAcceptsABonusTrack(t *testing.T) {
 }
 
 func TestObserve_NormalizesTitleAndISRC(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub(storedAlbumPath, `{"data":{"album":{"id":"B0064UPU4G","title":"Glass [Explicit]","trackCount":1.0,"availableMarkets":[{"id":"US"}],"tracks":[{"id":"B1"}]}}}`)
 	fixture.Stub("/v1/tracks", `{"data":{"tracks":[{"id":"B1","isrc":"qzg000001001"}]}}`)
 
@@ -108,5 +108,5 @@ func TestObserve_NormalizesTitleAndISRC(t *testing.T) {
 }
 
 func TestClient_IsNoImportSource(t *testing.T) {
-	assert.NotImplements(t, (*platform.EditionFinder)(nil), platformtest.NewFixture(t, adapter).Client)
+	assert.NotImplements(t, (*platform.EditionFinder)(nil), platformtest.NewFixture(t, platformCode).Client)
 }

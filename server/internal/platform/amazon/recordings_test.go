@@ -19,7 +19,7 @@ func readRecording(t *testing.T, name string) string {
 }
 
 func TestRecordings_AlbumIsLiveAlthoughNotPrimeEligible(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub(storedAlbumPath, readRecording(t, "v1-album-excerpt"))
 
 	edition := platformtest.RequireFound(t, fixture.LookUp(newStoredRequest(fixture)))
@@ -35,7 +35,7 @@ func TestRecordings_TrackLeadsFromItsISRCToItsAlbum(t *testing.T) {
 		Data struct{ Track json.RawMessage }
 	}
 	require.NoError(t, json.Unmarshal([]byte(readRecording(t, "v1-track-excerpt")), &recording))
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub(searchPath, `{"data":{"searchTracks":{"edges":[{"node":{"id":"B076YT2CBT"}}]}}}`)
 	fixture.Stub("/v1/tracks", `{"data":{"tracks":[`+string(recording.Data.Track)+`]}}`)
 	fixture.Stub("/v1/albums/B076YSK8CS", `{"data":{"album":{"id":"B076YSK8CS","title":"Single","availableMarkets":[{"id":"US"}],"tracks":[{"id":"B076YT2CBT"}]}}}`)
@@ -46,7 +46,7 @@ func TestRecordings_TrackLeadsFromItsISRCToItsAlbum(t *testing.T) {
 }
 
 func TestRecordings_ArtistExists(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub("/v1/artists/B01EJ9KLA6", readRecording(t, "v1-artist"))
 
 	profile, err := fixture.Client.GetProfile(t.Context(), "US", "B01EJ9KLA6")
@@ -56,7 +56,7 @@ func TestRecordings_ArtistExists(t *testing.T) {
 }
 
 func TestRecordings_PageThatAlwaysHasANextPageIsInconclusive(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub(searchPath, strings.Replace(readRecording(t, "v1-track-connection-page"), "topTracks", "searchTracks", 1))
 
 	failure := platformtest.RequireInconclusive(t, fixture.LookUp(newStoredRequest(fixture)))
@@ -65,7 +65,7 @@ func TestRecordings_PageThatAlwaysHasANextPageIsInconclusive(t *testing.T) {
 }
 
 func TestRecordings_AccountErrorIsInconclusive(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.StubStatus(storedAlbumPath, http.StatusForbidden, readRecording(t, "v1-error-403-no-music-account"))
 
 	failure := platformtest.RequireInconclusive(t, fixture.LookUp(newStoredRequest(fixture)))
@@ -74,7 +74,7 @@ func TestRecordings_AccountErrorIsInconclusive(t *testing.T) {
 }
 
 func TestRecordings_NotFoundIsConfirmedBySearch(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.StubStatus(storedAlbumPath, http.StatusNotFound, readRecording(t, "v2-error-404"))
 
 	platformtest.RequireAbsent(t, fixture.LookUp(newStoredRequest(fixture)))

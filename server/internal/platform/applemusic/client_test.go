@@ -19,7 +19,7 @@ const (
 func TestObserve_ConvertsTitleSuffixToType(t *testing.T) {
 	for trackCount, expected := range map[int]model.ReleaseType{2: model.ReleaseSingle, 5: model.ReleaseEP, 9: model.ReleaseAlbum} {
 		t.Run(string(expected), func(t *testing.T) {
-			fixture := platformtest.NewFixture(t, adapter)
+			fixture := platformtest.NewFixture(t, platformCode)
 
 			edition := platformtest.RequireFound(t, fixture.LookUpUPC("US", fixture.PublishRelease(trackCount).UPC))
 
@@ -30,7 +30,7 @@ func TestObserve_ConvertsTitleSuffixToType(t *testing.T) {
 }
 
 func TestObserve_RejectsRelatedEditionWithAnotherUPC(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	release := fixture.PublishRelease(1)
 	fixture.Apply(fakeplatform.ScenarioMoveMismatch, release)
 	fixture.Apply(fakeplatform.ScenarioTrackUnplayable, release)
@@ -39,7 +39,7 @@ func TestObserve_RejectsRelatedEditionWithAnotherUPC(t *testing.T) {
 }
 
 func TestObserve_UsesStorefrontOfMarket(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	release := fixture.PublishRelease(1)
 	fixture.Apply(fakeplatform.ScenarioMarketBlock, release)
 
@@ -49,7 +49,7 @@ func TestObserve_UsesStorefrontOfMarket(t *testing.T) {
 }
 
 func TestObserve_RepeatsUPCFilterAfterNotFound(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	request := fixture.NewRepeatRequest(fixture.PublishRelease(1))
 	fixture.StubStatus(albumsPath+"?ids="+request.Releases[0].StoredEdition.ID, http.StatusNotFound, notFoundBody)
 
@@ -57,7 +57,7 @@ func TestObserve_RepeatsUPCFilterAfterNotFound(t *testing.T) {
 }
 
 func TestObserve_NotFoundListIsEmptyProfile(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 
 	scan := fixture.Scan(fixture.NewRequest())
 
@@ -66,7 +66,7 @@ func TestObserve_NotFoundListIsEmptyProfile(t *testing.T) {
 }
 
 func TestObserve_NotFoundLaterPageFailsScan(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	path := "/v1/catalog/us/artists/" + fixture.ProfileID() + "/albums"
 	fixture.Stub(path, `{"data":[],"next":"`+path+`?offset=100"}`)
 	fixture.StubStatus(path+"?offset=100", http.StatusNotFound, notFoundBody)

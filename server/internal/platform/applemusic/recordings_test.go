@@ -19,7 +19,7 @@ func readRecording(t *testing.T, name string) string {
 
 // newAlbumsFixture also serves a track list for each of the albums whose recording embeds none.
 func newAlbumsFixture(t *testing.T, body string, albumIDs ...string) *platformtest.Fixture {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub(albumsPath, body)
 	for _, albumID := range albumIDs {
 		fixture.Stub(albumsPath+"/"+albumID+"/tracks", `{"data":[{"id":"song-of-`+albumID+`","type":"songs"}]}`)
@@ -97,7 +97,7 @@ func TestRecordings_EmptyFilterResultIsAbsent(t *testing.T) {
 }
 
 func TestRecordings_NotFoundErrorIsErrNotFound(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.StubStatus(albumsPath, http.StatusNotFound, readRecording(t, "error-404-not-found"))
 
 	_, err := fixture.Finder().GetEdition(t.Context(), "US", "1")
@@ -106,7 +106,7 @@ func TestRecordings_NotFoundErrorIsErrNotFound(t *testing.T) {
 }
 
 func TestRecordings_ISRCLeadsToEveryAlbum(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub("/v1/catalog/us/songs", readRecording(t, "songs-by-isrc-multiple-albums"))
 
 	_, err := fixture.Finder().FindEditionsByISRC(t.Context(), "US", "USRC12204584")
@@ -116,7 +116,7 @@ func TestRecordings_ISRCLeadsToEveryAlbum(t *testing.T) {
 }
 
 func TestRecordings_AppearsOnViewListsFourAlbums(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub("/v1/catalog/us/artists/605800394/view/appears-on-albums", readRecording(t, "artist-view-appears-on-page-2"))
 
 	scan := fixture.Scan(platform.Request{Market: "US", ProfileIDs: []string{"605800394"}})
@@ -126,7 +126,7 @@ func TestRecordings_AppearsOnViewListsFourAlbums(t *testing.T) {
 }
 
 func TestRecordings_Artist(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub("/v1/catalog/us/artists/605800394", readRecording(t, "artist-with-album-views"))
 
 	profile, err := fixture.Client.GetProfile(t.Context(), "US", "605800394")

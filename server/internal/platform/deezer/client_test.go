@@ -15,11 +15,11 @@ import (
 const substitutedAlbum = `{"id":9,"title":"Release 1","upc":"111111111117","available":true,"tracks":{"data":[{"id":8,"readable":true}]}}`
 
 func TestCapabilities_DateIsNotOriginal(t *testing.T) {
-	assert.False(t, platformtest.NewFixture(t, adapter).Client.Capabilities().HasOriginalDate)
+	assert.False(t, platformtest.NewFixture(t, platformCode).Client.Capabilities().HasOriginalDate)
 }
 
 func TestObserve_TriesEverySpellingOfUPC(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 
 	platformtest.RequireAbsent(t, fixture.LookUpUPC("US", "036000291452"))
 
@@ -28,7 +28,7 @@ func TestObserve_TriesEverySpellingOfUPC(t *testing.T) {
 }
 
 func TestObserve_EditionSubstitutedForUPCIsUnverifiable(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub("/album/upc:198710000011", substitutedAlbum)
 
 	failure := platformtest.RequireInconclusive(t, fixture.LookUpUPC("US", "198710000011"))
@@ -37,7 +37,7 @@ func TestObserve_EditionSubstitutedForUPCIsUnverifiable(t *testing.T) {
 }
 
 func TestObserve_EditionSubstitutedForIDIsUnverifiable(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	release := fixture.PublishRelease(1)
 	request := fixture.NewRepeatRequest(release)
 	fixture.Apply(fakeplatform.ScenarioTakedown, release)
@@ -49,7 +49,7 @@ func TestObserve_EditionSubstitutedForIDIsUnverifiable(t *testing.T) {
 }
 
 func TestObserve_FindsReleaseBlockedOnlyInServerCountry(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	release := fixture.PublishRelease(2)
 	fixture.Apply(fakeplatform.ScenarioMarketBlock, release)
 
@@ -59,7 +59,7 @@ func TestObserve_FindsReleaseBlockedOnlyInServerCountry(t *testing.T) {
 }
 
 func TestObserve_ReportsBlockOutsideServerCountry(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	release := fixture.PublishRelease(2)
 	fixture.Catalog.UpdateAlbums(release.UPC, func(album *catalog.Album) { album.BlockedCountries = []string{"DE"} })
 
@@ -69,7 +69,7 @@ func TestObserve_ReportsBlockOutsideServerCountry(t *testing.T) {
 }
 
 func TestObserve_WrongEgressCountryIsUnverifiable(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	release := fixture.PublishRelease(1)
 	fixture.Apply(fakeplatform.ScenarioMarketBlock, release)
 	trackID := fixture.Catalog.FindAlbumsByUPC(release.UPC)[0].Tracks[0].ID
@@ -81,7 +81,7 @@ func TestObserve_WrongEgressCountryIsUnverifiable(t *testing.T) {
 }
 
 func TestObserve_HTTPNotFoundWithoutCodeIsInconclusive(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.StubStatus("/album/upc:198710000011", http.StatusNotFound, `{"error":"not found"}`)
 
 	failure := platformtest.RequireInconclusive(t, fixture.LookUpUPC("US", "198710000011"))
@@ -90,7 +90,7 @@ func TestObserve_HTTPNotFoundWithoutCodeIsInconclusive(t *testing.T) {
 }
 
 func TestObserve_CompilationUnderOneContributorCreditsEachTrack(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	release := fixture.PublishRelease(2)
 	contributor := fixture.Catalog.EnsureProfile("Other Artist")
 	fixture.Catalog.UpdateAlbums(release.UPC, func(album *catalog.Album) { album.Profiles = []catalog.Profile{contributor} })

@@ -13,7 +13,7 @@ import (
 
 // newRecordedFixture serves the named recording at each route.
 func newRecordedFixture(t *testing.T, namesByRoute map[string]string) *platformtest.Fixture {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	for route, name := range namesByRoute {
 		fixture.Stub(route, platformtest.ReadRecording(t, "deezer/"+name+".json"))
 	}

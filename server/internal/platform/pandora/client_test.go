@@ -34,7 +34,7 @@ func TestObserve_MissNeedsANullEntityAndAnEmptySearch(t *testing.T) {
 	}
 	for _, testCase := range cases {
 		t.Run(testCase.name, func(t *testing.T) {
-			lookup := lookUp(t, newRequest(storedAlbumID), reply{"entities(", nullBatch}, reply{"entity(", testCase.entity}, reply{"search(", testCase.search})
+			lookup := lookUp(t, newRequest(storedAlbumID), stub{"entities(", nullBatch}, stub{"entity(", testCase.entity}, stub{"search(", testCase.search})
 
 			assert.Equal(t, testCase.expected, lookup.Outcome)
 		})
@@ -45,7 +45,7 @@ func TestObserve_ErrorAboutOneEntityLeavesTheOthersConclusive(t *testing.T) {
 	album := formatAlbum(storedAlbumID, "Glass", "AR:1", "Marlowe Vane")
 	batch := `{"data":{"entities":[null,` + album + `]},"errors":[{"path":["entities",0],"extensions":{"code":"UPSTREAM_ERROR_SERVICE"}}]}`
 
-	lookup := lookUp(t, newRequest(storedAlbumID), reply{"entities(", batch})
+	lookup := lookUp(t, newRequest(storedAlbumID), stub{"entities(", batch})
 
 	assert.Equal(t, model.MatchedByTitle, platformtest.RequireFound(t, lookup).MatchedBy)
 }
@@ -64,7 +64,7 @@ func TestObserve_SelectsSearchResultByNames(t *testing.T) {
 	}
 	for _, testCase := range cases {
 		t.Run(testCase.name, func(t *testing.T) {
-			lookup := lookUp(t, newRequest(""), reply{"search(", formatSearch("", testCase.albums...)})
+			lookup := lookUp(t, newRequest(""), stub{"search(", formatSearch("", testCase.albums...)})
 
 			require.Nil(t, lookup.Failure)
 			assert.Equal(t, testCase.expectedID, lo.FromPtr(lookup.Edition).ID)
@@ -77,7 +77,7 @@ func TestObserve_TwoNamesakesWithTheTitleRequireProfile(t *testing.T) {
 	request.ProfileIDs = nil
 	search := formatSearch("", formatAlbum("AL:1", "Glass", "AR:2", "Marlowe Vane"), formatAlbum("AL:2", "Glass", "AR:1", "Marlowe Vane"))
 
-	failure := platformtest.RequireInconclusive(t, lookUp(t, request, reply{"search(", search}))
+	failure := platformtest.RequireInconclusive(t, lookUp(t, request, stub{"search(", search}))
 
 	assert.Equal(t, model.ReasonProfileRequired, failure.Reason)
 }
@@ -86,12 +86,12 @@ func TestObserve_EscapesQuotesInTheQuery(t *testing.T) {
 	request := newRequest("")
 	request.ArtistName = `The "Vanes"`
 
-	platformtest.RequireAbsent(t, lookUp(t, request, reply{`query: "The \"Vanes\"`, emptySearch}))
+	platformtest.RequireAbsent(t, lookUp(t, request, stub{`query: "The \"Vanes\"`, emptySearch}))
 }
 
 func TestObserve_ScanKeepsAnAlbumThatLeftTheSearchResults(t *testing.T) {
 	batch := `{"data":{"entities":[` + formatAlbum("AL:9", "Deep Sleep", "AR:1", "Marlowe Vane") + `]}}`
-	client := newStubbedClient(t, reply{"search(", emptySearch}, reply{"entities(", batch})
+	client := newStubbedClient(t, stub{"search(", emptySearch}, stub{"entities(", batch})
 	request := newRequest("")
 	request.ScanProfile, request.ScannedEditions = true, map[string]model.Edition{"AL:9": {ID: "AL:9"}}
 
@@ -101,7 +101,7 @@ func TestObserve_ScanKeepsAnAlbumThatLeftTheSearchResults(t *testing.T) {
 }
 
 func TestGetProfile_ReturnsArtist(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 
 	profile, err := fixture.Client.GetProfile(t.Context(), "US", fixture.ProfileID())
 
@@ -110,7 +110,7 @@ func TestGetProfile_ReturnsArtist(t *testing.T) {
 }
 
 func TestGetProfile_UnknownIDIsNotFound(t *testing.T) {
-	_, err := platformtest.NewFixture(t, adapter).Client.GetProfile(t.Context(), "US", "AR:1")
+	_, err := platformtest.NewFixture(t, platformCode).Client.GetProfile(t.Context(), "US", "AR:1")
 
 	assert.ErrorIs(t, err, platform.ErrNotFound)
 }
@@ -121,7 +121,7 @@ func TestObserve_RechecksNewVersionThatLeftTheSearchResults(t *testing.T) {
 	batch := `{"data":{"entities":[` + formatAlbum(storedAlbumID, "Glass", "AR:1", "Marlowe Vane") + `]}}`
 	newVersion := `{"data":{"entity":` + formatAlbum("AL:2", "Glass", "AR:1", "Marlowe Vane") + `}}`
 
-	lookup := lookUp(t, request, reply{"entities(", batch}, reply{"entity(", newVersion}, reply{"search(", emptySearch})
+	lookup := lookUp(t, request, stub{"entities(", batch}, stub{"entity(", newVersion}, stub{"search(", emptySearch})
 
 	assert.Len(t, lookup.OtherEditions, 1)
 }

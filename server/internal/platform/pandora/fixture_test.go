@@ -25,22 +25,22 @@ const (
 	nullBatch     = `{"data":{"entities":[null]}}`
 )
 
-// reply is the response to the queries that contain queryPart.
-type reply struct {
+// stub is the response to the queries that contain queryPart.
+type stub struct {
 	queryPart string
 	body      string
 }
 
-// newStubbedClient answers each query with the first matching reply. All queries have
+// newStubbedClient answers each query with the first matching stub. All queries have
 // one path, so the stubs of platformtest cannot tell them apart.
-func newStubbedClient(t *testing.T, replies ...reply) *pandora.Client {
+func newStubbedClient(t *testing.T, stubs ...stub) *pandora.Client {
 	server := httptest.NewServer(wire.HandlerFunc(func(request *http.Request) wire.Response {
 		if request.URL.Path == wire.TokenPath {
 			return wire.OK(wire.Object{"authToken": wire.AccessToken, "expires_in": "14400"})
 		}
 		var body struct{ Query string }
 		assert.NoError(t, json.NewDecoder(request.Body).Decode(&body))
-		match, isFound := lo.Find(replies, func(candidate reply) bool { return strings.Contains(body.Query, candidate.queryPart) })
+		match, isFound := lo.Find(stubs, func(candidate stub) bool { return strings.Contains(body.Query, candidate.queryPart) })
 		assert.True(t, isFound, "unexpected query %s", body.Query)
 		return wire.OK(json.RawMessage(match.body))
 	}))
@@ -62,8 +62,8 @@ func newRequest(albumID string) platform.Request {
 	return platform.Request{Market: "US", ArtistName: "Marlowe Vane", ProfileIDs: []string{"AR:1"}, Releases: []platform.ReleaseQuery{query}}
 }
 
-func lookUp(t *testing.T, request platform.Request, replies ...reply) model.Lookup {
-	return newStubbedClient(t, replies...).Observe(t.Context(), request).Lookups["glass"]
+func lookUp(t *testing.T, request platform.Request, stubs ...stub) model.Lookup {
+	return newStubbedClient(t, stubs...).Observe(t.Context(), request).Lookups["glass"]
 }
 
 func formatAlbum(id, name, artistID, artistName string) string {

@@ -15,7 +15,7 @@ func readRecording(t *testing.T, name string) string {
 }
 
 func TestRecordings_AlbumIsInTheCatalog(t *testing.T) {
-	lookup := lookUp(t, newRequest(storedAlbumID), reply{"entities(", nullBatch}, reply{"entity(", readRecording(t, "entity-album")})
+	lookup := lookUp(t, newRequest(storedAlbumID), stub{"entities(", nullBatch}, stub{"entity(", readRecording(t, "entity-album")})
 
 	assert.Equal(t, model.Edition{
 		ID:         "AL:4346886",
@@ -28,7 +28,7 @@ func TestRecordings_AlbumIsInTheCatalog(t *testing.T) {
 }
 
 func TestRecordings_BatchItemsWithoutIDAreNotMatchedByPosition(t *testing.T) {
-	lookup := lookUp(t, newRequest(storedAlbumID), reply{"entities(", readRecording(t, "entities-batch")}, reply{"entity(", readRecording(t, "entity-album")})
+	lookup := lookUp(t, newRequest(storedAlbumID), stub{"entities(", readRecording(t, "entities-batch")}, stub{"entity(", readRecording(t, "entity-album")})
 
 	assert.Equal(t, "Every Bad", platformtest.RequireFound(t, lookup).Title)
 }
@@ -38,7 +38,7 @@ func TestRecordings_SearchContinuesPastOtherNamesWithTheCursor(t *testing.T) {
 	search := strings.ReplaceAll(readRecording(t, "search-artists-page"), `"type"`, `"id"`)
 	secondPage := formatSearch("", formatAlbum("AL:1", "Glass", "AR:1", "Marlowe Vane"))
 
-	lookup := lookUp(t, newRequest(""), reply{`cursor: "Nw=="`, secondPage}, reply{"search(", search})
+	lookup := lookUp(t, newRequest(""), stub{`cursor: "Nw=="`, secondPage}, stub{"search(", search})
 
 	assert.Equal(t, "AL:1", platformtest.RequireFound(t, lookup).ID)
 }
@@ -47,7 +47,7 @@ func TestRecordings_ErrorsAreInconclusive(t *testing.T) {
 	cases := map[string]model.UnknownReason{"error-unauthenticated": model.ReasonCredentialsRejected, "error-with-null-data": model.ReasonUnavailable}
 	for name, expected := range cases {
 		t.Run(name, func(t *testing.T) {
-			lookup := lookUp(t, newRequest(storedAlbumID), reply{"entities(", readRecording(t, name)})
+			lookup := lookUp(t, newRequest(storedAlbumID), stub{"entities(", readRecording(t, name)})
 
 			assert.Equal(t, expected, platformtest.RequireInconclusive(t, lookup).Reason)
 		})

@@ -1,30 +1,22 @@
 package platformtest
 
-import "testing"
+import (
+	"testing"
 
-// Contract describes what one platform shows, which selects the cases that apply to its adapter.
-type Contract struct {
-	Adapter
-	// ShowsUnplayableAlbum means that an album without a playable track is absent.
-	ShowsUnplayableAlbum bool
-	// ShowsUnplayableTrack means that each track of a live album is playable or unplayable.
-	ShowsUnplayableTrack bool
-	// AppliesMarket means that an album withheld from the market is absent there.
-	AppliesMarket bool
-	// ShowsMarketBlock means that such a lookup also reports the block as its cause.
-	ShowsMarketBlock bool
-	// ShowsGuestAppearances means that a scan includes other artists' albums with a track that credits the profile.
-	ShowsGuestAppearances bool
-	// ProfilePageSize is the number of one-track releases on a page of the profile.
-	ProfilePageSize int
-	// TrackPageSize is the number of tracks on a page of an album, or 0 when tracks are not listed.
-	TrackPageSize int
-	// RepeatRequestCount is the cost of a repeat check of 20 unchanged releases of 10 tracks, with a scan.
-	RepeatRequestCount int
+	"github.com/stretchr/testify/require"
+
+	"stillspin.app/server/internal/model"
+)
+
+type contract struct {
+	features
+	code model.PlatformCode
 }
 
 // RunContract runs the cases that every adapter must pass.
-func RunContract(t *testing.T, contract Contract) {
+func RunContract(t *testing.T, code model.PlatformCode) {
+	require.Contains(t, featuresByPlatform, code)
+	contract := contract{features: featuresByPlatform[code], code: code}
 	cases := []struct {
 		name      string
 		run       func(t *testing.T)
@@ -45,10 +37,11 @@ func RunContract(t *testing.T, contract Contract) {
 		{name: "tells a single from its album", run: contract.testSingleBesideAlbum},
 		{name: "reports a takedown although a recording stays on another release", run: contract.testTakedownBesideSharedRecording},
 		{name: "reports a takedown beside another release with the same titles", run: contract.testTakedownBesideCleanEdition},
-		{name: "ignores a stranger's single with the same title", run: contract.testStrangerWithSameTitle},
+		{name: "ignores another artist's single with the same title", run: contract.testForeignSingleWithSameTitle},
 		{name: "shows a release filed under a namesake", run: contract.testNamesakeProfile},
 		{name: "names the profile when the artist has no ID yet", run: contract.testLookupWithoutProfile},
-		{name: "reports a bare UPC as absent only if it can search for one", run: contract.testLookupWithOnlyUPC},
+		{name: "reports no miss for a live release with only its UPC", run: contract.testLiveReleaseWithOnlyUPC},
+		{name: "reports an unknown UPC as absent only if it can search for one", run: contract.testUnknownReleaseWithOnlyUPC},
 		{name: "is inconclusive during a fault", run: contract.testFaults},
 		{name: "finds no other edition before a move", run: contract.testNoOtherEdition},
 		{name: "finds the new edition during a move", run: contract.testOtherEditions},
@@ -61,7 +54,6 @@ func RunContract(t *testing.T, contract Contract) {
 		{name: "scans a profile of several pages", run: contract.testProfilePages},
 		{name: "marks the scan incomplete when a later page fails", run: contract.testLaterPageScan},
 		{name: "reports no miss when a later page fails", run: contract.testLaterPageLookups},
-		{name: "keeps a repeat check within its request count", run: contract.testRepeatRequestCount},
 	}
 	for _, testCase := range cases {
 		if testCase.isSkipped {

@@ -12,7 +12,7 @@ import (
 )
 
 // hangTimeout applies only where no response is expected, so a slow machine cannot fail the test.
-const hangTimeout = 20 * time.Millisecond
+const hangTimeout = 10 * time.Millisecond
 
 const credentialPattern = wire.ClientSecret + "|" + wire.APIKey + "|" + wire.RefreshToken + "|" + wire.AccessToken
 
@@ -26,24 +26,26 @@ var acceptedReasonsByFault = map[fakeplatform.Fault][]model.UnknownReason{
 	fakeplatform.FaultErrorBody:    {model.ReasonInvalidResponse, model.ReasonUnavailable},
 }
 
-func (contract Contract) testFaults(t *testing.T) {
+func (contract contract) testFaults(t *testing.T) {
 	for fault, acceptedReasons := range acceptedReasonsByFault {
-		t.Run(string(fault), func(t *testing.T) { contract.testFault(t, fault, acceptedReasons) })
+		t.Run(string(fault), func(t *testing.T) {
+			t.Parallel()
+			contract.testFault(t, fault, acceptedReasons)
+		})
 	}
 }
 
 // testFault checks a stored release, a new release and the scan together.
-func (contract Contract) testFault(t *testing.T, fault fakeplatform.Fault, acceptedReasons []model.UnknownReason) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testFault(t *testing.T, fault fakeplatform.Fault, acceptedReasons []model.UnknownReason) {
+	fixture := NewFixture(t, contract.code)
 	request := fixture.NewRepeatRequest(fixture.PublishRelease(2), fixture.PublishRelease(2))
 	request.Releases[1].StoredEdition = nil
 	request.ScanProfile = true
 	if fault == fakeplatform.FaultHang {
-		options := fakeplatform.NewTransportOptions()
-		options.RequestTimeout = hangTimeout
-		fixture.replaceClient(options)
+		fixture.Options.RequestTimeout = hangTimeout
+		fixture.RebuildClient()
 	}
-	fixture.Platforms.SetFault(contract.Platform, fault)
+	fixture.Platforms.SetFault(contract.code, fault)
 
 	observation := fixture.Observe(request)
 

@@ -10,8 +10,8 @@ import (
 	"stillspin.app/server/internal/model"
 )
 
-func (contract Contract) testSingleBesideAlbum(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testSingleBesideAlbum(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	single, album := fixture.PublishSingleAndAlbum()
 
 	lookups := fixture.Observe(fixture.NewRequest(single, album)).Lookups
@@ -21,10 +21,10 @@ func (contract Contract) testSingleBesideAlbum(t *testing.T) {
 }
 
 // testTakedownBesideSharedRecording requests only the removed release, as "Check now" does.
-func (contract Contract) testTakedownBesideSharedRecording(t *testing.T) {
+func (contract contract) testTakedownBesideSharedRecording(t *testing.T) {
 	for index, name := range []string{"single", "album"} {
 		t.Run(name, func(t *testing.T) {
-			fixture := NewFixture(t, contract.Adapter)
+			fixture := NewFixture(t, contract.code)
 			single, album := fixture.PublishSingleAndAlbum()
 			request := fixture.NewRepeatRequest(single, album)
 			request.Releases = request.Releases[index : index+1]
@@ -36,12 +36,12 @@ func (contract Contract) testTakedownBesideSharedRecording(t *testing.T) {
 }
 
 // testTakedownBesideCleanEdition requests only the removed release, as a confirmation check does.
-func (contract Contract) testTakedownBesideCleanEdition(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testTakedownBesideCleanEdition(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	release := fixture.PublishRelease(1)
 	cleanEdition := fakeplatform.GenerateRelease(ArtistName, 77, 1)
 	cleanEdition.Title, cleanEdition.Tracks[0].Title = release.Title, release.Tracks[0].Title
-	fixture.Platforms.Publish(cleanEdition, contract.Platform)
+	fixture.Platforms.Publish(cleanEdition, contract.code)
 	request := fixture.NewRepeatRequest(release, cleanEdition)
 	request.CatalogEditions = request.ListStoredEditions()
 	request.Releases = request.Releases[:1]
@@ -50,15 +50,15 @@ func (contract Contract) testTakedownBesideCleanEdition(t *testing.T) {
 	RequireAbsent(t, fixture.LookUp(request))
 }
 
-func (contract Contract) testStrangerWithSameTitle(t *testing.T) {
-	for _, strangerName := range []string{"Other Artist", ArtistName} {
-		t.Run(strangerName, func(t *testing.T) {
-			fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testForeignSingleWithSameTitle(t *testing.T) {
+	for _, artistName := range []string{"Other Artist", ArtistName} {
+		t.Run(artistName, func(t *testing.T) {
+			fixture := NewFixture(t, contract.code)
 			release := fixture.PublishRelease(1)
 			request := fixture.NewRepeatRequest(release)
-			foreignRelease := fakeplatform.GenerateRelease(strangerName, 77, 1)
+			foreignRelease := fakeplatform.GenerateRelease(artistName, 77, 1)
 			foreignRelease.Title, foreignRelease.Tracks[0].Title = release.Title, release.Tracks[0].Title
-			fixture.Platforms.Publish(foreignRelease, contract.Platform)
+			fixture.Platforms.Publish(foreignRelease, contract.code)
 			fixture.Apply(fakeplatform.ScenarioNamesakeProfile, foreignRelease)
 			fixture.Apply(fakeplatform.ScenarioTakedown, release)
 
@@ -68,8 +68,8 @@ func (contract Contract) testStrangerWithSameTitle(t *testing.T) {
 	}
 }
 
-func (contract Contract) testNamesakeProfile(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testNamesakeProfile(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	release := fixture.PublishRelease(2)
 	request := fixture.NewRepeatRequest(release)
 	fixture.Apply(fakeplatform.ScenarioNamesakeProfile, release)
@@ -79,8 +79,8 @@ func (contract Contract) testNamesakeProfile(t *testing.T) {
 	assert.Equal(t, []string{fixture.Catalog.EnsureNamesakeProfile(ArtistName).ID}, edition.ProfileIDs())
 }
 
-func (contract Contract) testLookupWithoutProfile(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testLookupWithoutProfile(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	request := fixture.NewRequest(fixture.PublishRelease(2))
 	request.ProfileIDs = nil
 
@@ -90,12 +90,18 @@ func (contract Contract) testLookupWithoutProfile(t *testing.T) {
 	assert.Equal(t, ArtistName, edition.Profiles[0].Name)
 }
 
-func (contract Contract) testLookupWithOnlyUPC(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testLiveReleaseWithOnlyUPC(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 
 	lookup := fixture.LookUp(fixture.NewRequest(fakeplatform.Release{UPC: fixture.PublishRelease(2).UPC}))
-	unknownLookup := fixture.LookUp(fixture.NewRequest(fakeplatform.Release{UPC: "036000291452"}))
 
 	assert.NotEqual(t, model.OutcomeAbsent, lookup.Outcome)
-	assert.Equal(t, fixture.Client.Capabilities().HasUPC, unknownLookup.Outcome == model.OutcomeAbsent)
+}
+
+func (contract contract) testUnknownReleaseWithOnlyUPC(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
+
+	lookup := fixture.LookUp(fixture.NewRequest(fakeplatform.Release{UPC: "036000291452"}))
+
+	assert.Equal(t, fixture.Client.Capabilities().HasUPC, lookup.Outcome == model.OutcomeAbsent)
 }

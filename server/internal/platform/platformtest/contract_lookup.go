@@ -11,8 +11,8 @@ import (
 	"stillspin.app/server/internal/model"
 )
 
-func (contract Contract) testFound(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testFound(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 
 	edition := RequireFound(t, fixture.LookUp(fixture.NewRequest(fixture.PublishRelease(2))))
 
@@ -24,8 +24,8 @@ func (contract Contract) testFound(t *testing.T) {
 	assert.NotEmpty(t, edition.MatchedBy)
 }
 
-func (contract Contract) testIdentifiers(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testIdentifiers(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	capabilities := fixture.Client.Capabilities()
 
 	edition := RequireFound(t, fixture.LookUp(fixture.NewRequest(fixture.PublishRelease(2))))
@@ -42,8 +42,8 @@ func (contract Contract) testIdentifiers(t *testing.T) {
 	}
 }
 
-func (contract Contract) testUnchanged(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testUnchanged(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	request := fixture.NewRepeatRequest(fixture.PublishRelease(2))
 
 	edition := RequireFound(t, fixture.LookUp(request))
@@ -51,8 +51,8 @@ func (contract Contract) testUnchanged(t *testing.T) {
 	assert.Equal(t, *request.Releases[0].StoredEdition, edition)
 }
 
-func (contract Contract) testNeverDelivered(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testNeverDelivered(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	fixture.PublishRelease(2)
 
 	lookup := fixture.LookUp(fixture.NewRequest(fakeplatform.GenerateRelease(ArtistName, 77, 2)))
@@ -60,8 +60,8 @@ func (contract Contract) testNeverDelivered(t *testing.T) {
 	RequireAbsent(t, lookup)
 }
 
-func (contract Contract) testTakedown(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testTakedown(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	removed, kept := fixture.PublishRelease(2), fixture.PublishRelease(2)
 	request := fixture.NewRepeatRequest(removed, kept)
 	fixture.Apply(fakeplatform.ScenarioTakedown, removed)
@@ -72,8 +72,8 @@ func (contract Contract) testTakedown(t *testing.T) {
 	assert.Equal(t, model.OutcomeFound, lookups[string(kept.UPC)].Outcome)
 }
 
-func (contract Contract) testRestored(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testRestored(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	release := fixture.PublishRelease(2)
 	request := fixture.NewRepeatRequest(release)
 	fixture.Apply(fakeplatform.ScenarioTakedown, release)
@@ -85,8 +85,8 @@ func (contract Contract) testRestored(t *testing.T) {
 	assert.Equal(t, request.Releases[0].StoredEdition.ID, edition.ID)
 }
 
-func (contract Contract) testReplacedID(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testReplacedID(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	release := fixture.PublishRelease(2)
 	request := fixture.NewRepeatRequest(release)
 	fixture.Apply(fakeplatform.ScenarioIDReplaced, release)
@@ -98,8 +98,8 @@ func (contract Contract) testReplacedID(t *testing.T) {
 	assert.NotContains(t, ListPlayabilities(edition), model.Unplayable)
 }
 
-func (contract Contract) testTitleChange(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testTitleChange(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	release := fixture.PublishRelease(2)
 	request := fixture.NewRepeatRequest(release)
 	fixture.Apply(fakeplatform.ScenarioTitleChange, release)
@@ -109,8 +109,8 @@ func (contract Contract) testTitleChange(t *testing.T) {
 	assert.Equal(t, "Release 1 (Remastered)", edition.Title)
 }
 
-func (contract Contract) testUnplayableAlbum(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testUnplayableAlbum(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	release := fixture.PublishRelease(2)
 	request := fixture.NewRepeatRequest(release)
 	fixture.Catalog.UpdateAlbums(release.UPC, func(album *catalog.Album) {
@@ -122,8 +122,8 @@ func (contract Contract) testUnplayableAlbum(t *testing.T) {
 	assert.Equal(t, model.Lookup{Outcome: model.OutcomeAbsent}, lookup)
 }
 
-func (contract Contract) testUnplayableTrack(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testUnplayableTrack(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	release := fixture.PublishRelease(2)
 	request := fixture.NewRepeatRequest(release)
 	fixture.Apply(fakeplatform.ScenarioTrackUnplayable, release)
@@ -137,8 +137,8 @@ func (contract Contract) testUnplayableTrack(t *testing.T) {
 	assert.Equal(t, 2, edition.TrackCount)
 }
 
-func (contract Contract) testMarketBlock(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testMarketBlock(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	release := fixture.PublishRelease(2)
 	request := fixture.NewRepeatRequest(release)
 	fixture.Apply(fakeplatform.ScenarioMarketBlock, release)
@@ -149,8 +149,8 @@ func (contract Contract) testMarketBlock(t *testing.T) {
 	assert.Equal(t, contract.ShowsMarketBlock, lookup.IsBlockedInMarket)
 }
 
-func (contract Contract) testTrackPages(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testTrackPages(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	release := fixture.PublishRelease(contract.TrackPageSize + 1)
 
 	edition := RequireFound(t, fixture.LookUp(fixture.NewRepeatRequest(release)))

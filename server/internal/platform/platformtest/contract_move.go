@@ -9,8 +9,8 @@ import (
 	"stillspin.app/server/dev/fakeplatform"
 )
 
-func (contract Contract) testNoOtherEdition(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testNoOtherEdition(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	request := fixture.NewMoveRequest(fixture.PublishRelease(2))
 	fixture.PublishRelease(2)
 
@@ -20,10 +20,10 @@ func (contract Contract) testNoOtherEdition(t *testing.T) {
 	assert.True(t, lookup.IsEditionSearchComplete)
 }
 
-func (contract Contract) testOtherEditions(t *testing.T) {
+func (contract contract) testOtherEditions(t *testing.T) {
 	for _, scenario := range []fakeplatform.Scenario{fakeplatform.ScenarioMoveMatch, fakeplatform.ScenarioMoveMismatch} {
 		t.Run(string(scenario), func(t *testing.T) {
-			fixture := NewFixture(t, contract.Adapter)
+			fixture := NewFixture(t, contract.code)
 			release := fixture.PublishRelease(2)
 			request := fixture.NewMoveRequest(release)
 			storedID := request.Releases[0].StoredEdition.ID
@@ -39,8 +39,8 @@ func (contract Contract) testOtherEditions(t *testing.T) {
 	}
 }
 
-func (contract Contract) testOldEditionRemoved(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testOldEditionRemoved(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	release := fixture.PublishRelease(2)
 	request := fixture.NewMoveRequest(release)
 	fixture.Apply(fakeplatform.ScenarioMoveMatch, release)

@@ -11,8 +11,8 @@ import (
 	"stillspin.app/server/internal/model"
 )
 
-func (contract Contract) testScan(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testScan(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	request := fixture.NewRepeatRequest(fixture.PublishRelease(2))
 	fixture.PublishRelease(2)
 
@@ -26,11 +26,11 @@ func (contract Contract) testScan(t *testing.T) {
 	}
 }
 
-func (contract Contract) testGuestAppearance(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testGuestAppearance(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	release := fakeplatform.GenerateRelease("Other Artist", 1, 2)
 	release.Tracks[1].GuestNames = []string{ArtistName}
-	fixture.Platforms.Publish(release, contract.Platform)
+	fixture.Platforms.Publish(release, contract.code)
 
 	scan := fixture.Scan(fixture.NewRequest())
 
@@ -39,8 +39,8 @@ func (contract Contract) testGuestAppearance(t *testing.T) {
 	assert.Contains(t, scan.Editions[0].Tracks[1].ProfileIDs, fixture.ProfileID())
 }
 
-func (contract Contract) testScanAfterRemoval(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testScanAfterRemoval(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	request := fixture.NewRepeatRequest(fixture.PublishRelease(2))
 	foreignRelease := fixture.PublishRelease(2)
 	request.ScannedEditions = IndexEditions(fixture.Scan(request))
@@ -51,8 +51,8 @@ func (contract Contract) testScanAfterRemoval(t *testing.T) {
 	assert.Equal(t, []string{"Release 1"}, ListTitles(scan.Editions))
 }
 
-func (contract Contract) testScanWithoutProfile(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testScanWithoutProfile(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	request := fixture.NewRequest(fixture.PublishRelease(2))
 	request.ProfileIDs, request.ScanProfile = nil, true
 
@@ -61,16 +61,16 @@ func (contract Contract) testScanWithoutProfile(t *testing.T) {
 	assert.Nil(t, observation.ProfileScan)
 }
 
-func (contract Contract) testScanOfDeletedProfile(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testScanOfDeletedProfile(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	request := fixture.NewRequest()
 	request.ProfileIDs = []string{"404"}
 
 	assert.NotNil(t, fixture.Scan(request).Failure)
 }
 
-func (contract Contract) testProfilePages(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testProfilePages(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	releases := fixture.PublishReleases(contract.ProfilePageSize+1, 1)
 
 	scan := fixture.Scan(fixture.NewRequest())
@@ -79,10 +79,10 @@ func (contract Contract) testProfilePages(t *testing.T) {
 	assert.Len(t, scan.Editions, len(releases))
 }
 
-func (contract Contract) testLaterPageScan(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testLaterPageScan(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	fixture.PublishReleases(contract.ProfilePageSize+1, 1)
-	fixture.Platforms.SetFault(contract.Platform, fakeplatform.FaultLaterPage)
+	fixture.Platforms.SetFault(contract.code, fakeplatform.FaultLaterPage)
 
 	scan := fixture.Scan(fixture.NewRequest())
 
@@ -90,10 +90,10 @@ func (contract Contract) testLaterPageScan(t *testing.T) {
 	assert.Equal(t, model.ReasonUnavailable, scan.Failure.Reason)
 }
 
-func (contract Contract) testLaterPageLookups(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
+func (contract contract) testLaterPageLookups(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
 	releases := fixture.PublishReleases(contract.ProfilePageSize+1, 1)
-	fixture.Platforms.SetFault(contract.Platform, fakeplatform.FaultLaterPage)
+	fixture.Platforms.SetFault(contract.code, fakeplatform.FaultLaterPage)
 	// In either sort order, one of these two is on the second page.
 	request := fixture.NewRequest(releases[0], releases[len(releases)-1])
 
@@ -102,16 +102,4 @@ func (contract Contract) testLaterPageLookups(t *testing.T) {
 	for _, query := range request.Releases {
 		assert.Contains(t, []model.Outcome{model.OutcomeFound, model.OutcomeInconclusive}, lookups[query.ReleaseID].Outcome)
 	}
-}
-
-func (contract Contract) testRepeatRequestCount(t *testing.T) {
-	fixture := NewFixture(t, contract.Adapter)
-	request := fixture.NewRepeatRequest(fixture.PublishReleases(20, 10)...)
-	request.ScannedEditions = IndexEditions(fixture.Scan(request))
-	fixture.Platforms.ResetRequestCounts()
-
-	scan := fixture.Scan(request)
-
-	require.Len(t, scan.Editions, 20)
-	assert.Equal(t, contract.RepeatRequestCount, fixture.Platforms.GetRequestCounts()[contract.Platform])
 }

@@ -15,6 +15,7 @@ import (
 	"stillspin.app/server/dev/fakeplatform/catalog"
 	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/platform"
+	"stillspin.app/server/internal/platform/registry"
 	"stillspin.app/server/internal/platform/transport"
 )
 
@@ -24,33 +25,29 @@ const (
 	Market     = fakeplatform.BlockedMarket
 )
 
-// Adapter names a platform and constructs its production client.
-type Adapter struct {
-	Platform  model.PlatformCode
-	NewClient func(config platform.Config, options transport.Options) (platform.Client, error)
-}
-
 // Fixture is one adapter in front of an empty fake platform.
 type Fixture struct {
 	*StubProxy
 	Platforms *fakeplatform.Platforms
 	Catalog   *catalog.Catalog
 	Client    platform.Client
+	// A change to Config or Options takes effect with RebuildClient.
+	Config  platform.Config
+	Options transport.Options
 
 	t            *testing.T
-	adapter      Adapter
-	config       platform.Config
+	code         model.PlatformCode
 	releaseCount int
 }
 
 // NewFixture starts the fake platform and stops it when the test ends.
-func NewFixture(t *testing.T, adapter Adapter) *Fixture {
+func NewFixture(t *testing.T, code model.PlatformCode) *Fixture {
 	t.Helper()
-	platforms := fakeplatform.Start()
+	platforms := fakeplatform.Start(code)
 	t.Cleanup(platforms.Close)
 
 	variables := platforms.Environment()
-	baseURLName := strings.ToUpper(string(adapter.Platform)) + "_BASE_URL"
+	baseURLName := strings.ToUpper(string(code)) + "_BASE_URL"
 	proxy := newStubProxy(t, variables[baseURLName])
 	proxyServer := httptest.NewServer(proxy)
 	t.Cleanup(proxyServer.Close)
@@ -61,13 +58,21 @@ func NewFixture(t *testing.T, adapter Adapter) *Fixture {
 	fixture := &Fixture{
 		StubProxy: proxy,
 		Platforms: platforms,
-		Catalog:   platforms.GetCatalog(adapter.Platform),
+		Catalog:   platforms.GetCatalog(code),
+		Config:    config,
+		Options:   fakeplatform.NewTransportOptions(),
 		t:         t,
-		adapter:   adapter,
-		config:    config,
+		code:      code,
 	}
-	fixture.replaceClient(fakeplatform.NewTransportOptions())
+	fixture.RebuildClient()
 	return fixture
+}
+
+// RebuildClient replaces Client with a production client for Config and Options.
+func (fixture *Fixture) RebuildClient() {
+	clients, err := registry.NewClients(fixture.Config, fixture.Options)
+	require.NoError(fixture.t, err)
+	fixture.Client = clients[fixture.code]
 }
 
 // Finder returns the client as a platform.EditionFinder.
@@ -80,25 +85,6 @@ func (fixture *Fixture) Finder() platform.EditionFinder {
 // ProfileID returns the ID of the artist's profile.
 func (fixture *Fixture) ProfileID() string {
 	return fixture.Catalog.EnsureProfile(ArtistName).ID
-}
-
-// PublishRelease publishes the artist's next generated release: "Release 1", then "Release 2".
-func (fixture *Fixture) PublishRelease(trackCount int) fakeplatform.Release {
-	fixture.releaseCount++
-	release := fakeplatform.GenerateRelease(ArtistName, fixture.releaseCount, trackCount)
-	fixture.Platforms.Publish(release, fixture.adapter.Platform)
-	return release
-}
-
-// PublishReleases calls PublishRelease releaseCount times.
-func (fixture *Fixture) PublishReleases(releaseCount, trackCount int) []fakeplatform.Release {
-	return lo.Times(releaseCount, func(int) fakeplatform.Release { return fixture.PublishRelease(trackCount) })
-}
-
-// Apply runs scenario on the release.
-func (fixture *Fixture) Apply(scenario fakeplatform.Scenario, release fakeplatform.Release) {
-	fixture.t.Helper()
-	require.NoError(fixture.t, fixture.Platforms.Apply(scenario, fixture.adapter.Platform, release.UPC))
 }
 
 // NewRequest returns the request of a first check, without a profile scan. Each release's ID is its UPC.
@@ -160,10 +146,4 @@ func (fixture *Fixture) Scan(request platform.Request) model.ProfileScan {
 	scan := fixture.Observe(request).ProfileScan
 	require.NotNil(fixture.t, scan)
 	return *scan
-}
-
-func (fixture *Fixture) replaceClient(options transport.Options) {
-	client, err := fixture.adapter.NewClient(fixture.config, options)
-	require.NoError(fixture.t, err)
-	fixture.Client = client
 }

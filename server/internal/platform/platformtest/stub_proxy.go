@@ -71,7 +71,7 @@ func (proxy *StubProxy) ListParameterValues(name string) []string {
 	return lo.FlatMap(lists, func(list string, _ int) []string { return strings.Split(list, ",") })
 }
 
-// ResetRequests forgets the requests received so far.
+// ResetRequests clears the list of received requests.
 func (proxy *StubProxy) ResetRequests() {
 	proxy.mutex.Lock()
 	defer proxy.mutex.Unlock()

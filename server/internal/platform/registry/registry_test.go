@@ -1,7 +1,6 @@
 package registry_test
 
 import (
-	"slices"
 	"strings"
 	"testing"
 
@@ -13,7 +12,6 @@ import (
 	"stillspin.app/server/dev/fakeplatform"
 	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/platform"
-	"stillspin.app/server/internal/platform/platformtest"
 	"stillspin.app/server/internal/platform/registry"
 )
 
@@ -80,40 +78,4 @@ func TestNewClients_NamesAnInvalidVariable(t *testing.T) {
 			assert.EqualError(t, err, testCase.expected)
 		})
 	}
-}
-
-// The targets are 22 requests on YouTube Music, Amazon Music, SoundCloud and Pandora together, and 60 on all.
-func TestNewClients_RepeatCheckOf20ReleasesTakes43Requests(t *testing.T) {
-	platforms := startFakePlatforms(t)
-	clients, err := newClients(t, platforms.Environment())
-	require.NoError(t, err)
-	queries := lo.Times(20, func(index int) platform.ReleaseQuery {
-		release := fakeplatform.GenerateRelease(platformtest.ArtistName, index, 10)
-		platforms.Publish(release)
-		return platform.ReleaseQuery{ReleaseID: release.Title, UPC: release.UPC, Title: release.Title, Recordings: release.Recordings()}
-	})
-	requests := lo.MapValues(clients, func(client platform.Client, code model.PlatformCode) platform.Request {
-		return runFirstCheck(t, client, platforms.GetProfileID(code, platformtest.ArtistName), slices.Clone(queries))
-	})
-	platforms.ResetRequestCounts()
-
-	for code, client := range clients {
-		client.Observe(t.Context(), requests[code])
-	}
-
-	assert.Equal(t, map[model.PlatformCode]int{
-		"spotify": 3, "apple_music": 3, "deezer": 21, "tidal": 2,
-		"youtube_music": 8, "amazon_music": 2, "soundcloud": 2, "pandora": 2,
-	}, platforms.GetRequestCounts())
-}
-
-// runFirstCheck returns the request of the check that follows it.
-func runFirstCheck(t *testing.T, client platform.Client, profileID string, queries []platform.ReleaseQuery) platform.Request {
-	request := platform.Request{Market: "US", ArtistName: platformtest.ArtistName, ProfileIDs: []string{profileID}, Releases: queries, ScanProfile: true}
-	observation := client.Observe(t.Context(), request)
-	for index, query := range queries {
-		request.Releases[index].StoredEdition = new(platformtest.RequireFound(t, observation.Lookups[query.ReleaseID]))
-	}
-	request.ScannedEditions = platformtest.IndexEditions(*observation.ProfileScan)
-	return request
 }

@@ -116,7 +116,7 @@ func TestObserve_NameAndTitleAloneDoNotIdentifyAProfile(t *testing.T) {
 }
 
 func TestGetProfile_ResolvesPermalink(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	expected := model.Profile{ID: fixture.ProfileID(), Name: "Marlowe Vane", URL: "https://soundcloud.com/marlowe-vane"}
 
 	profile, err := fixture.Client.GetProfile(t.Context(), "US", "marlowe-vane")
@@ -126,7 +126,7 @@ func TestGetProfile_ResolvesPermalink(t *testing.T) {
 }
 
 func TestGetProfile_UnknownPermalinkIsNotFound(t *testing.T) {
-	_, err := platformtest.NewFixture(t, adapter).Client.GetProfile(t.Context(), "US", "nobody")
+	_, err := platformtest.NewFixture(t, platformCode).Client.GetProfile(t.Context(), "US", "nobody")
 
 	assert.ErrorIs(t, err, platform.ErrNotFound)
 }

@@ -26,7 +26,7 @@ var (
 
 // newUploadsFixture serves a profile that has tracks and no playlist.
 func newUploadsFixture(t *testing.T, tracks ...string) *platformtest.Fixture {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub(tracksPath, formatPage(tracks...))
 	fixture.Stub(playlistsPath, formatPage())
 	return fixture

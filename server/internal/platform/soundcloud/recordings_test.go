@@ -16,7 +16,6 @@ import (
 	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/platform"
 	"stillspin.app/server/internal/platform/platformtest"
-	"stillspin.app/server/internal/platform/transport"
 )
 
 func readRecording(t *testing.T, name string) string {
@@ -59,7 +58,7 @@ func TestRecordings_PlaylistHasTwoTracksAndNoUPC(t *testing.T) {
 }
 
 func TestRecordings_UserIsIdentifiedByURN(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub("/resolve", readRecording(t, "user"))
 
 	profile, err := fixture.Client.GetProfile(t.Context(), "US", "permalink")
@@ -87,11 +86,10 @@ func newTokenFixture(t *testing.T, responses map[string]wire.Response, defaultPa
 		return responses[request.PostFormValue("grant_type")]
 	}))
 	t.Cleanup(tokenServer.Close)
-	newClient := func(config platform.Config, options transport.Options) (platform.Client, error) {
-		config.SoundCloud.TokenURL, options.DefaultPause = tokenServer.URL, defaultPause
-		return adapter.NewClient(config, options)
-	}
-	return platformtest.NewFixture(t, platformtest.Adapter{Platform: adapter.Platform, NewClient: newClient}), grantTypes
+	fixture := platformtest.NewFixture(t, platformCode)
+	fixture.Config.SoundCloud.TokenURL, fixture.Options.DefaultPause = tokenServer.URL, defaultPause
+	fixture.RebuildClient()
+	return fixture, grantTypes
 }
 
 func TestRecordings_401RenewsOnceAndInvalidGrantExchangesOnce(t *testing.T) {

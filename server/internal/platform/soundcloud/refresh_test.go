@@ -75,7 +75,7 @@ func TestObserve_StopsRequestingATrackAfterTwo404s(t *testing.T) {
 func TestObserve_TrackOfDeletedProfileIsAbsentOnlyAfter404(t *testing.T) {
 	for status, expected := range map[int]model.Outcome{http.StatusNotFound: "absent", http.StatusOK: "found"} {
 		t.Run(string(expected), func(t *testing.T) {
-			fixture := platformtest.NewFixture(t, adapter)
+			fixture := platformtest.NewFixture(t, platformCode)
 			fixture.StubStatus(storedTrackPath, status, formatTrack(1, glass))
 
 			assert.Equal(t, expected, fixture.LookUp(newStoredSingleRequest(storedURN)).Outcome)
@@ -84,7 +84,7 @@ func TestObserve_TrackOfDeletedProfileIsAbsentOnlyAfter404(t *testing.T) {
 }
 
 func TestObserve_DeletedProfileProvesNothingAboutUnseenRelease(t *testing.T) {
-	lookup := platformtest.NewFixture(t, adapter).LookUp(newRequest(singleQuery))
+	lookup := platformtest.NewFixture(t, platformCode).LookUp(newRequest(singleQuery))
 
 	assert.Equal(t, model.ReasonProfileRequired, platformtest.RequireInconclusive(t, lookup).Reason)
 }

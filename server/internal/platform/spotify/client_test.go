@@ -24,14 +24,14 @@ func formatAlbum(name, tracks string) string {
 
 // newSearchFixture makes the search for upc lead to albumBody.
 func newSearchFixture(t *testing.T, albumBody string) *platformtest.Fixture {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub("/v1/search", `{"albums":{"total":0,"items":[{"id":"a1"}]}}`)
 	fixture.Stub("/v1/albums/a1", albumBody)
 	return fixture
 }
 
 func TestObserve_FindsUPCStoredWithAnyLength(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	foundLengths := map[int]bool{}
 
 	for _, release := range fixture.PublishReleases(9, 1) {
@@ -90,7 +90,7 @@ func TestObserve_IgnoresPlaceholderDate(t *testing.T) {
 }
 
 func TestObserve_ReportsLongSingleAsEP(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 
 	edition := platformtest.RequireFound(t, fixture.LookUpUPC("US", fixture.PublishRelease(4).UPC))
 
@@ -98,7 +98,7 @@ func TestObserve_ReportsLongSingleAsEP(t *testing.T) {
 }
 
 func TestObserve_ShortBatchIsInconclusive(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	request := fixture.NewRepeatRequest(fixture.PublishRelease(1))
 	fixture.Stub("/v1/albums", `{"albums":[]}`)
 
@@ -108,7 +108,7 @@ func TestObserve_ShortBatchIsInconclusive(t *testing.T) {
 }
 
 func TestObserve_MissingTrackPageIsInconclusive(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	release := fixture.PublishRelease(51)
 	albumID := fixture.Catalog.FindAlbumsByUPC(release.UPC)[0].ID
 	fixture.StubStatus("/v1/albums/"+albumID+"/tracks", http.StatusNotFound, `{"error":{"status":404}}`)

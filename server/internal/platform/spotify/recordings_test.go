@@ -17,7 +17,7 @@ func readRecording(t *testing.T, name string) string {
 }
 
 func TestRecordings_SearchFindsCandidateOnlyWithPaddedUPC(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub("/v1/search", readRecording(t, "search-upc-12-digits-empty"))
 	fixture.Stub("/v1/search?q=upc:00602475093060", readRecording(t, "search-upc-14-digits-match"))
 
@@ -35,7 +35,7 @@ func TestRecordings_AlbumWithoutPlayabilityIsUnverifiable(t *testing.T) {
 }
 
 func TestRecordings_SingleWithTwoArtists(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub("/v1/albums", `{"albums":[`+readRecording(t, "album-single-two-artists")+`]}`)
 	fixture.Stub("/v1/tracks", readRecording(t, "tracks-batch-with-isrc"))
 
@@ -58,7 +58,7 @@ func TestRecordings_WithdrawnAlbumIsNotLive(t *testing.T) {
 }
 
 func TestRecordings_CompilationHasTracksOfBothPages(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub("/v1/albums", `{"albums":[`+readRecording(t, "album-unavailable-relinked-page-1")+`]}`)
 	fixture.Stub("/v1/albums/32nryzA6XBCX9ZUspVc1yz/tracks?offset=50", readRecording(t, "album-unavailable-tracks-page-2"))
 
@@ -92,7 +92,7 @@ func TestRecordings_TrackPlayability(t *testing.T) {
 }
 
 func TestRecordings_TrackBatchWithNullEntry(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub("/v1/albums", `{"albums":[`+formatAlbum("Tide", playableTrack+","+relinkedTrack)+`]}`)
 	fixture.Stub("/v1/tracks", readRecording(t, "tracks-batch-null-entry"))
 
@@ -103,7 +103,7 @@ func TestRecordings_TrackBatchWithNullEntry(t *testing.T) {
 }
 
 func TestRecordings_ISRCSearchIgnoresZeroTotal(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub("/v1/search?q=isrc:GBARL9300135", readRecording(t, "search-isrc-total-zero-with-items"))
 
 	_, err := fixture.Finder().FindEditionsByISRC(t.Context(), "US", "GBARL9300135")
@@ -114,7 +114,7 @@ func TestRecordings_ISRCSearchIgnoresZeroTotal(t *testing.T) {
 
 func TestRecordings_ArtistAlbumsFollowNextLink(t *testing.T) {
 	const path = "/v1/artists/0TnOYISbd1XYRBk9myaseg/albums"
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub(path, readRecording(t, "artist-albums-page-1"))
 	fixture.Stub(path+"?offset=48", `{"items":[{"id":"last"}]}`)
 
@@ -125,7 +125,7 @@ func TestRecordings_ArtistAlbumsFollowNextLink(t *testing.T) {
 }
 
 func TestRecordings_Artist(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub("/v1/artists/0TnOYISbd1XYRBk9myaseg", readRecording(t, "artist-by-id"))
 
 	profile, err := fixture.Client.GetProfile(t.Context(), "US", "0TnOYISbd1XYRBk9myaseg")
@@ -142,7 +142,7 @@ func TestRecordings_UnknownAlbumIDIsAbsent(t *testing.T) {
 }
 
 func TestRecordings_RateLimitIsInconclusive(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.StubStatus("/v1/search", http.StatusTooManyRequests, readRecording(t, "error-429-rate-limit"))
 
 	failure := platformtest.RequireInconclusive(t, fixture.LookUpUPC("US", upc))

@@ -20,7 +20,7 @@ const (
 
 // lookUpAlbum serves an album of one track and one video with the usage rules.
 func lookUpAlbum(t *testing.T, extraAttributes, rules string) model.Lookup {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub("/v2/albums", fmt.Sprintf(`{
 		"data": [{
 			"id": "1", "type": "albums",
@@ -73,7 +73,7 @@ func TestObserve_AppendsVersionToTitle(t *testing.T) {
 }
 
 func TestObserve_ArtistOrderIsNoChange(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	release := fakeplatform.GenerateRelease(platformtest.ArtistName, 1, 1)
 	release.CoArtistNames = []string{"Ada Reef"}
 	fixture.Platforms.Publish(release)
@@ -88,7 +88,7 @@ func TestObserve_ArtistOrderIsNoChange(t *testing.T) {
 }
 
 func TestObserve_ReportsProvider(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 
 	edition := platformtest.RequireFound(t, fixture.LookUpUPC("US", fixture.PublishRelease(1).UPC))
 
@@ -96,7 +96,7 @@ func TestObserve_ReportsProvider(t *testing.T) {
 }
 
 func TestObserve_FailedItemPageIsInconclusive(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	request := fixture.NewRepeatRequest(fixture.PublishRelease(21))
 	fixture.Platforms.SetFault(model.PlatformTidal, fakeplatform.FaultLaterPage)
 
@@ -106,7 +106,7 @@ func TestObserve_FailedItemPageIsInconclusive(t *testing.T) {
 }
 
 func TestObserve_ScanDropsWithdrawnAlbumThatProfileStillLists(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	release := fixture.PublishRelease(1)
 	request := fixture.NewRequest()
 	request.ScannedEditions = platformtest.IndexEditions(fixture.Scan(request))

@@ -18,7 +18,7 @@ func readRecording(t *testing.T, name string) string {
 }
 
 func newAlbumsFixture(t *testing.T, recordingName string) *platformtest.Fixture {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub("/v2/albums", readRecording(t, recordingName))
 	return fixture
 }
@@ -74,7 +74,7 @@ func TestRecordings_TitleKeepsVersionOnce(t *testing.T) {
 
 func TestRecordings_ArtistAlbumsFollowNextLink(t *testing.T) {
 	const path = "/v2/artists/4184211/relationships/albums"
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub(path, readRecording(t, "artist-albums-quality-variants-page-1"))
 	fixture.Stub(path+"?page[cursor]=3nI1Esi", `{"data":[{"id":"1","type":"albums"}]}`)
 
@@ -87,7 +87,7 @@ func TestRecordings_ArtistAlbumsFollowNextLink(t *testing.T) {
 func TestRecordings_AlbumWithoutAvailabilityIsUnverifiable(t *testing.T) {
 	var page struct{ Included []json.RawMessage }
 	require.NoError(t, json.Unmarshal([]byte(readRecording(t, "artist-albums-quality-variants-page-1")), &page))
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub("/v2/albums", `{"data":[`+string(page.Included[0])+`]}`)
 
 	failure := platformtest.RequireInconclusive(t, fixture.LookUpUPC("AT", "797885103727"))
@@ -96,7 +96,7 @@ func TestRecordings_AlbumWithoutAvailabilityIsUnverifiable(t *testing.T) {
 }
 
 func TestRecordings_TrackLeadsToItsAlbum(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub("/v2/tracks", readRecording(t, "track-by-id"))
 
 	_, err := fixture.Finder().FindEditionsByISRC(t.Context(), "AT", "USWB11506516")
@@ -106,7 +106,7 @@ func TestRecordings_TrackLeadsToItsAlbum(t *testing.T) {
 }
 
 func TestRecordings_Artist(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub("/v2/artists/4184211", readRecording(t, "artist-by-id"))
 
 	profile, err := fixture.Client.GetProfile(t.Context(), "AT", "4184211")
@@ -116,7 +116,7 @@ func TestRecordings_Artist(t *testing.T) {
 }
 
 func TestRecordings_UnauthorizedIsInconclusive(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.StubStatus("/v2/albums", http.StatusUnauthorized, readRecording(t, "error-unauthorized"))
 
 	failure := platformtest.RequireInconclusive(t, fixture.LookUpUPC("US", upc))

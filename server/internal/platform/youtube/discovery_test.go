@@ -20,7 +20,7 @@ func TestObserve_SearchResultCountsOnlyOnATopicChannel(t *testing.T) {
 	}
 	for channelTitle, expected := range cases {
 		t.Run(channelTitle, func(t *testing.T) {
-			fixture := platformtest.NewFixture(t, adapter)
+			fixture := platformtest.NewFixture(t, platformCode)
 			stubSearchResult(fixture, channelTitle)
 
 			assert.Equal(t, expected, fixture.LookUp(newSingleRequest(fixture, "")).Outcome)
@@ -29,7 +29,7 @@ func TestObserve_SearchResultCountsOnlyOnATopicChannel(t *testing.T) {
 }
 
 func TestObserve_MarksSharedChannel(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	stubSearchResult(fixture, "Various Artists - Topic")
 
 	edition := platformtest.RequireFound(t, fixture.LookUp(newSingleRequest(fixture, "")))
@@ -38,7 +38,7 @@ func TestObserve_MarksSharedChannel(t *testing.T) {
 }
 
 func TestObserve_OmitsCollaboratorChannelFromProfiles(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	stubSearchResult(fixture, "Other Artist - Topic")
 
 	edition := platformtest.RequireFound(t, fixture.LookUp(newSingleRequest(fixture, "")))
@@ -47,7 +47,7 @@ func TestObserve_OmitsCollaboratorChannelFromProfiles(t *testing.T) {
 }
 
 func TestObserve_OneSearchFindsWholeCatalogWithoutProfile(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	request := fixture.NewRequest(fixture.PublishReleases(20, 2)...)
 	request.ProfileIDs = nil
 
@@ -59,7 +59,7 @@ func TestObserve_OneSearchFindsWholeCatalogWithoutProfile(t *testing.T) {
 }
 
 func TestObserve_EmptySearchWithoutProfileRequiresProfile(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	request := newSingleRequest(fixture, "")
 	request.ProfileIDs = nil
 
@@ -69,7 +69,7 @@ func TestObserve_EmptySearchWithoutProfileRequiresProfile(t *testing.T) {
 }
 
 func TestObserve_TwoNamesakesWithTheTitleRequireProfile(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	release, foreignRelease := fixture.PublishRelease(1), fixture.PublishRelease(1)
 	fixture.Catalog.UpdateAlbums(foreignRelease.UPC, func(album *catalog.Album) { album.Title, album.Tracks[0].Title = "Release 1", "Song 1.1" })
 	fixture.Apply(fakeplatform.ScenarioNamesakeProfile, foreignRelease)
@@ -82,7 +82,7 @@ func TestObserve_TwoNamesakesWithTheTitleRequireProfile(t *testing.T) {
 }
 
 func TestObserve_EmptySearchWithoutUploadsPlaylistIsInconclusive(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.StubStatus(uploadsPath, http.StatusNotFound, playlistNotFoundBody)
 
 	failure := platformtest.RequireInconclusive(t, fixture.LookUp(newSingleRequest(fixture, "")))
@@ -91,7 +91,7 @@ func TestObserve_EmptySearchWithoutUploadsPlaylistIsInconclusive(t *testing.T) {
 }
 
 func TestObserve_SearchFindsReplacementWithoutUploadsPlaylist(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	release := fixture.PublishRelease(2)
 	request := fixture.NewRepeatRequest(release)
 	fixture.Apply(fakeplatform.ScenarioIDReplaced, release)
@@ -105,7 +105,7 @@ func TestObserve_SearchFindsReplacementWithoutUploadsPlaylist(t *testing.T) {
 func TestObserve_TitleWithoutEditionSuffixNeedsEveryTrack(t *testing.T) {
 	for deluxeTrackCount, expected := range map[int]model.Outcome{4: model.OutcomeFound, 5: model.OutcomeAbsent} {
 		t.Run(string(expected), func(t *testing.T) {
-			fixture := platformtest.NewFixture(t, adapter)
+			fixture := platformtest.NewFixture(t, platformCode)
 			fixture.PublishRelease(4)
 			deluxe := fakeplatform.GenerateRelease(platformtest.ArtistName, 1, deluxeTrackCount)
 			deluxe.Title += " (Deluxe)"
@@ -116,7 +116,7 @@ func TestObserve_TitleWithoutEditionSuffixNeedsEveryTrack(t *testing.T) {
 }
 
 func TestObserve_DoesNotScanSharedChannel(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Platforms.Publish(fakeplatform.GenerateRelease("Various Artists", 1, 2))
 	request := fixture.NewRequest()
 	request.ProfileIDs = []string{fixture.Catalog.EnsureProfile("Various Artists").ID}

@@ -13,7 +13,7 @@ import (
 )
 
 func TestGetProfile_AcceptsChannelIDAndHandle(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	channelID := fixture.ProfileID()
 	for _, linkID := range []string{channelID, "@marlowe-vane"} {
 		t.Run(linkID, func(t *testing.T) {
@@ -35,7 +35,7 @@ func TestGetProfile_ResolvesArtistChannelToItsOnlyTopicChannel(t *testing.T) {
 	}
 	for _, testCase := range cases {
 		t.Run(testCase.secondTitle, func(t *testing.T) {
-			fixture := platformtest.NewFixture(t, adapter)
+			fixture := platformtest.NewFixture(t, platformCode)
 			fixture.Stub(channelsPath+"?forHandle=@marlowe", `{"items":[{"id":"UCown","snippet":{"title":"Marlowe Vane"}}]}`)
 			fixture.Stub(searchPath, `{"items":[{"id":{"channelId":"UCfirst"}},{"id":{"channelId":"UCsecond"}}]}`)
 			fixture.Stub(channelsPath+"?id=UCfirst,UCsecond", fmt.Sprintf(

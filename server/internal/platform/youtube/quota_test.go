@@ -11,17 +11,13 @@ import (
 	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/platform"
 	"stillspin.app/server/internal/platform/platformtest"
-	"stillspin.app/server/internal/platform/transport"
 )
 
 func newQuotaFixture(t *testing.T, unitCount, searchCount int) *platformtest.Fixture {
-	return platformtest.NewFixture(t, platformtest.Adapter{
-		Platform: adapter.Platform,
-		NewClient: func(config platform.Config, options transport.Options) (platform.Client, error) {
-			config.YouTubeMusic.DailyQuota, config.YouTubeMusic.DailySearchQuota = unitCount, searchCount
-			return adapter.NewClient(config, options)
-		},
-	})
+	fixture := platformtest.NewFixture(t, platformCode)
+	fixture.Config.YouTubeMusic.DailyQuota, fixture.Config.YouTubeMusic.DailySearchQuota = unitCount, searchCount
+	fixture.RebuildClient()
+	return fixture
 }
 
 func getMinimumInterval(t *testing.T, fixture *platformtest.Fixture, artistCount int) time.Duration {
@@ -51,7 +47,7 @@ func TestGetMinimumInterval_UsesAverageCostOfScheduledChecks(t *testing.T) {
 
 func TestGetMinimumInterval_IgnoresFailedChecks(t *testing.T) {
 	fixture := newQuotaFixture(t, 10_000, 100)
-	fixture.Platforms.SetFault(adapter.Platform, fakeplatform.FaultHTMLBody)
+	fixture.Platforms.SetFault(platformCode, fakeplatform.FaultHTMLBody)
 	fixture.Scan(fixture.NewRequest())
 
 	assert.Equal(t, 12*time.Hour, getMinimumInterval(t, fixture, 500).Round(time.Minute))

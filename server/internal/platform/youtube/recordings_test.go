@@ -26,7 +26,7 @@ func readArtTrackRecording(t *testing.T) string {
 }
 
 func TestRecordings_SearchLeadsToTheArtTrack(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub(searchPath, readRecording(t, "search-videos-mixed"))
 	fixture.Stub(videosPath, readArtTrackRecording(t))
 	request := platform.Request{Market: "US", ArtistName: "Rick Astley", Releases: []platform.ReleaseQuery{{Title: "Whenever You Need Somebody"}}}
@@ -37,7 +37,7 @@ func TestRecordings_SearchLeadsToTheArtTrack(t *testing.T) {
 }
 
 func TestRecordings_DescriptionGivesTheDetails(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub(videosPath, readArtTrackRecording(t))
 
 	edition := platformtest.RequireFound(t, fixture.LookUp(newSingleRequest(fixture, recordedVideoID)))
@@ -60,7 +60,7 @@ func TestRecordings_VideoResponsesThatAreInconclusive(t *testing.T) {
 	}
 	for _, testCase := range cases {
 		t.Run(testCase.name, func(t *testing.T) {
-			fixture := platformtest.NewFixture(t, adapter)
+			fixture := platformtest.NewFixture(t, platformCode)
 			fixture.StubStatus(videosPath, testCase.status, readRecording(t, testCase.name))
 
 			failure := platformtest.RequireInconclusive(t, fixture.LookUp(newSingleRequest(fixture, recordedVideoID)))
@@ -71,7 +71,7 @@ func TestRecordings_VideoResponsesThatAreInconclusive(t *testing.T) {
 }
 
 func TestRecordings_QuotaErrorStopsRequestsUntilTheReset(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.StubStatus(videosPath, http.StatusForbidden, readRecording(t, "error-403-quota-exceeded"))
 
 	fixture.LookUp(newSingleRequest(fixture, recordedVideoID))
@@ -81,7 +81,7 @@ func TestRecordings_QuotaErrorStopsRequestsUntilTheReset(t *testing.T) {
 }
 
 func TestRecordings_EmptyVideoListIsAbsent(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub(videosPath, readRecording(t, "videos-empty"))
 
 	platformtest.RequireAbsent(t, fixture.LookUp(newSingleRequest(fixture, recordedVideoID)))
@@ -91,7 +91,7 @@ func TestRecordings_OnlyTopicChannelsAreProfiles(t *testing.T) {
 	cases := map[string][]string{"ChvrchesVEVO": {}, "Neil Young": {"UC6JhadLTf6g6f-ZdeEaAqBQ"}, "James Taylor": {"UCZJikx4babgeliqeRPnE9rA"}}
 	for artistName, expected := range cases {
 		t.Run(artistName, func(t *testing.T) {
-			fixture := platformtest.NewFixture(t, adapter)
+			fixture := platformtest.NewFixture(t, platformCode)
 			fixture.Stub(videosPath, readRecording(t, "videos-batch-durations"))
 			stored := model.Edition{ID: "_mTRvJ9fugM", Tracks: []model.EditionTrack{{ID: "_mTRvJ9fugM"}, {ID: "h_uyq8oGDvU"}, {ID: "LvXoB1S45j0"}}}
 			request := platform.Request{Market: "US", ArtistName: artistName, Releases: []platform.ReleaseQuery{{StoredEdition: &stored}}}
@@ -111,7 +111,7 @@ func TestRecordings_UploadsWithoutArtTracksProveNothing(t *testing.T) {
 	}
 	for name, status := range statusesByName {
 		t.Run(name, func(t *testing.T) {
-			fixture := platformtest.NewFixture(t, adapter)
+			fixture := platformtest.NewFixture(t, platformCode)
 			fixture.StubStatus(uploadsPath, status, readRecording(t, name))
 
 			scan := fixture.Scan(fixture.NewRequest())
@@ -124,7 +124,7 @@ func TestRecordings_UploadsWithoutArtTracksProveNothing(t *testing.T) {
 
 func TestRecordings_DerivedUploadsPlaylistIsTheChannelsOwn(t *testing.T) {
 	require.Regexp(t, `(?s)"UCzORJV8l3FWY4cFO8ot-F2w".*"UUzORJV8l3FWY4cFO8ot-F2w"`, readRecording(t, "channels-uploads-playlist"))
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub(uploadsPath+"?playlistId=UUzORJV8l3FWY4cFO8ot-F2w", `{"items":[]}`)
 
 	scan := fixture.Scan(platform.Request{Market: "US", ProfileIDs: []string{"UCzORJV8l3FWY4cFO8ot-F2w"}})
@@ -133,7 +133,7 @@ func TestRecordings_DerivedUploadsPlaylistIsTheChannelsOwn(t *testing.T) {
 }
 
 func TestRecordings_ChannelListWithoutItemsIsNotFound(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub(channelsPath, readRecording(t, "channels-no-items-key"))
 
 	_, err := fixture.Client.GetProfile(t.Context(), "US", fixture.ProfileID())

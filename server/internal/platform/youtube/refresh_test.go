@@ -33,7 +33,7 @@ func TestObserve_AppliesRegionRestrictionAndStatus(t *testing.T) {
 	}
 	for _, testCase := range cases {
 		t.Run(testCase.name, func(t *testing.T) {
-			fixture := platformtest.NewFixture(t, adapter)
+			fixture := platformtest.NewFixture(t, platformCode)
 			fixture.Stub(videosPath, fmt.Sprintf(`{"items":[{"id":"video1","contentDetails":{"regionRestriction":%s},"status":%s}]}`, testCase.restriction, testCase.status))
 
 			lookup := fixture.LookUp(newSingleRequest(fixture, "video1"))
@@ -45,7 +45,7 @@ func TestObserve_AppliesRegionRestrictionAndStatus(t *testing.T) {
 }
 
 func TestObserve_KeepsStoredTitleWhenDescriptionDoesNotParse(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub(videosPath, `{"items":[{"id":"video1","contentDetails":{},"snippet":{"description":"Another format"}}]}`)
 
 	edition := platformtest.RequireFound(t, fixture.LookUp(newSingleRequest(fixture, "video1")))
@@ -56,7 +56,7 @@ func TestObserve_KeepsStoredTitleWhenDescriptionDoesNotParse(t *testing.T) {
 func TestObserve_UnexpectedVideoListIsInconclusive(t *testing.T) {
 	for _, body := range []string{`null`, `[]`, `{"items":null}`, `{"items":[{}]}`, `{"items":[{"id":"video1"}]}`} {
 		t.Run(body, func(t *testing.T) {
-			fixture := platformtest.NewFixture(t, adapter)
+			fixture := platformtest.NewFixture(t, platformCode)
 			fixture.Stub(videosPath, body)
 
 			platformtest.RequireInconclusive(t, fixture.LookUp(newSingleRequest(fixture, "video1")))
@@ -65,7 +65,7 @@ func TestObserve_UnexpectedVideoListIsInconclusive(t *testing.T) {
 }
 
 func TestObserve_OmittedVideoIsInconclusiveWhileUploadsFail(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.StubStatus(uploadsPath, http.StatusServiceUnavailable, "")
 
 	failure := platformtest.RequireInconclusive(t, fixture.LookUp(newSingleRequest(fixture, "video1")))
@@ -74,7 +74,7 @@ func TestObserve_OmittedVideoIsInconclusiveWhileUploadsFail(t *testing.T) {
 }
 
 func TestObserve_OmittedTrackIsUnknownWhileUploadsFail(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	release := fixture.PublishRelease(2)
 	request := fixture.NewRepeatRequest(release)
 	fixture.Apply(fakeplatform.ScenarioTrackUnplayable, release)
@@ -86,7 +86,7 @@ func TestObserve_OmittedTrackIsUnknownWhileUploadsFail(t *testing.T) {
 }
 
 func TestObserve_FollowsOneReplacedVideoUnderTheSameEditionID(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	release := fixture.PublishRelease(2)
 	request := fixture.NewRepeatRequest(release)
 	fixture.Catalog.UpdateAlbums(release.UPC, func(album *catalog.Album) { album.Tracks[0].ID = "replacement" })
@@ -98,7 +98,7 @@ func TestObserve_FollowsOneReplacedVideoUnderTheSameEditionID(t *testing.T) {
 }
 
 func TestObserve_AddsTrackThatArrivesAfterTheEdition(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	release := fixture.PublishRelease(3)
 	fixture.Apply(fakeplatform.ScenarioTrackUnplayable, release)
 	request := fixture.NewRepeatRequest(release)
@@ -110,7 +110,7 @@ func TestObserve_AddsTrackThatArrivesAfterTheEdition(t *testing.T) {
 }
 
 func TestObserve_ScanNamesBothVersionsOfAMoveAsTheLookupDoes(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	release := fixture.PublishRelease(2)
 	request := fixture.NewMoveRequest(release)
 	request.ScanProfile = true

@@ -24,7 +24,7 @@ func TestObserve_LimitsSearchesOverThreeChecks(t *testing.T) {
 	}
 	for _, testCase := range cases {
 		t.Run(testCase.name, func(t *testing.T) {
-			fixture := platformtest.NewFixture(t, adapter)
+			fixture := platformtest.NewFixture(t, platformCode)
 			if !testCase.hasUploads {
 				fixture.StubStatus(uploadsPath, http.StatusNotFound, playlistNotFoundBody)
 			}
@@ -39,7 +39,7 @@ func TestObserve_LimitsSearchesOverThreeChecks(t *testing.T) {
 }
 
 func TestObserve_OneCheckMakesAtMostTenDiscoverySearches(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	releases := lo.Times(12, func(index int) fakeplatform.Release {
 		return fakeplatform.GenerateRelease(platformtest.ArtistName, index, 1)
 	})
@@ -50,7 +50,7 @@ func TestObserve_OneCheckMakesAtMostTenDiscoverySearches(t *testing.T) {
 }
 
 func TestObserve_ExhaustedSearchQuotaDoesNotPauseOtherRequests(t *testing.T) {
-	fixture := platformtest.NewFixture(t, adapter)
+	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.StubStatus(searchPath, http.StatusTooManyRequests,
 		`{"error":{"errors":[{"reason":"rateLimitExceeded"}],"details":[{"metadata":{"quota_limit":"defaultSearchListPerDayPerProject"}}]}}`)
 
