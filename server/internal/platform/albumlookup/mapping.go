@@ -7,31 +7,11 @@ import (
 	"github.com/samber/lo"
 
 	"stillspin.app/server/internal/model"
-	"stillspin.app/server/internal/platform/transport"
 )
 
 // ListPaddedBarcodes returns upc with 12, 13 and 14 digits, for a search that compares strings.
 func ListPaddedBarcodes(upc model.UPC) []string {
 	return lo.Uniq([]string{upc.PadTo(12), upc.PadTo(13), upc.PadTo(14)})
-}
-
-// FollowPages calls readPage for link and for each link that it returns, until one is empty.
-func FollowPages(link string, readPage func(link string) (nextLink string, err error)) error {
-	for pageCount := 0; link != ""; pageCount++ {
-		if pageCount == transport.MaxPageCount {
-			return transport.ErrTooManyPages
-		}
-		var err error
-		if link, err = readPage(link); err != nil {
-			return err
-		}
-	}
-	return nil
-}
-
-// NewShapeError reports a response that is valid JSON but lacks an expected member.
-func NewShapeError(expectedMember string) error {
-	return transport.NewError(model.ReasonInvalidResponse, "response lacks %s", expectedMember)
 }
 
 // ToPlayability converts an optional "is playable" field.

@@ -130,8 +130,7 @@ func callSource[T any](reader *reader, request func() (T, error)) (T, error) {
 		return lo.Empty[T](), reader.consecutiveFailures[0]
 	}
 	result, err := request()
-	failure := lo.FromPtr(transport.ToFailure(err))
-	if failure.Reason == model.ReasonTimeout || failure.Reason == model.ReasonUnavailable {
+	if reason := transport.GetReason(err); reason == model.ReasonTimeout || reason == model.ReasonUnavailable {
 		reader.consecutiveFailures = append(reader.consecutiveFailures, err)
 	} else {
 		reader.consecutiveFailures = nil

@@ -13,7 +13,7 @@ import (
 
 const (
 	baseURL  = "https://api.music.amazon.dev/v1"
-	tokenURL = "https://api.amazon.com/auth/o2/token" //nolint:gosec // A URL, not a credential.
+	oauthURL = "https://api.amazon.com/auth/o2/token"
 	// defaultRequestsPerSecond and albumBatchSize are low because Amazon publishes neither limit.
 	defaultRequestsPerSecond = 2
 	albumBatchSize           = 20
@@ -31,7 +31,7 @@ func New(config platform.AmazonMusicConfig, options transport.Options) (*Client,
 		Platform:          model.PlatformAmazonMusic,
 		BaseURL:           baseURL,
 		RequestsPerSecond: defaultRequestsPerSecond,
-		Credential:        transport.NewOAuth(config.OAuthConfig, transport.OAuthGrant{TokenURL: tokenURL, RefreshToken: config.RefreshToken}),
+		Credential:        transport.NewOAuth(config.OAuthConfig, transport.OAuthGrant{TokenURL: oauthURL, RefreshToken: config.RefreshToken}),
 		Header:            http.Header{"X-Api-Key": {config.SecurityProfileID}},
 		Classify:          classifyResponse,
 	}, config.ConnectionConfig, options)

@@ -1,14 +1,6 @@
 package amazon
 
-import (
-	"encoding/json"
-	"net/http"
-
-	"stillspin.app/server/internal/model"
-	"stillspin.app/server/internal/platform"
-	"stillspin.app/server/internal/platform/albumlookup"
-	"stillspin.app/server/internal/platform/transport"
-)
+import "stillspin.app/server/internal/platform/transport"
 
 // envelope wraps every version 1 response. Each endpoint sets one member of Data.
 type envelope struct {
@@ -35,12 +27,6 @@ type connection[Node any] struct {
 	} `json:"pageInfo"`
 }
 
-type errorResponse struct {
-	Error struct {
-		Code string `json:"code"`
-	} `json:"error"`
-}
-
 // listNodes returns the nodes that it has read even when a later page fails.
 func listNodes[Node any](getPage func(token string) (*connection[Node], error)) ([]Node, error) {
 	var nodes []Node
@@ -51,7 +37,7 @@ func listNodes[Node any](getPage func(token string) (*connection[Node], error)) 
 			return nodes, err
 		}
 		if page == nil || page.Edges == nil {
-			return nodes, albumlookup.NewShapeError("edges")
+			return nodes, transport.NewShapeError("edges")
 		}
 		for _, edge := range page.Edges {
 			nodes = append(nodes, edge.Node)
@@ -60,25 +46,8 @@ func listNodes[Node any](getPage func(token string) (*connection[Node], error)) 
 			return nodes, nil
 		}
 		if token = page.PageInfo.Token; token == "" {
-			return nodes, albumlookup.NewShapeError("pageInfo.token")
+			return nodes, transport.NewShapeError("pageInfo.token")
 		}
 	}
 	return nodes, transport.ErrTooManyPages
-}
-
-// classifyResponse accepts only an error code as "not found", because a gateway sends 404 for an unknown route too.
-func classifyResponse(response transport.Response) error {
-	var body errorResponse
-	_ = json.Unmarshal(response.Body, &body) // A body in another form has no error code.
-	code := body.Error.Code
-	switch {
-	case response.StatusCode == http.StatusOK && code != "":
-		return transport.NewError(model.ReasonInvalidResponse, "error object inside HTTP 200")
-	case response.StatusCode != http.StatusNotFound:
-		return nil
-	case code == "RESOURCE_NOT_FOUND" || code == "NOT_FOUND":
-		return platform.ErrNotFound
-	default:
-		return transport.NewError(model.ReasonInvalidResponse, "HTTP 404 without a not-found error code")
-	}
 }

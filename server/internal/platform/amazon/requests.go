@@ -73,7 +73,7 @@ func (source source) FindAlbumIDsByISRC(ctx context.Context, _ string, isrc mode
 	}
 	albumIDs := lo.UniqMap(tracks, func(item track, _ int) string { return item.Album.ID })
 	if slices.Contains(albumIDs, "") || (len(results) > 0 && len(albumIDs) == 0) {
-		return nil, albumlookup.NewShapeError("album.id")
+		return nil, transport.NewShapeError("album.id")
 	}
 	return albumIDs, nil
 }
@@ -99,7 +99,7 @@ func (source source) GetProfile(ctx context.Context, _, profileID string) (model
 		return model.Profile{}, err
 	}
 	if response.Data.Artist.ID == "" {
-		return model.Profile{}, albumlookup.NewShapeError("data.artist")
+		return model.Profile{}, transport.NewShapeError("data.artist")
 	}
 	return convertArtist(response.Data.Artist.artist), nil
 }
@@ -161,7 +161,7 @@ func (source source) getTracks(ctx context.Context, trackIDs []string) ([]track,
 			return nil, err
 		}
 		if response.Data.Tracks == nil {
-			return nil, albumlookup.NewShapeError("data.tracks")
+			return nil, transport.NewShapeError("data.tracks")
 		}
 		tracks = append(tracks, lo.FromSlicePtr(lo.Compact(response.Data.Tracks))...)
 	}

@@ -9,8 +9,8 @@ import (
 )
 
 const (
-	baseURL           = "https://api.music.apple.com/v1"
-	requestsPerSecond = 2
+	baseURL                  = "https://api.music.apple.com/v1"
+	defaultRequestsPerSecond = 2
 	// albumBatchSize is below Apple's limit of 100, because large responses with
 	// included relationships have ended in gateway timeouts.
 	albumBatchSize = 25
@@ -25,7 +25,7 @@ func New(config platform.AppleMusicConfig, options transport.Options) (*albumloo
 	api, err := transport.New(transport.API{
 		Platform:          model.PlatformAppleMusic,
 		BaseURL:           baseURL,
-		RequestsPerSecond: requestsPerSecond,
+		RequestsPerSecond: defaultRequestsPerSecond,
 		Credential:        credential,
 	}, config.ConnectionConfig, options)
 	if err != nil {

@@ -7,11 +7,11 @@ import (
 
 	"github.com/samber/lo"
 
-	"stillspin.app/server/internal/platform/albumlookup"
 	"stillspin.app/server/internal/platform/transport"
 )
 
 // languageQuery fixes the localization, so that titles are comparable between checks.
+// A storefront without this language answers in its default one.
 var languageQuery = url.Values{"l": {"en-US"}}
 
 func getStorefrontPath(market, path string) string {
@@ -25,7 +25,7 @@ func readList[T any](ctx context.Context, api *transport.Client, market, path st
 		return nil, err
 	}
 	if firstPage.Data == nil {
-		return nil, albumlookup.NewShapeError("data")
+		return nil, transport.NewShapeError("data")
 	}
 	return readRemainingPages(ctx, api, firstPage, query)
 }
@@ -33,13 +33,13 @@ func readList[T any](ctx context.Context, api *transport.Client, market, path st
 // readRemainingPages repeats query on each page, because a next link carries only the offset.
 func readRemainingPages[T any](ctx context.Context, api *transport.Client, firstPage page[T], query url.Values) ([]T, error) {
 	resources := firstPage.Data
-	err := albumlookup.FollowPages(firstPage.Next, func(link string) (string, error) {
+	err := transport.FollowPages(firstPage.Next, func(link string) (string, error) {
 		var nextPage page[T]
 		if err := api.GetLinkJSON(ctx, link, lo.Assign(query, languageQuery), &nextPage); err != nil {
 			return "", err
 		}
 		if nextPage.Data == nil {
-			return "", albumlookup.NewShapeError("data")
+			return "", transport.NewShapeError("data")
 		}
 		resources = append(resources, nextPage.Data...)
 		return nextPage.Next, nil

@@ -97,7 +97,7 @@ func (source source) readAlbums(ctx context.Context, market string, selector url
 	}
 	for index, resource := range resources {
 		if resource.ID == "" || resource.Attributes.Name == "" {
-			return nil, albumlookup.NewShapeError("the album's id or name")
+			return nil, transport.NewShapeError("the album's id or name")
 		}
 		if err := source.readRelationships(ctx, market, &resources[index]); err != nil {
 			return nil, err

@@ -13,8 +13,8 @@ import (
 )
 
 const (
-	baseURL           = "https://api.deezer.com"
-	requestsPerSecond = 8
+	baseURL                  = "https://api.deezer.com"
+	defaultRequestsPerSecond = 8
 	// quotaWindow is the period of Deezer's request quota, whose error gives no retry delay.
 	quotaWindow = 5 * time.Second
 )
@@ -25,7 +25,7 @@ func New(config platform.DeezerConfig, options transport.Options) (*albumlookup.
 	api, err := transport.New(transport.API{
 		Platform:          model.PlatformDeezer,
 		BaseURL:           baseURL,
-		RequestsPerSecond: requestsPerSecond,
+		RequestsPerSecond: defaultRequestsPerSecond,
 		Classify:          classifyResponse,
 	}, config.ConnectionConfig, options)
 	if err != nil {

@@ -59,7 +59,7 @@ func (source source) ListProfileAlbums(ctx context.Context, _, profileID string)
 		return nil, err
 	}
 	if firstPage.Data == nil {
-		return nil, albumlookup.NewShapeError("data")
+		return nil, transport.NewShapeError("data")
 	}
 	laterAlbums, err := readPages[albumSummary](ctx, source.api, firstPage.Next)
 	return lo.Map(append(firstPage.Data, laterAlbums...), toSummary), err
@@ -71,7 +71,7 @@ func (source source) GetProfile(ctx context.Context, _, profileID string) (model
 		return model.Profile{}, err
 	}
 	if artist.ID == "" {
-		return model.Profile{}, albumlookup.NewShapeError("the artist's id")
+		return model.Profile{}, transport.NewShapeError("the artist's id")
 	}
 	return toProfile(artist), nil
 }
@@ -96,7 +96,7 @@ func (source source) getAlbum(ctx context.Context, market, key string, isRequest
 		return nil, err
 	}
 	if object.ID == "" || object.Title == "" {
-		return nil, albumlookup.NewShapeError("the album's id or title")
+		return nil, transport.NewShapeError("the album's id or title")
 	}
 	if !isRequested(object) {
 		return albumlookup.NewUnverifiedAlbum(), nil
@@ -110,7 +110,7 @@ func (source source) getTrack(ctx context.Context, key string) (trackObject, err
 		return trackObject{}, err
 	}
 	if track.ID == "" {
-		return trackObject{}, albumlookup.NewShapeError("the track's id")
+		return trackObject{}, transport.NewShapeError("the track's id")
 	}
 	return track, nil
 }
@@ -122,13 +122,13 @@ func (source source) listTracks(ctx context.Context, albumID string) ([]trackObj
 // readPages returns the items from link to the end of the list, or those before a failure.
 func readPages[T any](ctx context.Context, api *transport.Client, link string) ([]T, error) {
 	var items []T
-	err := albumlookup.FollowPages(link, func(link string) (string, error) {
+	err := transport.FollowPages(link, func(link string) (string, error) {
 		var nextPage page[T]
 		if err := api.GetLinkJSON(ctx, link, nil, &nextPage); err != nil {
 			return "", err
 		}
 		if nextPage.Data == nil {
-			return "", albumlookup.NewShapeError("data")
+			return "", transport.NewShapeError("data")
 		}
 		items = append(items, nextPage.Data...)
 		return nextPage.Next, nil

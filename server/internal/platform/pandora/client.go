@@ -14,7 +14,7 @@ import (
 
 const (
 	baseURL  = "https://ce.pandora.com/api/v1/graphql"
-	tokenURL = "https://www.pandora.com/oauth/v1/token" //nolint:gosec // A URL, not a credential.
+	oauthURL = "https://www.pandora.com/oauth/v1/token"
 	// defaultRequestsPerSecond stays below the development limit of 1,000 requests per hour.
 	defaultRequestsPerSecond = 0.25
 )
@@ -32,7 +32,7 @@ func New(config platform.PandoraConfig, options transport.Options) (*Client, err
 		RequestsPerSecond: defaultRequestsPerSecond,
 		Classify:          classifyResponse,
 		Credential: transport.NewOAuth(config.OAuthConfig, transport.OAuthGrant{
-			TokenURL:               tokenURL,
+			TokenURL:               oauthURL,
 			Scopes:                 []string{"webapi"},
 			RefreshToken:           config.RefreshToken,
 			RefreshesWithBasicAuth: true,

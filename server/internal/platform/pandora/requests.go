@@ -4,7 +4,6 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
-	"net/http"
 	"slices"
 
 	"github.com/samber/lo"
@@ -55,7 +54,7 @@ func (client *Client) getAlbumBatch(ctx context.Context, albumIDs []string) (map
 		return nil, err
 	}
 	if response.Data.Entities == nil {
-		return nil, transport.NewError(model.ReasonInvalidResponse, "response lacks data.entities")
+		return nil, transport.NewShapeError("data.entities")
 	}
 	failedIndexes := lo.FilterMap(response.Errors, func(failure graphQLError, _ int) (int, bool) { return failure.getEntityIndex() })
 	albums := lo.Filter(response.Data.Entities, func(item *entity, index int) bool {
@@ -80,7 +79,7 @@ func (client *Client) searchAlbums(ctx context.Context, text string, isRelevant 
 		}
 		page := response.Data.Search
 		if page.Items == nil || !lo.EveryBy(page.Items, (*entity).isComplete) {
-			return albums, transport.NewError(model.ReasonInvalidResponse, "response lacks data.search.items, or an item's id or name")
+			return albums, transport.NewShapeError("data.search.items, or an item's id or name")
 		}
 		relevantAlbums := lo.Filter(page.Items, func(item *entity, _ int) bool { return isRelevant(item) })
 		albums = append(albums, relevantAlbums...)
@@ -94,32 +93,4 @@ func (client *Client) searchAlbums(ctx context.Context, text string, isRelevant 
 		cursor = page.Cursor
 	}
 	return albums, transport.ErrTooManyPages
-}
-
-// classifyResponse fails a response with any error that is not about one entity of a batch.
-// Pandora uses the same code for "not found" and for an outage, so no error means absent.
-func classifyResponse(response transport.Response) error {
-	if response.StatusCode == http.StatusNotFound {
-		return transport.NewError(model.ReasonInvalidResponse, "HTTP 404 from the GraphQL endpoint")
-	}
-	var body graphQLResponse
-	if json.Unmarshal(response.Body, &body) != nil {
-		return nil
-	}
-	for _, failure := range body.Errors {
-		code := failure.Extensions.Code
-		detail := fmt.Sprintf("GraphQL error with code %q", code)
-		_, isAboutEntity := failure.getEntityIndex()
-		switch {
-		case code == "UNAUTHENTICATED":
-			return &transport.Error{Reason: model.ReasonCredentialsRejected, Detail: detail, IsTokenRejected: true}
-		case isAboutEntity || response.StatusCode != http.StatusOK:
-			continue
-		case code == "FORBIDDEN":
-			return &transport.Error{Reason: model.ReasonCredentialsRejected, Detail: detail}
-		default:
-			return &transport.Error{Reason: model.ReasonUnavailable, Detail: detail, IsRetryable: code == "INTERNAL_SERVER_ERROR"}
-		}
-	}
-	return nil
 }

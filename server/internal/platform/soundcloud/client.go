@@ -14,7 +14,7 @@ import (
 
 const (
 	baseURL  = "https://api.soundcloud.com"
-	tokenURL = "https://secure.soundcloud.com/oauth/token" //nolint:gosec // A URL, not a credential.
+	oauthURL = "https://secure.soundcloud.com/oauth/token"
 	// defaultRequestsPerSecond stays below 100 requests per minute.
 	defaultRequestsPerSecond = 1.5
 	// maxExchangesPerHour stays below 50 client-credentials exchanges in any 12 hours.
@@ -35,7 +35,7 @@ func New(config platform.SoundCloudConfig, options transport.Options) (*Client, 
 		RequestsPerSecond: defaultRequestsPerSecond,
 		Classify:          classifyResponse,
 		Credential: transport.NewOAuth(config.OAuthConfig, transport.OAuthGrant{
-			TokenURL:            tokenURL,
+			TokenURL:            oauthURL,
 			Scheme:              "OAuth",
 			MaxExchangesPerHour: maxExchangesPerHour,
 		}),

@@ -2,9 +2,7 @@ package soundcloud
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
-	"net/http"
 	"net/url"
 	"slices"
 	"strings"
@@ -23,7 +21,6 @@ const (
 	// playlistPageSize is lower because each playlist embeds its tracks.
 	playlistPageSize = "50"
 	userPageSize     = "50"
-	timestampLayout  = "2006/01/02 15:04:05 -0700"
 	// confirmedNotFoundCount covers a first miss and its confirmation check.
 	confirmedNotFoundCount = 2
 	notFoundCountLifetime  = 6 * time.Hour
@@ -43,27 +40,25 @@ func validatePage[Item identified](path string, current page[Item]) error {
 	return nil
 }
 
-// listAll reads on after a short or empty page, because SoundCloud filters after paging.
+// listAll continues after a short or empty page, because SoundCloud filters after paging.
 func listAll[Item identified](ctx context.Context, client *Client, path, pageSize string) ([]Item, error) {
-	var items []Item
-	var current page[Item]
-	err := client.transport.GetJSON(ctx, path, lo.Assign(allTracksQuery, url.Values{"limit": {pageSize}}), &current)
-	for range transport.MaxPageCount {
-		if err != nil {
-			return nil, err
-		}
-		if err := validatePage(path, current); err != nil {
-			return nil, err
-		}
-		items = append(items, current.Collection...)
-		nextLink := current.NextHref
-		if nextLink == "" {
-			return lo.UniqBy(items, Item.getURN), nil
-		}
-		current = page[Item]{}
-		err = client.transport.GetLinkJSON(ctx, nextLink, allTracksQuery, &current)
+	var firstPage page[Item]
+	if err := client.transport.GetJSON(ctx, path, lo.Assign(allTracksQuery, url.Values{"limit": {pageSize}}), &firstPage); err != nil {
+		return nil, err
 	}
-	return nil, transport.ErrTooManyPages
+	if err := validatePage(path, firstPage); err != nil {
+		return nil, err
+	}
+	items := firstPage.Collection
+	err := transport.FollowPages(firstPage.NextHref, func(link string) (string, error) {
+		var nextPage page[Item]
+		if err := client.transport.GetLinkJSON(ctx, link, allTracksQuery, &nextPage); err != nil {
+			return "", err
+		}
+		items = append(items, nextPage.Collection...)
+		return nextPage.NextHref, validatePage(path, nextPage)
+	})
+	return lo.UniqBy(items, Item.getURN), err
 }
 
 // listUserTracks returns the newest upload first.
@@ -128,17 +123,4 @@ func (client *Client) searchUsers(ctx context.Context, name string) ([]user, err
 		return nil, err
 	}
 	return results.Collection, validatePage("/users", results)
-}
-
-// classifyResponse reads the end of a rate limit from the body, where Retry-After can be absent.
-func classifyResponse(response transport.Response) error {
-	var body rateLimitResponse
-	if response.StatusCode != http.StatusTooManyRequests || json.Unmarshal(response.Body, &body) != nil || len(body.Errors) == 0 {
-		return nil
-	}
-	resetTime, err := time.Parse(timestampLayout, body.Errors[0].Meta.ResetTime)
-	if err != nil || time.Now().After(resetTime) {
-		return nil
-	}
-	return &transport.Error{Reason: model.ReasonRateLimited, Detail: "HTTP 429", RetryAfter: time.Until(resetTime)}
 }

@@ -9,10 +9,10 @@ import (
 )
 
 const (
-	baseURL           = "https://api.spotify.com/v1"
-	authorizationURL  = "https://accounts.spotify.com/api/token"
-	requestsPerSecond = 3
-	albumBatchSize    = 20
+	baseURL                  = "https://api.spotify.com/v1"
+	oauthURL                 = "https://accounts.spotify.com/api/token"
+	defaultRequestsPerSecond = 3
+	albumBatchSize           = 20
 )
 
 // New returns a client that authenticates with the application's client credentials.
@@ -20,8 +20,8 @@ func New(config platform.OAuthConfig, options transport.Options) (*albumlookup.C
 	api, err := transport.New(transport.API{
 		Platform:          model.PlatformSpotify,
 		BaseURL:           baseURL,
-		RequestsPerSecond: requestsPerSecond,
-		Credential:        transport.NewOAuth(config, transport.OAuthGrant{TokenURL: authorizationURL}),
+		RequestsPerSecond: defaultRequestsPerSecond,
+		Credential:        transport.NewOAuth(config, transport.OAuthGrant{TokenURL: oauthURL}),
 	}, config.ConnectionConfig, options)
 	if err != nil {
 		return nil, err

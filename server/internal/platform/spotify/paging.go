@@ -5,7 +5,6 @@ import (
 	"context"
 	"net/url"
 
-	"stillspin.app/server/internal/platform/albumlookup"
 	"stillspin.app/server/internal/platform/transport"
 )
 
@@ -38,16 +37,16 @@ func readList[T any](ctx context.Context, api *transport.Client, market, path st
 func readRemainingPages[T any](ctx context.Context, api *transport.Client, market string, firstPage page[T]) ([]T, error) {
 	items := firstPage.Items
 	if items == nil {
-		return nil, albumlookup.NewShapeError("items")
+		return nil, transport.NewShapeError("items")
 	}
-	err := albumlookup.FollowPages(firstPage.Next, func(link string) (string, error) {
+	err := transport.FollowPages(firstPage.Next, func(link string) (string, error) {
 		var response listResponse[T]
 		if err := api.GetLinkJSON(ctx, link, url.Values{"market": {market}}, &response); err != nil {
 			return "", err
 		}
 		page := response.getPage()
 		if page.Items == nil {
-			return "", albumlookup.NewShapeError("items")
+			return "", transport.NewShapeError("items")
 		}
 		items = append(items, page.Items...)
 		return page.Next, nil

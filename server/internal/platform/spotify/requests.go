@@ -28,7 +28,7 @@ func (source source) GetAlbums(ctx context.Context, market string, albumIDs []st
 		return nil, err
 	}
 	if len(batch.Albums) != len(albumIDs) {
-		return nil, albumlookup.NewShapeError("an entry for each album ID")
+		return nil, transport.NewShapeError("an entry for each album ID")
 	}
 	albums := map[string]*albumlookup.Album{}
 	for index, object := range batch.Albums {
@@ -85,7 +85,7 @@ func (source source) GetProfile(ctx context.Context, _, profileID string) (model
 		return model.Profile{}, err
 	}
 	if artist.ID == "" {
-		return model.Profile{}, albumlookup.NewShapeError("the artist's id")
+		return model.Profile{}, transport.NewShapeError("the artist's id")
 	}
 	return toProfile(artist), nil
 }
@@ -101,7 +101,7 @@ func (source source) CompleteTracks(ctx context.Context, market string, albums [
 			return err
 		}
 		if len(batch.Tracks) != len(batchIDs) {
-			return albumlookup.NewShapeError("an entry for each track ID")
+			return transport.NewShapeError("an entry for each track ID")
 		}
 		for index, track := range batch.Tracks {
 			details[batchIDs[index]] = track
@@ -124,7 +124,7 @@ func (source source) getAlbum(ctx context.Context, market, albumID string) (*alb
 // readAlbum converts object, after reading the track pages that it does not embed.
 func (source source) readAlbum(ctx context.Context, market string, object albumObject) (*albumlookup.Album, error) {
 	if object.ID == "" || object.Name == nil {
-		return nil, albumlookup.NewShapeError("the album's id or name")
+		return nil, transport.NewShapeError("the album's id or name")
 	}
 	if *object.Name == "" {
 		return &albumlookup.Album{Edition: toEdition(object, object.Tracks.Items), Playability: model.Unplayable}, nil

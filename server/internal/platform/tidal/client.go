@@ -11,10 +11,10 @@ import (
 )
 
 const (
-	baseURL           = "https://openapi.tidal.com/v2"
-	authorizationURL  = "https://auth.tidal.com/v1/oauth2/token"
-	requestsPerSecond = 1
-	albumBatchSize    = 20
+	baseURL                  = "https://openapi.tidal.com/v2"
+	oauthURL                 = "https://auth.tidal.com/v1/oauth2/token"
+	defaultRequestsPerSecond = 1
+	albumBatchSize           = 20
 )
 
 // New returns a client that authenticates with the application's client credentials.
@@ -22,8 +22,8 @@ func New(config platform.OAuthConfig, options transport.Options) (*albumlookup.C
 	api, err := transport.New(transport.API{
 		Platform:          model.PlatformTidal,
 		BaseURL:           baseURL,
-		RequestsPerSecond: requestsPerSecond,
-		Credential:        transport.NewOAuth(config, transport.OAuthGrant{TokenURL: authorizationURL}),
+		RequestsPerSecond: defaultRequestsPerSecond,
+		Credential:        transport.NewOAuth(config, transport.OAuthGrant{TokenURL: oauthURL}),
 		Header:            http.Header{"Accept": {"application/vnd.api+json"}},
 	}, config.ConnectionConfig, options)
 	if err != nil {

@@ -54,7 +54,7 @@ func TestGetJSON_ClassifiesFailures(t *testing.T) {
 
 			err := sendRequest(t, newClient(t, server, transport.API{}, newLocalOptions()))
 
-			assert.Equal(t, testCase.expectedReason, getReason(err))
+			assert.Equal(t, testCase.expectedReason, transport.GetReason(err))
 			assert.Equal(t, testCase.expectedRequestCount, server.requestCount.Load())
 		})
 	}
@@ -89,7 +89,7 @@ func TestGetJSON_RetryDelayEndsAtTheDeadline(t *testing.T) {
 
 	err := client.GetJSON(ctx, "/albums", nil, new(any))
 
-	assert.Equal(t, model.ReasonTimeout, getReason(err))
+	assert.Equal(t, model.ReasonTimeout, transport.GetReason(err))
 }
 
 func TestGetJSON_ErrorOmitsTheAPIKey(t *testing.T) {
@@ -122,7 +122,7 @@ func TestGetJSON_DoesNotFollowARedirectToAnotherHost(t *testing.T) {
 
 	err := sendRequest(t, newClient(t, server, transport.API{}, newLocalOptions()))
 
-	assert.Equal(t, model.ReasonInvalidResponse, getReason(err))
+	assert.Equal(t, model.ReasonInvalidResponse, transport.GetReason(err))
 	assert.Zero(t, otherServer.requestCount.Load())
 }
 
@@ -153,7 +153,7 @@ func TestGetLinkJSON_RefusesAnotherHost(t *testing.T) {
 
 	err := client.GetLinkJSON(t.Context(), otherServer.URL+"/v1/albums", nil, new(any))
 
-	assert.Equal(t, model.ReasonInvalidResponse, getReason(err))
+	assert.Equal(t, model.ReasonInvalidResponse, transport.GetReason(err))
 	assert.Zero(t, otherServer.requestCount.Load())
 }
 

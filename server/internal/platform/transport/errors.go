@@ -1,8 +1,6 @@
 package transport
 
 import (
-	"cmp"
-	"context"
 	"errors"
 	"fmt"
 	"net"
@@ -11,17 +9,7 @@ import (
 	"time"
 
 	"stillspin.app/server/internal/model"
-	"stillspin.app/server/internal/platform"
 )
-
-// MaxPageCount bounds every paging loop, so that a repeating link cannot hold a worker.
-const MaxPageCount = 200
-
-// ErrTooManyPages means that a list had not ended after MaxPageCount pages.
-var ErrTooManyPages = NewError(model.ReasonInvalidResponse, "list has more than %d pages", MaxPageCount)
-
-// ErrNamesRequired means that a query has only a UPC, which the platform cannot search for.
-var ErrNamesRequired = NewError(model.ReasonUnverifiable, "lookup needs the artist's name and the release's title")
 
 var queryStringPattern = regexp.MustCompile(`\?[^"]*`)
 
@@ -49,37 +37,9 @@ func NewError(reason model.UnknownReason, format string, args ...any) error {
 	return &Error{Reason: reason, Detail: fmt.Sprintf(format, args...)}
 }
 
-// NewMissingProfileError reports that one of the artist's profile IDs is unknown to the platform.
-func NewMissingProfileError(profileID string) error {
-	return NewError(model.ReasonProfileRequired, "profile %s does not exist", profileID)
-}
-
-// ToFailure converts any adapter error to a Failure. It returns nil for nil.
-func ToFailure(err error) *model.Failure {
-	if err == nil {
-		return nil
-	}
-	if errors.Is(err, context.DeadlineExceeded) {
-		return &model.Failure{Reason: model.ReasonTimeout, Detail: err.Error()}
-	}
-	return &model.Failure{Reason: cmp.Or(asError(err).Reason, model.ReasonUnavailable), Detail: err.Error()}
-}
-
-// NewInconclusiveLookup returns the result of a lookup that failed with err.
-func NewInconclusiveLookup(err error) model.Lookup {
-	return model.Lookup{Outcome: model.OutcomeInconclusive, Failure: ToFailure(err)}
-}
-
-// NewFailedObservation returns the result of a request that failed as a whole with err.
-func NewFailedObservation(request platform.Request, err error) model.Observation {
-	observation := model.Observation{Lookups: map[string]model.Lookup{}}
-	for _, query := range request.Releases {
-		observation.Lookups[query.ReleaseID] = NewInconclusiveLookup(err)
-	}
-	if request.HasProfileToScan() {
-		observation.ProfileScan = &model.ProfileScan{Failure: ToFailure(err)}
-	}
-	return observation
+// NewShapeError reports a response that is valid JSON but lacks an expected member.
+func NewShapeError(expectedMember string) error {
+	return NewError(model.ReasonInvalidResponse, "response lacks %s", expectedMember)
 }
 
 // asError returns the Error in err's chain, or the zero value.

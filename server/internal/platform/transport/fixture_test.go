@@ -11,7 +11,6 @@ import (
 
 	"github.com/alicebob/miniredis/v2"
 	"github.com/redis/go-redis/v9"
-	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
 
 	"stillspin.app/server/internal/model"
@@ -80,8 +79,4 @@ func newClient(t *testing.T, server *testServer, api transport.API, options tran
 
 func sendRequest(t *testing.T, client *transport.Client) error {
 	return client.GetJSON(t.Context(), "/albums", nil, new(any))
-}
-
-func getReason(err error) model.UnknownReason {
-	return lo.FromPtr(transport.ToFailure(err)).Reason
 }

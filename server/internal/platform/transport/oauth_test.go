@@ -104,7 +104,7 @@ func TestOAuth_Repeated401RenewsOnceAndPauses(t *testing.T) {
 	fixture := newOAuthFixture(t, "none", issueToken(1), issueToken(2), issueToken(3))
 
 	for range 3 {
-		assert.Equal(t, model.ReasonCredentialsRejected, getReason(sendRequest(t, fixture.newWorker(t))))
+		assert.Equal(t, model.ReasonCredentialsRejected, transport.GetReason(sendRequest(t, fixture.newWorker(t))))
 	}
 
 	assert.Equal(t, []string{"client_credentials", "refresh-1"}, fixture.listGrants())

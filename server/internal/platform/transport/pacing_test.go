@@ -38,7 +38,7 @@ func TestPause_RetryAfterStopsEveryWorker(t *testing.T) {
 
 			err := sendRequest(t, newClient(t, server, transport.API{}, options))
 
-			assert.Equal(t, testCase.expected, getReason(err))
+			assert.Equal(t, testCase.expected, transport.GetReason(err))
 			assert.EqualValues(t, 1, server.requestCount.Load())
 		})
 	}
@@ -94,7 +94,7 @@ func TestPacing_FailsAtOnceWhenTheDelayOutlastsTheDeadline(t *testing.T) {
 
 		err := client.GetJSON(ctx, "/albums", nil, new(any))
 
-		assert.Equal(t, model.ReasonRateLimited, getReason(err))
+		assert.Equal(t, model.ReasonRateLimited, transport.GetReason(err))
 	})
 }
 
@@ -105,7 +105,7 @@ func TestQuota_CountsEveryWorkersAttempts(t *testing.T) {
 
 	err := sendRequest(t, newClient(t, server, api, options))
 
-	assert.Equal(t, model.ReasonQuotaExhausted, getReason(err))
+	assert.Equal(t, model.ReasonQuotaExhausted, transport.GetReason(err))
 	assert.EqualValues(t, 4, server.requestCount.Load())
 }
 
@@ -115,6 +115,6 @@ func TestGetJSON_SendsNothingWhileRedisFails(t *testing.T) {
 
 	err := sendRequest(t, newClient(t, server, transport.API{}, options))
 
-	assert.Equal(t, model.ReasonUnavailable, getReason(err))
+	assert.Equal(t, model.ReasonUnavailable, transport.GetReason(err))
 	assert.Zero(t, server.requestCount.Load())
 }
