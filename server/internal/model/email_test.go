@@ -17,6 +17,13 @@ func TestParseEmail_TrimsAndLowersCase(t *testing.T) {
 	assert.Equal(t, "mara.o'neil+music@example.test", actual)
 }
 
+func TestParseEmail_IgnoresInvisibleMarksInPastedText(t *testing.T) {
+	actual, err := model.ParseEmail("\u202amara@example.test\u202c\u200b")
+
+	require.NoError(t, err)
+	assert.Equal(t, "mara@example.test", actual)
+}
+
 func TestParseEmail_RejectsAnythingButOneBareAddress(t *testing.T) {
 	tests := map[string]string{
 		"empty":                "",

@@ -43,5 +43,5 @@ func NormalizeISRC(text string) ISRC {
 
 func removeSeparators(text string) string {
 	isSeparator := func(r rune) bool { return unicode.IsSpace(r) || unicode.Is(unicode.Dash, r) }
-	return strings.Join(strings.FieldsFunc(text, isSeparator), "")
+	return strings.Join(strings.FieldsFunc(removeInvisibleMarks(text), isSeparator), "")
 }

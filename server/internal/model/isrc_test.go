@@ -10,7 +10,7 @@ import (
 )
 
 func TestParseISRC_ReturnsCanonicalForm(t *testing.T) {
-	for _, text := range []string{"ZZA1B2400001", "zza1b2400001", "ZZ-A1B-24-00001", " ZZ A1B 24 00001\n", "ZZ–A1B–24–00001"} {
+	for _, text := range []string{"ZZA1B2400001", "zza1b2400001", "ZZ-A1B-24-00001", " ZZ A1B 24 00001\n", "ZZ–A1B–24–00001", "\ufeffZZA1B2400001"} {
 		t.Run(text, func(t *testing.T) {
 			actual, err := model.ParseISRC(text)
 

@@ -107,6 +107,11 @@ func (listing Listing) HasBeenLive() bool {
 	return listing.LastSeenAt != nil
 }
 
+// IsStale reports whether the last conclusive result is too old to be shown at now.
+func (listing Listing) IsStale(now time.Time) bool {
+	return listing.StaleAt != nil && now.After(*listing.StaleAt)
+}
+
 // NeedsConfirmation reports whether the release or one of its tracks has a first miss.
 func (listing Listing) NeedsConfirmation() bool {
 	hasPendingTrack := slices.ContainsFunc(listing.TrackMisses, TrackMiss.IsPending)
@@ -135,7 +140,7 @@ func (listing Listing) GetDisplayState(isUpcoming bool, now time.Time) (ListingS
 		return ListingUnknown, ReasonNotConfigured
 	case isUpcoming && !listing.State.IsLive():
 		return ListingUpcoming, ""
-	case listing.StaleAt != nil && now.After(*listing.StaleAt):
+	case listing.IsStale(now):
 		return ListingUnknown, cmp.Or(listing.UnknownReason, ReasonOverdue)
 	default:
 		return listing.State, listing.UnknownReason

@@ -12,6 +12,7 @@ func TestNormalizeText_ReturnsComparisonKey(t *testing.T) {
 	tests := map[string]struct{ text, expected string }{
 		"letter case":             {"Low TIDE", "low tide"},
 		"whitespace":              {" Low\u00a0 Tide\n", "low tide"},
+		"invisible marks":         {"\u200eLow \u200bTide", "low tide"},
 		"decomposed accent":       {"Cafe\u0301", "caf\u00e9"},
 		"full-width letters":      {"Ｔｉｄｅ", "tide"},
 		"typographic punctuation": {"Don’t Go – “Live”", `don't go - "live"`},

@@ -19,6 +19,7 @@ func TestParseUPC_ReturnsCanonicalForm(t *testing.T) {
 		"padded to 13 digits": {"0036000291452", "036000291452"},
 		"padded to 14 digits": {"00036000291452", "036000291452"},
 		"spaces and hyphens":  {" 0 36000-29145 2 ", "036000291452"},
+		"invisible marks":     {"\u202a036000291452\u202c", "036000291452"},
 		"EAN-13":              {"4006381333931", "4006381333931"},
 		"EAN-13 padded to 14": {"04006381333931", "4006381333931"},
 	}
