@@ -71,3 +71,23 @@ func TestApplyObservation_IncompleteScanKeepsEarlierEditions(t *testing.T) {
 	assert.Equal(t, []model.Edition{buildForeignEdition(), buildEdition()}, simulator.state.ArtistPlatform.ScannedEditions)
 	assert.Equal(t, model.ReasonTimeout, simulator.state.ArtistPlatform.ScanFailureReason)
 }
+
+func TestApplyObservation_ClaimedReleaseIsNotReportedAsGoneFromProfile(t *testing.T) {
+	simulator := newSimulator()
+	simulator.scanEditions(buildForeignEdition())
+	simulator.state.Claims = []model.ClaimedRecording{{Title: "Deep Sleep"}}
+
+	simulator.scanEditions(buildForeignEdition())
+
+	assert.Equal(t, []string{"resolved foreign_release"}, simulator.describeAlerts())
+	assert.Nil(t, simulator.alerts[0].CauseEndedAt)
+}
+
+func TestApplyObservation_RecordsWhenForeignReleaseLeftProfile(t *testing.T) {
+	simulator := newSimulator()
+	simulator.scanEditions(buildEdition(), buildForeignEdition())
+
+	simulator.scanEditions(buildEdition())
+
+	assert.Equal(t, &simulator.now, simulator.alerts[0].CauseEndedAt)
+}

@@ -26,9 +26,21 @@ func (evaluator *evaluator) applyProfileScan() {
 		return
 	}
 	stored.ScannedEditions, stored.ScannedAt, stored.ScanFailureReason = scan.Editions, &evaluator.input.ObservedAt, ""
-	presentProblems := lo.KeyBy(alerts, getProblemKey)
+	evaluator.closeForeignReleaseAlerts(scan.Editions, alerts)
+}
+
+// closeForeignReleaseAlerts closes the alerts that a complete scan did not raise again. A release
+// that is still on the profile has become the artist's own, so it is not reported as gone.
+func (evaluator *evaluator) closeForeignReleaseAlerts(editions []model.Edition, presentAlerts []model.Alert) {
+	presentProblems := lo.KeyBy(presentAlerts, getProblemKey)
 	for _, alert := range evaluator.state.Alerts {
-		if alert.Kind == model.KindForeignRelease && !lo.HasKey(presentProblems, getProblemKey(alert)) {
+		if alert.Kind != model.KindForeignRelease || lo.HasKey(presentProblems, getProblemKey(alert)) {
+			continue
+		}
+		isOnProfile := slices.ContainsFunc(editions, func(edition model.Edition) bool { return getForeignSubject(edition) == alert.Subject })
+		if isOnProfile {
+			evaluator.findings.addWithdrawn(alert)
+		} else {
 			evaluator.findings.addEnded(alert)
 		}
 	}
