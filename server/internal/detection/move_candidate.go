@@ -16,7 +16,7 @@ func (evaluator *evaluator) selectNewVersion(
 	move model.Move, previous model.MovePlatform, candidates []model.Edition, isOldVersionSeen bool,
 ) model.MovePlatform {
 	if len(candidates) == 0 {
-		// The user's confirmation of a platform that kept its ID has no edition that could disappear.
+		// The user's confirmation of a platform that kept its ID has no candidate that could disappear.
 		if previous.IsConfirmedByUser && previous.NewEdition == nil {
 			return previous
 		}
@@ -30,7 +30,9 @@ func (evaluator *evaluator) selectNewVersion(
 		return evaluator.evaluateCandidate(move, previous, edition, isOldVersionSeen)
 	})
 	row := lo.MinBy(rows, isBetterCandidate)
-	if row.State == model.MovePlatformFound && previous.IsConfirmedByUser {
+	// A confirmation covers a wrong profile only if the user was shown it.
+	isNewlyMisfiled := row.UnverifiedReason == model.UnverifiedWrongProfile && !evaluator.isMisfiled(lo.FromPtr(previous.NewEdition))
+	if row.State == model.MovePlatformFound && previous.IsConfirmedByUser && !isNewlyMisfiled {
 		row.State, row.UnverifiedReason, row.IsConfirmedByUser = model.MovePlatformMatched, "", true
 	}
 	return row

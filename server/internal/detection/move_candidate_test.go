@@ -60,6 +60,7 @@ func TestApplyObservation_SelectsBestOfTwoNewVersions(t *testing.T) {
 func TestConfirmMovePlatform_HoldsUntilContradicted(t *testing.T) {
 	unverifiable := buildNewVersion(setUPC(""), setISRCs("", "", ""))
 	mismatching := buildNewVersion(setID("recoded"), setNewUPC, setNewISRCs)
+	misfiled := buildNewVersion(setCredit("Harbor Lanterns", namesakeProfile))
 	testCases := map[string]struct {
 		lookups       []model.Lookup
 		expectedState model.MovePlatformState
@@ -69,6 +70,9 @@ func TestConfirmMovePlatform_HoldsUntilContradicted(t *testing.T) {
 		"unverifiable version disappears": {[]model.Lookup{buildOverlapLookup(unverifiable), foundLookup}, "waiting"},
 		"mismatching version":             {[]model.Lookup{buildOverlapLookup(mismatching)}, "mismatch"},
 		"mismatch beside unverifiable":    {[]model.Lookup{buildOverlapLookup(unverifiable, mismatching)}, "mismatch"},
+		"version on another profile":      {[]model.Lookup{buildOverlapLookup(misfiled)}, "found"},
+		"kept ID is missed once":          {[]model.Lookup{absentLookup, foundLookup}, "matched"},
+		"kept ID is taken down":           {[]model.Lookup{absentLookup, absentLookup}, "waiting"},
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {
@@ -78,6 +82,24 @@ func TestConfirmMovePlatform_HoldsUntilContradicted(t *testing.T) {
 			simulator.applyLookups(testCase.lookups...)
 
 			assert.Equal(t, testCase.expectedState, simulator.getMovePlatform().State)
+		})
+	}
+}
+
+func TestConfirmMovePlatform_HoldsWhileChecksSeeTheSame(t *testing.T) {
+	testCases := map[string]model.Lookup{
+		"version on another profile":   buildOverlapLookup(buildNewVersion(setCredit("Harbor Lanterns", namesakeProfile))),
+		"version that no search finds": absentLookup,
+	}
+	for name, lookup := range testCases {
+		t.Run(name, func(t *testing.T) {
+			simulator := startMove(model.MoveDistributorSwitch, foundLookup)
+			simulator.applyLookups(lookup, lookup)
+			simulator.confirmMovePlatform()
+
+			simulator.applyLookups(lookup, lookup)
+
+			assert.Equal(t, model.MovePlatformMatched, simulator.getMovePlatform().State)
 		})
 	}
 }

@@ -22,6 +22,19 @@ func ListVisibleMovePlatforms(artist model.Artist, move model.Move) []model.Move
 	})
 }
 
+// ListDisplayedMovePlatforms returns the visible rows as users see them at now. A match
+// on a stale listing is waiting again, because the new version may be gone.
+func ListDisplayedMovePlatforms(artist model.Artist, move model.Move, now time.Time) []model.MovePlatform {
+	rows := ListVisibleMovePlatforms(artist, move)
+	for index, row := range rows {
+		isMatchedByCheck := row.State == model.MovePlatformMatched && !row.IsConfirmedByUser
+		if isMatchedByCheck && move.Release.GetListing(row.Platform).IsStale(now) {
+			rows[index].State = model.MovePlatformWaiting
+		}
+	}
+	return rows
+}
+
 // GetMoveState summarizes the visible rows of an active move.
 func GetMoveState(rows []model.MovePlatform) model.MoveState {
 	counts := lo.CountValuesBy(rows, func(row model.MovePlatform) model.MovePlatformState { return row.State })

@@ -33,6 +33,11 @@ func (evaluator *evaluator) applyMove(
 		row = evaluator.selectNewVersion(move, row, candidates, isOldVersionSeen)
 		evaluator.reportMismatch(row, listing)
 	}
+	// A takedown ends the user's confirmation of a platform that kept its ID.
+	isSecondMiss := lookup.Outcome == model.OutcomeAbsent && listing.Misses.IsPending()
+	if isSecondMiss && row.NewEdition == nil {
+		row = clearNewVersion(row)
+	}
 	evaluator.result.MovePlatforms = append(evaluator.result.MovePlatforms, row)
 
 	if lookup.Outcome == model.OutcomeAbsent && row.NewEdition != nil {

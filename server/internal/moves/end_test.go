@@ -80,6 +80,20 @@ func TestFinish_KeepsUPCThatAnotherReleaseHasTaken(t *testing.T) {
 	assert.Equal(t, f.release.UPC, f.GetRelease(f.release).UPC)
 }
 
+func TestFinish_AdoptsUPCThatAnotherArtistAlsoHas(t *testing.T) {
+	t.Parallel()
+	f := startDistributorSwitch(t)
+	f.deliverNewUPC()
+	f.RunChecks(1)
+	collaboration := f.GenerateDelivery(1)
+	collaboration.UPC = newUPC
+	f.WithNewAccount("Other Artist").ImportRelease(collaboration)
+
+	f.finishMove()
+
+	assert.Equal(t, newUPC, f.GetRelease(f.release).UPC)
+}
+
 func TestFinish_LaterChecksFollowNewListings(t *testing.T) {
 	t.Parallel()
 	f := startDistributorSwitch(t)

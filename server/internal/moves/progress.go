@@ -32,19 +32,18 @@ type PlatformProgress struct {
 }
 
 func newProgress(artist model.Artist, move model.Move, now time.Time) Progress {
-	rows := detection.ListVisibleMovePlatforms(artist, move)
-	// An ended move is no longer watched, so its overlap stops growing.
-	verdict, readyAt := detection.GetMoveVerdict(move.Reason, rows, lo.FromPtrOr(move.EndedAt, now))
-	return Progress{
-		Move:      move,
-		CoverKey:  move.Release.CoverKey,
-		Verdict:   verdict,
-		ReadyAt:   readyAt,
-		IsOverdue: detection.IsMoveOverdue(move, now),
-		Platforms: lo.Map(rows, func(row model.MovePlatform, _ int) PlatformProgress {
-			return newPlatformProgress(row, move.Release.GetListing(row.Platform), now)
-		}),
+	// An ended move is no longer watched, so time does not change it.
+	evaluationTime := lo.FromPtrOr(move.EndedAt, now)
+	rows := detection.ListDisplayedMovePlatforms(artist, move, evaluationTime)
+	progress := Progress{Move: move, CoverKey: move.Release.CoverKey, IsOverdue: detection.IsMoveOverdue(move, now)}
+	progress.Verdict, progress.ReadyAt = detection.GetMoveVerdict(move.Reason, rows, evaluationTime)
+	if move.EndedAt == nil {
+		progress.Move.State = detection.GetMoveState(rows)
 	}
+	for _, row := range rows {
+		progress.Platforms = append(progress.Platforms, newPlatformProgress(row, move.Release.GetListing(row.Platform), now))
+	}
+	return progress
 }
 
 func newPlatformProgress(row model.MovePlatform, listing model.Listing, now time.Time) PlatformProgress {

@@ -55,8 +55,8 @@ func (s *Service) List(ctx context.Context, accountID, artistID string, request 
 // ConfirmPlatform records that the user has seen the new version on a waiting or found platform.
 func (s *Service) ConfirmPlatform(ctx context.Context, accountID, moveID string, platform model.PlatformCode) (Progress, error) {
 	return s.changeActiveMove(ctx, accountID, moveID, model.TopicMoves, func(tx *store.Store, artist model.Artist, move model.Move) error {
-		visibleRows := detection.ListVisibleMovePlatforms(artist, move)
-		row, isVisible := lo.Find(visibleRows, func(row model.MovePlatform) bool { return row.Platform == platform })
+		rows := detection.ListDisplayedMovePlatforms(artist, move, s.now())
+		row, isVisible := lo.Find(rows, func(row model.MovePlatform) bool { return row.Platform == platform })
 		if !isVisible {
 			return fmt.Errorf("confirm %s, which move %s does not watch: %w", platform, moveID, model.ErrInvalidState)
 		}

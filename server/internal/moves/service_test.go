@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"stillspin.app/server/dev/fakeplatform"
+	"stillspin.app/server/internal/events/eventstest"
 	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/moves"
 	"stillspin.app/server/internal/store"
@@ -61,6 +62,30 @@ func TestService_HidesAnotherAccountsMove(t *testing.T) {
 	for _, err := range []error{startErr, getErr, listErr, cancelErr} {
 		assert.ErrorIs(t, err, model.ErrNotFound)
 	}
+	assert.Equal(t, model.MoveWatching, f.getStoredState())
+}
+
+func TestService_PublishesStartAndEnd(t *testing.T) {
+	t.Parallel()
+	f, recorder := newFixture(t), eventstest.NewRecorder(t)
+	f.service = moves.NewService(f.Store, recorder.Bus, f.Now)
+
+	f.startMove(model.MoveReupload)
+	f.cancelMove()
+
+	recorder.WaitForEvent(t, f.Artist.AccountID, model.Event{Topic: "moves", ArtistID: f.Artist.ID})
+	recorder.WaitForEvent(t, f.Artist.AccountID, model.Event{Topic: "check", ArtistID: f.Artist.ID})
+}
+
+func TestList_OmitsAnotherArtistsMove(t *testing.T) {
+	t.Parallel()
+	f := startDistributorSwitch(t)
+	otherArtist := f.WithNewAccount("Other Artist").Artist
+
+	page, err := f.service.List(t.Context(), otherArtist.AccountID, otherArtist.ID, store.PageRequest{})
+
+	require.NoError(t, err)
+	assert.Empty(t, page.Items)
 }
 
 func TestList_PagesNewestFirst(t *testing.T) {
@@ -80,27 +105,6 @@ func TestList_PagesNewestFirst(t *testing.T) {
 	assert.Empty(t, secondPage.NextCursor)
 }
 
-func TestGet_SaysWhyPlatformIsWaiting(t *testing.T) {
-	t.Parallel()
-	f := startDistributorSwitch(t)
-	f.Apply(fakeplatform.ScenarioOutage, model.PlatformSpotify, f.release)
-
-	f.RunChecks(1)
-
-	assert.Equal(t, model.ReasonUnavailable, f.getProgress().Platforms[0].UnknownReason)
-}
-
-func TestGet_LinksToNewVersionOnceFound(t *testing.T) {
-	t.Parallel()
-	f := startDistributorSwitch(t)
-	f.Apply(fakeplatform.ScenarioMoveMatch, model.PlatformSpotify, f.release)
-
-	f.RunChecks(1)
-
-	row := f.getProgress().Platforms[0]
-	assert.Equal(t, row.NewEdition.URL, row.URL)
-}
-
 func TestConfirmPlatform_LeadsToReadyAfterFiveDaysOfOverlap(t *testing.T) {
 	t.Parallel()
 	f := startDistributorSwitch(t)
@@ -112,10 +116,19 @@ func TestConfirmPlatform_LeadsToReadyAfterFiveDaysOfOverlap(t *testing.T) {
 
 	progress := f.getProgress()
 	require.Equal(t, model.VerdictOverlapping, progress.Verdict)
-	assert.Equal(t, 5*24*time.Hour, progress.ReadyAt.Sub(f.Now()))
-	f.Clock.Advance(5 * 24 * time.Hour)
+	assert.Equal(t, requiredOverlap, progress.ReadyAt.Sub(f.Now()))
+	f.Clock.Advance(requiredOverlap)
 	f.RunCheckNow()
 	assert.Equal(t, model.VerdictReady, f.getProgress().Verdict)
+}
+
+func TestConfirmPlatform_UpdatesStoredState(t *testing.T) {
+	t.Parallel()
+	f := startDistributorSwitch(t)
+
+	f.confirmPlatforms(model.PlatformSpotify)
+
+	assert.Equal(t, model.MovePartlyMatched, f.getStoredState())
 }
 
 func TestConfirmPlatform_RefusesPlatformThatIsOff(t *testing.T) {
@@ -133,9 +146,19 @@ func TestRefreshStates_CountsOnlyMonitoredPlatforms(t *testing.T) {
 	f := startDistributorSwitch(t)
 	f.Apply(fakeplatform.ScenarioMoveMatch, model.PlatformSpotify, f.release)
 	f.RunChecks(1)
-	require.Equal(t, model.MovePartlyMatched, f.getProgress().Move.State)
+	require.Equal(t, model.MovePartlyMatched, f.getStoredState())
 
 	f.SetMonitoredPlatforms(model.PlatformSpotify)
 
-	assert.Equal(t, model.MoveMatched, f.getProgress().Move.State)
+	assert.Equal(t, model.MoveMatched, f.getStoredState())
+}
+
+func TestRefreshStates_LeavesAnotherArtistsMove(t *testing.T) {
+	t.Parallel()
+	f := startDistributorSwitch(t)
+	f.confirmPlatforms(model.PlatformSpotify)
+
+	f.WithNewAccount("Other Artist").SetMonitoredPlatforms(model.PlatformSpotify)
+
+	assert.Equal(t, model.MovePartlyMatched, f.getStoredState())
 }

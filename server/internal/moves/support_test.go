@@ -81,6 +81,12 @@ func (f *moveFixture) getProgress() moves.Progress {
 	return progress
 }
 
+func (f *moveFixture) getStoredState() model.MoveState {
+	move, err := f.Store.GetMove(f.t.Context(), f.Artist.AccountID, f.moveID)
+	require.NoError(f.t, err)
+	return move.State
+}
+
 func (f *moveFixture) getStates() platformStates {
 	return lo.SliceToMap(f.getProgress().Platforms, func(row moves.PlatformProgress) (model.PlatformCode, model.MovePlatformState) {
 		return row.Platform, row.State

@@ -80,7 +80,7 @@ func TestCheck_MismatchOnOnePlatformRaisesOnlyItsAlert(t *testing.T) {
 	require.Len(t, alerts, 1)
 	assert.Equal(t, model.AlertMoveMismatch, alerts[0].Type)
 	assert.Equal(t, &f.moveID, alerts[0].MoveID)
-	assert.Equal(t, model.MoveMismatch, f.getProgress().Move.State)
+	assert.Equal(t, model.MoveMismatch, f.getStoredState())
 }
 
 func TestCheck_CorrectRedeliveryEndsMismatch(t *testing.T) {
