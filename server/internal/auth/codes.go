@@ -59,19 +59,18 @@ func (s *Service) RequestCode(ctx context.Context, flow Flow, emailText, clientI
 	return s.sendCode(ctx, email)
 }
 
+// sendCode stores the code last, so that a failed resend leaves the previous one valid.
 func (s *Service) sendCode(ctx context.Context, email string) error {
 	code, err := generateCode()
 	if err != nil {
 		return err
 	}
-	stored := model.SignInCode{Email: email, CodeHash: s.hashCode(email, code), ExpiresAt: s.now().Add(codeLifetime)}
-	if err := s.store.ReplaceSignInCode(ctx, stored); err != nil {
-		return err
-	}
 	if err := s.mailer.SendSignInCode(ctx, email, code); err != nil {
 		return fmt.Errorf("%w: %w", ErrMailUnavailable, err)
 	}
-	return nil
+	stored := model.SignInCode{Email: email, CodeHash: s.hashCode(email, code), ExpiresAt: s.now().Add(codeLifetime)}
+	// A delivered code must work even if the client has disconnected.
+	return s.store.ReplaceSignInCode(context.WithoutCancel(ctx), stored)
 }
 
 func generateCode() (string, error) {

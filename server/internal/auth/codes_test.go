@@ -34,6 +34,16 @@ func TestRequestCode_ReportsMailFailure(t *testing.T) {
 	assert.ErrorIs(t, f.service.RequestCode(t.Context(), auth.FlowApp, email, clientIP), auth.ErrMailUnavailable)
 }
 
+func TestRequestCode_FailedResendKeepsDeliveredCodeValid(t *testing.T) {
+	f := newFixture(t)
+	deliveredCode := f.requestCode(auth.FlowApp, email)
+	f.mailer.err = errors.New("connection refused")
+
+	require.Error(t, f.service.RequestCode(t.Context(), auth.FlowApp, email, clientIP))
+
+	assert.NoError(t, f.verifyCode(deliveredCode))
+}
+
 func TestRequestCode_AppRefusesAccountPendingDeletion(t *testing.T) {
 	f := newFixture(t)
 	f.markPendingDeletion()
