@@ -30,7 +30,7 @@ func parseAppIdentity(config Config) (appIdentity, error) {
 	for _, fingerprint := range config.AndroidCertificateFingerprints {
 		hash, err := hex.DecodeString(strings.ReplaceAll(strings.TrimSpace(fingerprint), ":", ""))
 		if err != nil || len(hash) != sha256.Size {
-			return appIdentity{}, fmt.Errorf("parse Android certificate fingerprint %q: expected %d hexadecimal bytes", fingerprint, sha256.Size)
+			return appIdentity{}, fmt.Errorf("ANDROID_CERTIFICATE_FINGERPRINTS has %q, expected %d hexadecimal bytes", fingerprint, sha256.Size)
 		}
 		apps.androidCertificateHashes = append(apps.androidCertificateHashes, hash)
 	}

@@ -61,6 +61,9 @@ func Load(environment []string) (Config, error) {
 		validateSecretKey(config.SecretKey),
 		validatePositive("CHECK_INTERVAL", config.Check.Interval),
 		validatePositive("CONFIRMATION_DELAY", config.Check.ConfirmationDelay),
+		validatePositive("PLATFORM_WORKER_COUNT", config.Check.PlatformWorkerCount),
+		validatePositive("USER_WORKER_COUNT", config.Check.UserWorkerCount),
+		validatePositive("SIGN_IN_CLIENT_REQUEST_LIMIT", config.Auth.ClientRequestLimit),
 		validatePositive("DATABASE_MAX_CONNECTIONS", config.Database.MaxConnectionCount),
 	)
 }

@@ -49,6 +49,9 @@ func TestLoad_NamesInvalidVariable(t *testing.T) {
 		"CHECK_INTERVAL=0s",
 		"CONFIRMATION_DELAY=-1m",
 		"DATABASE_MAX_CONNECTIONS=0",
+		"PLATFORM_WORKER_COUNT=0",
+		"USER_WORKER_COUNT=-1",
+		"SIGN_IN_CLIENT_REQUEST_LIMIT=0",
 		"SPOTIFY_ENABLED=maybe",
 	} {
 		name, _, _ := strings.Cut(assignment, "=")
