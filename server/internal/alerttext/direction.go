@@ -6,11 +6,15 @@ const leftToRightMark = "\u200e"
 
 var rightToLeftStartPattern = regexp.MustCompile(`^\PL*[\p{Arabic}\p{Hebrew}]`)
 
-// markLeftToRight keeps the word order of an English sentence that starts with an
-// Arabic or Hebrew title. Phones take a line's direction from its first letter.
-func (text Text) markLeftToRight() Text {
-	return Text{
-		Title:   rightToLeftStartPattern.ReplaceAllString(text.Title, leftToRightMark+"$0"),
-		Summary: rightToLeftStartPattern.ReplaceAllString(text.Summary, leftToRightMark+"$0"),
+// MarkLeftToRight keeps the word order of an English line that starts with an
+// Arabic or Hebrew name. Phones take a line's direction from its first letter.
+func MarkLeftToRight(line string) string {
+	if rightToLeftStartPattern.MatchString(line) {
+		return leftToRightMark + line
 	}
+	return line
+}
+
+func (text Text) markLeftToRight() Text {
+	return Text{Title: MarkLeftToRight(text.Title), Summary: MarkLeftToRight(text.Summary)}
 }

@@ -72,7 +72,7 @@ func (outbox *Outbox) sendCheckEmail(ctx context.Context, tx *store.Store, accou
 }
 
 func formatCheckSubject(content digest) string {
-	subject := content.Artist.Name + ": " + content.Items[0].Title
+	subject := alerttext.MarkLeftToRight(content.Artist.Name) + ": " + content.Items[0].Title
 	if otherCount := len(content.Items) - 1; otherCount > 0 {
 		return fmt.Sprintf("%s, and %s", subject, alerttext.FormatCount(otherCount, "more update"))
 	}

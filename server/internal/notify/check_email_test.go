@@ -158,6 +158,14 @@ func TestCheckEmail_KeepsTitleAsTextInSubject(t *testing.T) {
 	}
 }
 
+func TestCheckEmail_SubjectStaysLeftToRightAfterArabicArtistName(t *testing.T) {
+	f := createFixture(t)
+	f.executeSQL("UPDATE artists SET name = 'ليل'")
+	f.enqueueTakedown(model.PlatformDeezer)
+
+	assert.Equal(t, "\u200eليل: Low Tide Radio is gone from Deezer", f.deliverOneEmail().Subject)
+}
+
 func TestCheckEmail_IsDroppedAfterLaterChange(t *testing.T) {
 	for name, statement := range map[string]string{
 		"email alerts off":   "UPDATE accounts SET email_alerts = false",

@@ -22,14 +22,15 @@ func (outbox *Outbox) createPushMessages(ctx context.Context, tx *store.Store, a
 	if err != nil {
 		return err
 	}
+	var messages []model.PushMessage
 	// A group with both a new problem and a return keeps its first item, the problem.
-	items := lo.UniqBy(content.Items, getPushTargetID)
-	messages := lo.CrossJoinBy2(items, devices, func(item digestItem, device model.Device) model.PushMessage {
-		message := buildPushMessage(content.Artist, item)
-		message.SessionID = device.SessionID
-		message.CreatedAt = outbox.dependencies.Now()
-		return message
-	})
+	for _, item := range lo.UniqBy(content.Items, getPushTargetID) {
+		for _, device := range devices {
+			message := buildPushMessage(content.Artist, item)
+			message.SessionID, message.CreatedAt = device.SessionID, outbox.dependencies.Now()
+			messages = append(messages, message)
+		}
+	}
 	if len(messages) == 0 {
 		return nil
 	}
@@ -48,7 +49,7 @@ func buildPushMessage(artist model.Artist, item digestItem) model.PushMessage {
 		ID:       model.NewID(),
 		ArtistID: artist.ID,
 		Title:    item.Title,
-		Body:     alerttext.CollapseWhitespace(artist.Name) + " · " + item.Summary,
+		Body:     alerttext.MarkLeftToRight(artist.Name) + " · " + item.Summary,
 	}
 	if item.isLaunch() {
 		message.ReleaseID = &item.Release.ID

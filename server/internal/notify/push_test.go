@@ -40,6 +40,15 @@ func TestPush_CreatesOneMessagePerGroupAndDevice(t *testing.T) {
 	}
 }
 
+func TestPush_BodyStaysLeftToRightAfterArabicArtistName(t *testing.T) {
+	f := createFixture(t)
+	sessionID := f.enablePush("phone")
+	f.executeSQL("UPDATE artists SET name = 'ليل'")
+	f.enqueueTakedown(model.PlatformDeezer)
+
+	assert.Equal(t, "\u200eليل · Missing on two checks in a row", f.deliverPushMessages(sessionID)[0].Body)
+}
+
 func TestPush_PublishesEvent(t *testing.T) {
 	f := createFixture(t)
 	f.enablePush("phone")

@@ -39,9 +39,7 @@
   {{template "section-label" "Next step"}}
   <p style="margin: 0;">{{.}}</p>
   {{- end}}
-  {{- if .Link.URL}}
   {{template "button" .Link}}
-  {{- end}}
 </div>
 {{end}}
 {{with .Content.OmittedItemCount}}
