@@ -2,7 +2,6 @@ package accounts
 
 import (
 	"context"
-	"slices"
 
 	"stillspin.app/server/internal/check"
 	"stillspin.app/server/internal/model"
@@ -29,7 +28,6 @@ func (s *Service) UpdateArtist(ctx context.Context, accountID, artistID string, 
 	if _, err := s.store.GetArtist(ctx, accountID, artistID); err != nil {
 		return err
 	}
-	var hasPlatformChange bool
 	err := s.store.RunInTransaction(ctx, func(tx *store.Store) error {
 		before, err := tx.LockArtist(ctx, artistID)
 		if err != nil {
@@ -42,7 +40,6 @@ func (s *Service) UpdateArtist(ctx context.Context, accountID, artistID string, 
 		if err := tx.UpdateArtistSettings(ctx, after); err != nil {
 			return err
 		}
-		hasPlatformChange = !slices.Equal(before.MonitoredPlatforms, after.MonitoredPlatforms)
 		return check.ApplyArtistSettings(ctx, tx, before, after, s.now())
 	})
 	if err != nil {
@@ -50,9 +47,5 @@ func (s *Service) UpdateArtist(ctx context.Context, accountID, artistID string, 
 	}
 
 	s.events.Publish(ctx, accountID, model.Event{Topic: model.TopicWorkspace, ArtistID: artistID})
-	if hasPlatformChange {
-		// A platform toggle shows or hides listings, alerts and move rows, which this topic covers.
-		s.events.Publish(ctx, accountID, model.Event{Topic: model.TopicCheck, ArtistID: artistID})
-	}
 	return nil
 }
