@@ -29,6 +29,10 @@ func (album *Album) isLive() bool {
 	return album.Playability == model.Playable
 }
 
+func (album *Album) isUnverified() bool {
+	return album.Playability == model.PlayabilityUnknown
+}
+
 // isPreRelease reports whether only advance tracks of an upcoming album are playable.
 func (album *Album) isPreRelease(now time.Time) bool {
 	hasWithheldTracks := album.IsPartial || containsPlayability(album.Tracks, model.Unplayable)
@@ -64,8 +68,9 @@ func (album *Album) copyTrackDetails(previous model.Edition) (isComplete bool) {
 
 // addOmittedTracks lists as unplayable the previous tracks that the platform still
 // counts but no longer returns, which is how TIDAL shows an unavailable track.
+// A live album without any track is an incomplete response instead.
 func (album *Album) addOmittedTracks(previous model.Edition) {
-	if album.TrackCount != previous.TrackCount || len(album.Tracks) >= album.TrackCount {
+	if album.TrackCount != previous.TrackCount || len(album.Tracks) == 0 || len(album.Tracks) >= album.TrackCount {
 		return
 	}
 	tracks := slices.Clone(album.Tracks)

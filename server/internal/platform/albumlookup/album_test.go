@@ -49,3 +49,12 @@ func TestCopyTrackDetails_DiscardsTrackCreditsWhenAlbumCreditsChange(t *testing.
 	assert.False(t, isComplete)
 	assert.Empty(t, album.Tracks[0].ProfileIDs)
 }
+
+func TestAddOmittedTracks_NamesNoTrackWhenTheListIsEmpty(t *testing.T) {
+	previous := model.Edition{TrackCount: 1, Tracks: []model.EditionTrack{{ID: "1"}}}
+	album := Album{Edition: model.Edition{TrackCount: 1}}
+
+	album.addOmittedTracks(previous)
+
+	assert.Empty(t, album.Tracks)
+}

@@ -53,7 +53,7 @@ func (client *Client) Observe(ctx context.Context, request platform.Request) mod
 		}
 	}
 	if request.HasProfileToScan() {
-		observation.ProfileScan = observer.scanProfiles(ctx)
+		observation.ProfileScan = observer.scanProfiles(ctx, observation.Lookups)
 	}
 	return observation
 }
@@ -100,13 +100,13 @@ func (client *Client) listBarcodes(upc model.UPC) []string {
 	return client.barcodeFinder.ListBarcodes(upc)
 }
 
-// filterByRelease returns the albums that are editions of the queried release.
+// filterByRelease returns the albums that are, or may be, editions of the queried release.
 func (client *Client) filterByRelease(albums []*Album, query platform.ReleaseQuery) []*Album {
 	if client.barcodeFinder != nil {
 		return filterByUPC(albums, query.UPC)
 	}
 	return lo.Filter(albums, func(album *Album, _ int) bool {
-		return album.Playability == model.PlayabilityUnknown || client.settings.MatchRelease(album, query)
+		return album.isUnverified() || client.settings.MatchRelease(album, query)
 	})
 }
 

@@ -16,6 +16,8 @@ var (
 	errNoIdentifier = transport.NewError(model.ReasonUnverifiable, "release has no identifier that the platform can search for")
 )
 
+var transientReasons = []model.UnknownReason{model.ReasonTimeout, model.ReasonUnavailable, model.ReasonRateLimited}
+
 // observer holds the state of one Observe call.
 type observer struct {
 	*reader
@@ -35,6 +37,7 @@ func newObserver(client *Client, request platform.Request) *observer {
 	return &observer{reader: newReader(client, request.Market, previousEditions), request: request}
 }
 
+// lookUpReleases reads the profiles before it reports a miss, because a search can miss an album that exists.
 func (observer *observer) lookUpReleases(ctx context.Context) map[string]model.Lookup {
 	storedQueries, newQueries := lo.FilterReject(observer.request.Releases, func(query platform.ReleaseQuery, _ int) bool {
 		return query.StoredEdition != nil
@@ -43,11 +46,10 @@ func (observer *observer) lookUpReleases(ctx context.Context) map[string]model.L
 
 	observer.loadAlbums(ctx, lo.Map(storedQueries, func(query platform.ReleaseQuery, _ int) string { return query.StoredEdition.ID }))
 	for _, query := range storedQueries {
-		// A search can miss an album that exists, so the profile is read before a miss is reported.
 		lookups[query.ReleaseID] = observer.lookUp(ctx, query, observer.recheckStored, observer.searchIdentifier, observer.searchProfiles)
 	}
 
-	discoverySearches := []candidateSearch{observer.searchIdentifier}
+	discoverySearches := []candidateSearch{observer.searchIdentifier, observer.searchProfiles}
 	if observer.request.ScanProfile {
 		// The scan lists the profiles anyway, and batches of their albums cost less than a search per release.
 		observer.loadAlbums(ctx, lo.FlatMap(newQueries, func(query platform.ReleaseQuery, _ int) []string {
@@ -79,6 +81,10 @@ func (observer *observer) lookUp(ctx context.Context, query platform.ReleaseQuer
 	}
 	if seenPlayabilities[model.PlayabilityUnknown] {
 		return transport.NewInconclusiveLookup(errUnverifiable)
+	}
+	// A profile that is deleted or permanently unreadable must not hide the takedown of its releases.
+	if err := observer.listProfiles(ctx).err; slices.Contains(transientReasons, transport.GetReason(err)) {
+		return transport.NewInconclusiveLookup(err)
 	}
 	return model.Lookup{Outcome: model.OutcomeAbsent, IsBlockedInMarket: seenPlayabilities[model.BlockedInMarket]}
 }
@@ -122,8 +128,7 @@ func (observer *observer) searchUPC(ctx context.Context, query platform.ReleaseQ
 	return candidates, nil
 }
 
-// searchProfiles ignores a failure to list the profiles: the identifier search decides
-// absence, and a deleted profile must not hide the takedown of its releases.
+// searchProfiles leaves a failure to list the profiles to lookUp, so that the identifier search still runs.
 func (observer *observer) searchProfiles(ctx context.Context, query platform.ReleaseQuery) ([]*Album, error) {
 	albums, err := observer.getAlbums(ctx, observer.listProfiles(ctx).findIDs(query.Title))
 	return observer.client.filterByRelease(albums, query), err

@@ -2,6 +2,7 @@ package albumlookup
 
 import (
 	"context"
+	"slices"
 
 	"github.com/samber/lo"
 
@@ -22,7 +23,7 @@ func (observer *observer) addOtherEditions(ctx context.Context, query platform.R
 	return lookup
 }
 
-// searchEditions runs every search even when one fails, and reports whether none did.
+// searchEditions runs every search even when one fails, and reports whether all were conclusive.
 func (observer *observer) searchEditions(ctx context.Context, query platform.ReleaseQuery) (albums []*Album, isComplete bool) {
 	profileAlbums := observer.listProfiles(ctx)
 	isComplete = profileAlbums.err == nil
@@ -32,7 +33,11 @@ func (observer *observer) searchEditions(ctx context.Context, query platform.Rel
 	}
 
 	if query.NewEditionID != "" {
-		collect(observer.getAlbums(ctx, []string{query.NewEditionID}))
+		newVersions, err := observer.getAlbums(ctx, []string{query.NewEditionID})
+		if slices.ContainsFunc(newVersions, (*Album).isUnverified) {
+			err = errUnverifiable
+		}
+		collect(newVersions, err)
 	}
 	collect(observer.getAlbums(ctx, profileAlbums.findIDs(query.Title)))
 	for _, barcode := range observer.client.listBarcodes(query.UPC) {

@@ -72,8 +72,6 @@ func (reader *reader) readBatch(ctx context.Context, albumIDs []string) (map[str
 	return albums, nil
 }
 
-// findByBarcode returns the albums with the barcode's UPC, and an unverified album
-// when a result that can be playable shows no UPC.
 func (reader *reader) findByBarcode(ctx context.Context, barcode string) ([]*Album, error) {
 	results, err := callSource(reader, func() ([]*Album, error) {
 		return reader.client.barcodeFinder.FindAlbumsByBarcode(ctx, reader.market, barcode)
@@ -87,9 +85,6 @@ func (reader *reader) findByBarcode(ctx context.Context, barcode string) ([]*Alb
 	}
 	for _, album := range filterLive(albums) {
 		reader.results[album.ID] = albumResult{album: album}
-	}
-	if lo.SomeBy(filterByUPC(results, ""), func(album *Album) bool { return album.Playability != model.Unplayable }) {
-		albums = append(albums, NewUnverifiedAlbum())
 	}
 	return albums, nil
 }
@@ -138,6 +133,11 @@ func callSource[T any](reader *reader, request func() (T, error)) (T, error) {
 	return result, err
 }
 
+// filterByUPC returns the albums with upc, and an unverified album when one that can be playable shows no UPC.
 func filterByUPC(albums []*Album, upc model.UPC) []*Album {
-	return lo.Filter(albums, func(album *Album, _ int) bool { return album.UPC == upc })
+	matches := lo.Filter(albums, func(album *Album, _ int) bool { return album.UPC == upc })
+	if lo.SomeBy(albums, func(album *Album) bool { return album.UPC == "" && album.Playability != model.Unplayable }) {
+		return append(matches, NewUnverifiedAlbum())
+	}
+	return matches
 }

@@ -2,6 +2,7 @@ package amazon_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -67,18 +68,6 @@ func TestObserve_SearchResultsWithoutDetailsAreInconclusive(t *testing.T) {
 	platformtest.RequireInconclusive(t, fixture.LookUp(fixture.NewRequest(fixture.PublishRelease(1))))
 }
 
-func TestObserve_ReadsAlbumsSinglyWhenTheBatchHasNone(t *testing.T) {
-	for status, body := range map[int]string{http.StatusNotFound: notFoundBody, http.StatusOK: `{"data":{"albumList":[]}}`} {
-		t.Run(body, func(t *testing.T) {
-			fixture := platformtest.NewFixture(t, platformCode)
-			request := fixture.NewRepeatRequest(fixture.PublishReleases(2, 1)...)
-			fixture.StubStatus("/v1/albums/", status, body)
-
-			platformtest.RequireFound(t, fixture.LookUp(request))
-		})
-	}
-}
-
 func TestObserve_LongerEditionDoesNotReplaceARemovedAlbum(t *testing.T) {
 	fixture := platformtest.NewFixture(t, platformCode)
 	request := fixture.NewRepeatRequest(fixture.PublishRelease(4))
@@ -109,4 +98,36 @@ func TestObserve_NormalizesTitleAndISRC(t *testing.T) {
 
 func TestClient_IsNoImportSource(t *testing.T) {
 	assert.NotImplements(t, (*platform.EditionFinder)(nil), platformtest.NewFixture(t, platformCode).Client)
+}
+
+func TestObserve_ReadsAlbumsSinglyWhenTheBatchIsUnusable(t *testing.T) {
+	cases := []struct {
+		name   string
+		status int
+		body   string
+	}{
+		{"not found", http.StatusNotFound, notFoundBody},
+		{"rejected", http.StatusBadRequest, `{"error":{"code":"BAD_REQUEST"}}`},
+		{"another key", http.StatusOK, `{"data":{"albumList":[]}}`},
+		{"paged", http.StatusOK, `{"data":{"albums":{"edges":[]}}}`},
+		{"no market list", http.StatusOK, `{"data":{"albums":[{"id":"ALBUM_ID","title":"Release 1"}]}}`},
+	}
+	for _, testCase := range cases {
+		t.Run(testCase.name, func(t *testing.T) {
+			fixture := platformtest.NewFixture(t, platformCode)
+			request := fixture.NewRepeatRequest(fixture.PublishReleases(2, 1)...)
+			fixture.StubStatus("/v1/albums/", testCase.status, strings.Replace(testCase.body, "ALBUM_ID", request.Releases[0].StoredEdition.ID, 1))
+			fixture.StubStatus(searchPath, http.StatusServiceUnavailable, "")
+
+			platformtest.RequireFound(t, fixture.LookUp(request))
+		})
+	}
+}
+
+func TestObserve_OneSearchResultWithoutDetailsIsInconclusive(t *testing.T) {
+	fixture := platformtest.NewFixture(t, platformCode)
+	fixture.Stub(searchPath, `{"data":{"searchTracks":{"edges":[{"node":{"id":"B1"}},{"node":{"id":"B2"}}]}}}`)
+	fixture.Stub("/v1/tracks", `{"data":{"tracks":[{"id":"B1","album":{"id":"B3"}},null]}}`)
+
+	platformtest.RequireInconclusive(t, fixture.LookUp(newStoredRequest(fixture)))
 }

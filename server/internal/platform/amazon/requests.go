@@ -67,12 +67,13 @@ func (source source) FindAlbumIDsByISRC(ctx context.Context, _ string, isrc mode
 		return nil, err
 	}
 	// Search results are not known to name their album.
-	tracks, err := source.getTracks(ctx, lo.Map(results, func(item track, _ int) string { return item.ID }))
+	trackIDs := lo.UniqMap(results, func(item track, _ int) string { return item.ID })
+	tracks, err := source.getTracks(ctx, trackIDs)
 	if err != nil {
 		return nil, err
 	}
 	albumIDs := lo.UniqMap(tracks, func(item track, _ int) string { return item.Album.ID })
-	if slices.Contains(albumIDs, "") || (len(results) > 0 && len(albumIDs) == 0) {
+	if slices.Contains(albumIDs, "") || len(tracks) < len(trackIDs) {
 		return nil, transport.NewShapeError("album.id")
 	}
 	return albumIDs, nil
@@ -118,17 +119,22 @@ func (source source) CompleteTracks(ctx context.Context, _ string, albums []*alb
 	return nil
 }
 
-// getAlbumBatch returns nothing when one unknown ID fails the whole batch.
+// getAlbumBatch returns the albums that show their markets. The batch's form is undocumented,
+// so it returns none when Amazon rejects the request or answers in another form.
 func (source source) getAlbumBatch(ctx context.Context, albumIDs []string) (map[string]*album, error) {
 	if len(albumIDs) == 1 {
 		return nil, nil
 	}
 	var response envelope
 	err := source.api.GetJSON(ctx, "/albums/", url.Values{"ids": {strings.Join(albumIDs, ",")}}, &response)
-	if err != nil && !errors.Is(err, platform.ErrNotFound) {
+	if errors.Is(err, platform.ErrNotFound) || transport.GetReason(err) == model.ReasonInvalidResponse {
+		return nil, nil
+	}
+	if err != nil {
 		return nil, err
 	}
-	return lo.KeyBy(lo.Compact(response.Data.Albums), func(item *album) string { return item.ID }), nil
+	albums := lo.Filter(response.Data.Albums, func(item *album, _ int) bool { return item != nil && item.AvailableMarkets != nil })
+	return lo.KeyBy(albums, func(item *album) string { return item.ID }), nil
 }
 
 // getAlbum returns nil for a null album, whose meaning is undocumented.

@@ -27,6 +27,7 @@ func New(config platform.AppleMusicConfig, options transport.Options) (*albumloo
 		BaseURL:           baseURL,
 		RequestsPerSecond: defaultRequestsPerSecond,
 		Credential:        credential,
+		Classify:          classifyResponse,
 	}, config.ConnectionConfig, options)
 	if err != nil {
 		return nil, err

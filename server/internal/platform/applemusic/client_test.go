@@ -75,3 +75,10 @@ func TestObserve_NotFoundLaterPageFailsScan(t *testing.T) {
 
 	assert.NotNil(t, scan.Failure)
 }
+
+func TestObserve_GatewayNotFoundIsNoEmptyList(t *testing.T) {
+	fixture := platformtest.NewFixture(t, platformCode)
+	fixture.StubStatus("/v1/catalog/us/artists/"+fixture.ProfileID()+"/albums", http.StatusNotFound, `{"message":"Not Found"}`)
+
+	assert.NotNil(t, fixture.Scan(fixture.NewRequest()).Failure)
+}

@@ -1,5 +1,7 @@
 package applemusic
 
+import "encoding/json"
+
 // page is the form of every response and relationship, even for one resource.
 type page[T any] struct {
 	Data []T    `json:"data"`
@@ -55,4 +57,8 @@ type trackResource struct {
 
 type reference struct {
 	ID string `json:"id"`
+}
+
+type errorResponse struct {
+	Errors []json.RawMessage `json:"errors"`
 }

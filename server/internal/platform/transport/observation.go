@@ -5,6 +5,8 @@ import (
 	"context"
 	"errors"
 
+	"github.com/samber/lo"
+
 	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/platform"
 )
@@ -15,6 +17,17 @@ var ErrNamesRequired = NewError(model.ReasonUnverifiable, "lookup needs the arti
 // NewMissingProfileError reports that one of the artist's profile IDs is unknown to the platform.
 func NewMissingProfileError(profileID string) error {
 	return NewError(model.ReasonProfileRequired, "profile %s does not exist", profileID)
+}
+
+// ValidateEmptyProfiles is called when the artist's profiles list nothing. It returns an
+// error if a lookup found an edition on one of them, which shows that the lists are incomplete.
+func ValidateEmptyProfiles(profileIDs []string, lookups map[string]model.Lookup) error {
+	for _, lookup := range lookups {
+		if lookup.Edition != nil && lo.Some(lookup.Edition.ProfileIDs(), profileIDs) {
+			return NewError(model.ReasonInvalidResponse, "profile lists nothing, although edition %s credits it", lookup.Edition.ID)
+		}
+	}
+	return nil
 }
 
 // GetReason classifies any adapter error. It returns "" for nil.
