@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 
 	"stillspin.app/server/dev/fakeplatform"
@@ -12,7 +13,16 @@ import (
 	"stillspin.app/server/internal/platform/platformtest"
 )
 
-const substitutedAlbum = `{"id":9,"title":"Release 1","upc":"111111111117","available":true,"tracks":{"data":[{"id":8,"readable":true}]}}`
+const (
+	alternativeTrackMembers = `"readable":false,"available_countries":[],"alternative":{"id":8,"readable":true}`
+	substitutedAlbum        = `{"id":9,"title":"Release 1","upc":"111111111117","available":true,"tracks":{"data":[{"id":8,"readable":true}]}}`
+)
+
+// stubLastTrack answers the request for the release's last track with further JSON members.
+func stubLastTrack(fixture *platformtest.Fixture, release fakeplatform.Release, members string) {
+	trackID := lo.LastOrEmpty(fixture.Catalog.FindAlbumsByUPC(release.UPC)[0].Tracks).ID
+	fixture.Stub("/track/"+trackID, `{"id":`+trackID+`,`+members+`}`)
+}
 
 func TestCapabilities_DateIsNotOriginal(t *testing.T) {
 	assert.False(t, platformtest.NewFixture(t, platformCode).Client.Capabilities().HasOriginalDate)
@@ -72,8 +82,7 @@ func TestObserve_WrongEgressCountryIsUnverifiable(t *testing.T) {
 	fixture := platformtest.NewFixture(t, platformCode)
 	release := fixture.PublishRelease(1)
 	fixture.Apply(fakeplatform.ScenarioMarketBlock, release)
-	trackID := fixture.Catalog.FindAlbumsByUPC(release.UPC)[0].Tracks[0].ID
-	fixture.Stub("/track/"+trackID, `{"id":`+trackID+`,"readable":false,"available_countries":["US"]}`)
+	stubLastTrack(fixture, release, `"readable":false,"available_countries":["US"]`)
 
 	failure := platformtest.RequireInconclusive(t, fixture.LookUpUPC("US", release.UPC))
 
@@ -98,4 +107,40 @@ func TestObserve_CompilationUnderOneContributorCreditsEachTrack(t *testing.T) {
 	edition := platformtest.RequireFound(t, fixture.LookUp(fixture.NewRequest(release)))
 
 	assert.Equal(t, []string{fixture.ProfileID()}, edition.Tracks[0].ProfileIDs)
+}
+
+func TestObserve_ReadableTrackWithoutCountriesIsInconclusive(t *testing.T) {
+	fixture := platformtest.NewFixture(t, platformCode)
+	release := fixture.PublishRelease(1)
+	stubLastTrack(fixture, release, `"readable":true,"available_countries":[]`)
+
+	platformtest.RequireInconclusive(t, fixture.LookUpUPC("DE", release.UPC))
+}
+
+func TestObserve_TrackWithAlternativeIsNoMiss(t *testing.T) {
+	fixture := platformtest.NewFixture(t, platformCode)
+	release := fixture.PublishRelease(2)
+	fixture.Apply(fakeplatform.ScenarioTrackUnplayable, release)
+	stubLastTrack(fixture, release, alternativeTrackMembers)
+
+	edition := platformtest.RequireFound(t, fixture.LookUpUPC("US", release.UPC))
+
+	assert.Equal(t, []model.Playability{model.Playable, model.PlayabilityUnknown}, platformtest.ListPlayabilities(edition))
+}
+
+func TestObserve_AlternativeDoesNotHideTakedownOfSingle(t *testing.T) {
+	fixture := platformtest.NewFixture(t, platformCode)
+	release := fixture.PublishRelease(1)
+	fixture.Apply(fakeplatform.ScenarioTrackUnplayable, release)
+	stubLastTrack(fixture, release, alternativeTrackMembers)
+
+	platformtest.RequireAbsent(t, fixture.LookUpUPC("US", release.UPC))
+}
+
+func TestObserve_EditionSubstitutedOnProfileFailsScan(t *testing.T) {
+	fixture := platformtest.NewFixture(t, platformCode)
+	request := fixture.NewRepeatRequest(fixture.PublishRelease(1))
+	fixture.Stub("/album/"+fixture.Catalog.FindAlbumsByUPC(fixture.PublishRelease(1).UPC)[0].ID, substitutedAlbum)
+
+	assert.NotNil(t, fixture.Scan(request).Failure)
 }

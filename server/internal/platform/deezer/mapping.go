@@ -64,17 +64,6 @@ func applyISRCs(album *albumlookup.Album, listedTracks []trackObject) {
 	}
 }
 
-func toCountryPlayability(availableCountries []string, market string) model.Playability {
-	switch {
-	case slices.Contains(availableCountries, market):
-		return model.Playable
-	case len(availableCountries) > 0:
-		return model.BlockedInMarket
-	default:
-		return model.Unplayable
-	}
-}
-
 func toProfile(artist artistObject) model.Profile {
 	return model.Profile{
 		ID:       artist.ID.String(),

@@ -3,12 +3,19 @@ package deezer
 import (
 	"cmp"
 	"context"
-	"errors"
+	"slices"
+
+	"github.com/samber/lo"
 
 	"stillspin.app/server/internal/model"
-	"stillspin.app/server/internal/platform"
 	"stillspin.app/server/internal/platform/albumlookup"
 )
+
+// trackAvailability is what Deezer shows about one track in a market.
+type trackAvailability struct {
+	playability    model.Playability
+	hasAlternative bool
+}
 
 // readAlbum converts object and determines its playability in market. Deezer has no
 // market parameter: an album response describes the server's country, and only a
@@ -24,16 +31,23 @@ func (source source) readAlbum(ctx context.Context, market string, object albumO
 		}
 	}
 	edition := toEdition(object)
+	var substitutedIndexes []int
 	for index, track := range object.Tracks.Data {
-		if edition.Tracks[index].Playability, err = source.getPlayability(ctx, market, track); err != nil {
+		availability, err := source.getAvailability(ctx, market, track)
+		if err != nil {
 			return nil, err
 		}
+		edition.Tracks[index].Playability = availability.playability
+		if availability.hasAlternative {
+			substitutedIndexes = append(substitutedIndexes, index)
+		}
 	}
-	return &albumlookup.Album{
-		Edition:     edition,
-		Playability: albumlookup.CombinePlayability(edition.Tracks),
-		IsPartial:   len(edition.Tracks) < edition.TrackCount,
-	}, nil
+	// An alternative track does not keep the album live, but listeners can play it, so it is no miss either.
+	playability := albumlookup.CombinePlayability(edition.Tracks)
+	for _, index := range substitutedIndexes {
+		edition.Tracks[index].Playability = model.PlayabilityUnknown
+	}
+	return &albumlookup.Album{Edition: edition, Playability: playability, IsPartial: len(edition.Tracks) < edition.TrackCount}, nil
 }
 
 // readUnavailableAlbum requests only the first track, to tell a market block from a removal.
@@ -44,33 +58,48 @@ func (source source) readUnavailableAlbum(ctx context.Context, market string, ob
 	}
 	firstTrack := object.Tracks.Data[0]
 	firstTrack.IsReadable = cmp.Or(firstTrack.IsReadable, object.IsAvailable)
-	playability, err := source.getPlayability(ctx, market, firstTrack)
+	availability, err := source.getAvailability(ctx, market, firstTrack)
 	// A playable first track does not make the album available: a pre-release has advance tracks.
-	if playability != model.Playable {
-		album.Playability = playability
+	if availability.playability != model.Playable {
+		album.Playability = availability.playability
 	}
 	return album, err
 }
 
-func (source source) getPlayability(ctx context.Context, market string, track trackObject) (model.Playability, error) {
+func (source source) getAvailability(ctx context.Context, market string, track trackObject) (trackAvailability, error) {
 	listedPlayability := model.PlayabilityUnknown
 	if market == source.egressCountry {
 		listedPlayability = albumlookup.ToPlayability(track.IsReadable)
 	}
 	if listedPlayability == model.Playable {
-		return model.Playable, nil
+		return trackAvailability{playability: model.Playable}, nil
 	}
 	detail, err := source.getTrack(ctx, track.ID.String())
-	if err != nil && !errors.Is(err, platform.ErrNotFound) {
-		return model.PlayabilityUnknown, err
+	if err != nil || detail.ID != track.ID {
+		return trackAvailability{playability: listedPlayability}, ignoreNotFound(err)
 	}
-	if detail.ID != track.ID || detail.AvailableCountries == nil {
-		return listedPlayability, nil
+	return trackAvailability{
+		playability:    applyCountryList(listedPlayability, detail, market),
+		hasAlternative: listedPlayability == model.Unplayable && detail.Alternative != nil,
+	}, nil
+}
+
+// applyCountryList decides from the track's countries, unless they contradict its "readable" field.
+func applyCountryList(listedPlayability model.Playability, track trackObject, market string) model.Playability {
+	includesMarket := slices.Contains(track.AvailableCountries, market)
+	switch {
+	case track.AvailableCountries == nil:
+		return listedPlayability
+	case includesMarket && listedPlayability == model.Unplayable:
+		// The configured egress country is wrong.
+		return model.PlayabilityUnknown
+	case includesMarket:
+		return model.Playable
+	case len(track.AvailableCountries) > 0:
+		return model.BlockedInMarket
+	case lo.FromPtr(track.IsReadable):
+		return model.PlayabilityUnknown
+	default:
+		return model.Unplayable
 	}
-	playability := toCountryPlayability(detail.AvailableCountries, market)
-	if playability == model.Playable && listedPlayability == model.Unplayable {
-		// The two fields contradict each other when the configured egress country is wrong.
-		return model.PlayabilityUnknown, nil
-	}
-	return playability, nil
 }

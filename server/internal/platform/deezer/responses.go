@@ -38,7 +38,7 @@ type albumObject struct {
 	Tracks page[trackObject] `json:"tracks"`
 }
 
-// trackObject has AvailableCountries only when the track is requested on its own.
+// trackObject has AvailableCountries and Alternative only when the track is requested on its own.
 type trackObject struct {
 	ID     json.Number  `json:"id"`
 	Title  string       `json:"title"`
@@ -48,4 +48,6 @@ type trackObject struct {
 	IsReadable         *bool        `json:"readable"`
 	AvailableCountries []string     `json:"available_countries"`
 	Album              albumSummary `json:"album"`
+	// Alternative is the readable track that Deezer offers in place of an unreadable one.
+	Alternative any `json:"alternative"`
 }

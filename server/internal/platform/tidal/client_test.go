@@ -18,7 +18,7 @@ const (
 	noExtraAttributes = ""
 )
 
-// lookUpAlbum serves an album of one track and one video with the usage rules.
+// lookUpAlbum serves an album of one track and one video. The track inherits the album's rules.
 func lookUpAlbum(t *testing.T, extraAttributes, rules string) model.Lookup {
 	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.Stub("/v2/albums", fmt.Sprintf(`{
@@ -32,7 +32,12 @@ func lookUpAlbum(t *testing.T, extraAttributes, rules string) model.Lookup {
 		}],
 		"included": [
 			{"id": "1", "type": "usageRules", "attributes": {%s}},
-			{"id": "1", "type": "tracks", "attributes": {"title": "Alive", "version": "Live"}}
+			{"id": "2", "type": "usageRules", "attributes": {"countryCode": "US", "inherited": true}},
+			{
+				"id": "1", "type": "tracks",
+				"attributes": {"title": "Alive", "version": "Live"},
+				"relationships": {"usageRules": {"data": {"id": "2", "type": "usageRules"}}}
+			}
 		]
 	}`, extraAttributes, upc, rules))
 	return fixture.LookUpUPC("US", upc)
@@ -116,4 +121,10 @@ func TestObserve_ScanDropsWithdrawnAlbumThatProfileStillLists(t *testing.T) {
 
 	assert.Nil(t, scan.Failure)
 	assert.Empty(t, scan.Editions)
+}
+
+func TestObserve_TrackInheritsUsageRulesOfAlbum(t *testing.T) {
+	edition := platformtest.RequireFound(t, lookUpAlbum(t, noExtraAttributes, streamingRules))
+
+	assert.Equal(t, model.Playable, edition.Tracks[0].Playability)
 }

@@ -26,7 +26,7 @@ var releaseTypes = map[string]model.ReleaseType{
 func (reader documentReader) toAlbum(album resource, artists, items []resource) *albumlookup.Album {
 	edition := reader.toEdition(album, artists, items)
 	playability := reader.getPlayability(album)
-	areAllTracksWithheld := len(items) == 0 || albumlookup.CombinePlayability(edition.Tracks) == model.Unplayable
+	areAllTracksWithheld := len(edition.Tracks) == 0 || albumlookup.CombinePlayability(edition.Tracks) == model.Unplayable
 	if playability == model.Playable && areAllTracksWithheld {
 		playability = model.Unplayable
 	}
@@ -50,31 +50,33 @@ func (reader documentReader) toEdition(album resource, artists, items []resource
 		Date:       model.NormalizeReleaseDate(album.Attributes.ReleaseDate),
 		Type:       releaseTypes[cmp.Or(album.Attributes.AlbumType, album.Attributes.DeprecatedAlbumType)],
 		TrackCount: lo.FromPtrOr(album.Attributes.TrackCount, album.Attributes.ItemCount-len(videos)),
-		Tracks:     lo.Map(tracks, reader.toTrack),
+		Tracks:     lo.Map(tracks, func(track resource, _ int) model.EditionTrack { return reader.toTrack(album, track) }),
 		CoverURL:   lo.MaxBy(coverFiles, func(a, b artworkFile) bool { return a.Meta.Width > b.Meta.Width }).URL,
 		Provider:   lo.FirstOrEmpty(reader.included.getRelated(album, "providers")).Attributes.Name,
 	}
 }
 
-func (reader documentReader) toTrack(track resource, _ int) model.EditionTrack {
+func (reader documentReader) toTrack(album, track resource) model.EditionTrack {
+	playability := reader.getPlayability(track)
+	if playability == model.PlayabilityUnknown && reader.getUsageRules(track).IsInherited {
+		playability = reader.getPlayability(album)
+	}
 	return model.EditionTrack{
 		ID:          track.ID,
 		Title:       formatTitle(track.Attributes),
 		ISRC:        model.NormalizeISRC(track.Attributes.ISRC),
 		ProfileIDs:  toIDs(track.Relationships["artists"].Data),
-		Playability: reader.getPlayability(track),
+		Playability: playability,
 	}
 }
 
 // getPlayability decides from the market's usage rules, else from the deprecated
 // availability attribute. What the absence of both means is undocumented.
 func (reader documentReader) getPlayability(item resource) model.Playability {
-	for _, related := range reader.included.getRelated(item, "usageRules") {
-		rules := related.Attributes
-		usages := slices.Concat(rules.Subscription, rules.Free, rules.Paid)
-		if rules.CountryCode != reader.market || (rules.IsInherited && len(usages) == 0) {
-			continue
-		}
+	rules := reader.getUsageRules(item)
+	usages := slices.Concat(rules.Subscription, rules.Free, rules.Paid)
+	refersToAlbum := rules.IsInherited && len(usages) == 0
+	if rules.CountryCode == reader.market && !refersToAlbum {
 		isStreamable := slices.Contains(usages, streamUsage) && !rules.ValidFrom.After(time.Now())
 		return albumlookup.ToPlayability(&isStreamable)
 	}
@@ -82,6 +84,10 @@ func (reader documentReader) getPlayability(item resource) model.Playability {
 		return model.PlayabilityUnknown
 	}
 	return albumlookup.ToPlayability(new(slices.Contains(item.Attributes.Availability, streamUsage)))
+}
+
+func (reader documentReader) getUsageRules(item resource) attributes {
+	return lo.FirstOrEmpty(reader.included.getRelated(item, "usageRules")).Attributes
 }
 
 // formatTitle appends the version as other platforms show it, unless the title already contains it.
