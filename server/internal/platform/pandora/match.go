@@ -15,10 +15,9 @@ import (
 // artist's profile come first, then those with the nearest track count.
 func (observer *observer) selectMatches(albums []*entity, query platform.ReleaseQuery) []*entity {
 	trackCount := cmp.Or(lo.FromPtr(query.StoredEdition).TrackCount, len(query.Recordings))
-	titleKeys := []string{titlematch.GetKey(query.Title), titlematch.GetKey(lo.FromPtr(query.StoredEdition).Title)}
 	matches := lo.Filter(albums, func(album *entity, _ int) bool {
 		hasSameLength := trackCount == 0 || titlematch.IsSimilarLength(album.TrackCount, trackCount)
-		return hasSameLength && slices.Contains(titleKeys, titlematch.GetKey(album.Name)) &&
+		return hasSameLength && hasReleaseTitle(album, query) &&
 			!slices.Contains(observer.claimedIDs, album.ID) && !observer.isNamesakeSingle(album)
 	})
 
@@ -26,6 +25,11 @@ func (observer *observer) selectMatches(albums []*entity, query platform.Release
 	slices.SortStableFunc(matches, func(a, b *entity) int { return getDifference(a) - getDifference(b) })
 	profileMatches, otherMatches := lo.FilterReject(matches, func(album *entity, _ int) bool { return observer.isOnProfile(album) })
 	return slices.Concat(profileMatches, otherMatches)
+}
+
+func hasReleaseTitle(album *entity, query platform.ReleaseQuery) bool {
+	return titlematch.IsSameTitle(album.Name, query.Title) ||
+		(query.StoredEdition != nil && titlematch.IsSameTitle(album.Name, query.StoredEdition.Title))
 }
 
 func (observer *observer) isOnProfile(album *entity) bool {

@@ -14,15 +14,19 @@ import (
 
 const supportedMarket = "US"
 
-var errAmbiguous = transport.NewError(model.ReasonProfileRequired, "several artists of this name have an album with this title")
+var (
+	errNoTrackCount = transport.NewError(model.ReasonUnverifiable, "an album with this title shows no track count")
+	errAmbiguous    = transport.NewError(model.ReasonProfileRequired, "several artists of this name have an album with this title")
+)
 
 // observer holds the state of one Observe call.
 type observer struct {
 	client  *Client
 	request platform.Request
 	// claimedIDs are the albums that belong to a release already.
-	claimedIDs   []string
-	storedAlbums map[string]*entity
+	claimedIDs []string
+	// batchAlbums holds, by ID, the albums that a batch has returned.
+	batchAlbums map[string]*entity
 	// artistAlbums is nil until the artist's name has been searched for.
 	artistAlbums *searchResult
 }
@@ -34,10 +38,10 @@ type searchResult struct {
 
 func newObserver(client *Client, request platform.Request) *observer {
 	return &observer{
-		client:       client,
-		request:      request,
-		claimedIDs:   listEditionIDs(request.ListClaimedEditions()),
-		storedAlbums: map[string]*entity{},
+		client:      client,
+		request:     request,
+		claimedIDs:  listEditionIDs(request.ListClaimedEditions()),
+		batchAlbums: map[string]*entity{},
 	}
 }
 
@@ -51,12 +55,8 @@ func (observer *observer) observe(ctx context.Context) model.Observation {
 		err := transport.NewError(model.ReasonMarketUnsupported, "market is %s, expected %s", request.Market, supportedMarket)
 		return transport.NewFailedObservation(request, err)
 	}
-	for batch := range slices.Chunk(listEditionIDs(request.ListStoredEditions()), entityBatchSize) {
-		albums, err := observer.client.getAlbumBatch(ctx, batch)
-		if err != nil {
-			return transport.NewFailedObservation(request, err)
-		}
-		maps.Copy(observer.storedAlbums, albums)
+	if err := observer.loadAlbums(ctx, listEditionIDs(request.ListStoredEditions())); err != nil {
+		return transport.NewFailedObservation(request, err)
 	}
 
 	observation := model.Observation{Lookups: map[string]model.Lookup{}}
@@ -64,13 +64,13 @@ func (observer *observer) observe(ctx context.Context) model.Observation {
 		observation.Lookups[query.ReleaseID] = observer.lookUpRelease(ctx, query)
 	}
 	if request.HasProfileToScan() {
-		observation.ProfileScan = observer.scanProfiles(ctx)
+		observation.ProfileScan = observer.scanProfiles(ctx, observation.Lookups)
 	}
 	return observation
 }
 
 func (observer *observer) lookUpRelease(ctx context.Context, query platform.ReleaseQuery) model.Lookup {
-	albums, err := observer.recheckKnownAlbums(ctx, query)
+	albums, err := observer.recheckAlbums(ctx, lo.Compact([]string{lo.FromPtr(query.StoredEdition).ID, query.NewEditionID}))
 	if err != nil {
 		return transport.NewInconclusiveLookup(err)
 	}
@@ -92,12 +92,23 @@ func (observer *observer) lookUpRelease(ctx context.Context, query platform.Rele
 	return platform.NewLookup(query, observer.convertAlbums(albums), searchErr == nil)
 }
 
-// recheckKnownAlbums returns those of the stored album and the move's new version that exist. It
-// requests an album that the batch left out, because only its own null result shows its removal.
-func (observer *observer) recheckKnownAlbums(ctx context.Context, query platform.ReleaseQuery) ([]*entity, error) {
-	albumIDs := lo.Compact([]string{lo.FromPtr(query.StoredEdition).ID, query.NewEditionID})
+// loadAlbums requests, in batches, the albums that no earlier batch has returned.
+func (observer *observer) loadAlbums(ctx context.Context, albumIDs []string) error {
+	for batch := range slices.Chunk(lo.Without(albumIDs, lo.Keys(observer.batchAlbums)...), entityBatchSize) {
+		albums, err := observer.client.getAlbumBatch(ctx, batch)
+		if err != nil {
+			return err
+		}
+		maps.Copy(observer.batchAlbums, albums)
+	}
+	return nil
+}
+
+// recheckAlbums returns the albums that exist. It requests one that the batches left
+// out, because only its own null result shows its removal.
+func (observer *observer) recheckAlbums(ctx context.Context, albumIDs []string) ([]*entity, error) {
 	albums, err := lo.MapErr(lo.Uniq(albumIDs), func(albumID string, _ int) (*entity, error) {
-		if album, isInBatch := observer.storedAlbums[albumID]; isInBatch {
+		if album, isInBatch := observer.batchAlbums[albumID]; isInBatch {
 			return album, nil
 		}
 		return observer.client.getEntity(ctx, albumID, albumFields)
@@ -116,7 +127,11 @@ func (observer *observer) findAlbums(ctx context.Context, query platform.Release
 		return matches, byArtist.err
 	}
 	byTitle, err := observer.client.searchAlbums(ctx, observer.request.ArtistName+" "+query.Title, observer.creditsArtist)
-	return observer.selectMatches(slices.Concat(byArtist.albums, byTitle), query), err
+	albums := slices.Concat(byArtist.albums, byTitle)
+	if err == nil && slices.ContainsFunc(albums, func(album *entity) bool { return album.TrackCount == 0 && hasReleaseTitle(album, query) }) {
+		err = errNoTrackCount
+	}
+	return observer.selectMatches(albums, query), err
 }
 
 func (observer *observer) searchArtistAlbums(ctx context.Context) *searchResult {

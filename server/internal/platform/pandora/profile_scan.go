@@ -12,22 +12,34 @@ import (
 	"stillspin.app/server/internal/platform/transport"
 )
 
-// scanProfiles rechecks by ID the albums that have left the search results, because a
-// change in ranking must not resolve a wrong-credit alert.
-func (observer *observer) scanProfiles(ctx context.Context) *model.ProfileScan {
+func (observer *observer) scanProfiles(ctx context.Context, lookups map[string]model.Lookup) *model.ProfileScan {
 	result := observer.searchArtistAlbums(ctx)
-	albums, firstErr := result.albums, result.err
-	listedIDs := lo.Map(albums, func(album *entity, _ int) string { return album.ID })
+	unlistedAlbums, recheckErr := observer.recheckUnlistedAlbums(ctx, result.albums)
+	albums := lo.Filter(slices.Concat(result.albums, unlistedAlbums), func(album *entity, _ int) bool { return observer.isOnProfile(album) })
+
+	err := cmp.Or(result.err, recheckErr)
+	if err == nil && !slices.ContainsFunc(result.albums, observer.isOnProfile) {
+		err = transport.ValidateEmptyProfiles(observer.request.ProfileIDs, lookups)
+	}
+	if err == nil && len(albums) == 0 {
+		err = observer.validateProfiles(ctx)
+	}
+	return &model.ProfileScan{Editions: observer.convertAlbums(albums), Failure: transport.ToFailure(err)}
+}
+
+// recheckUnlistedAlbums returns the previous scan's albums that have left the search results
+// and still exist, because a change in ranking must not resolve a wrong-credit alert.
+func (observer *observer) recheckUnlistedAlbums(ctx context.Context, listedAlbums []*entity) ([]*entity, error) {
+	listedIDs := lo.Map(listedAlbums, func(album *entity, _ int) string { return album.ID })
 	unlistedIDs := lo.Without(slices.Sorted(maps.Keys(observer.request.ScannedEditions)), listedIDs...)
-	for batch := range slices.Chunk(unlistedIDs, entityBatchSize) {
-		batchAlbums, err := observer.client.getAlbumBatch(ctx, batch)
-		albums, firstErr = slices.Concat(albums, lo.Values(batchAlbums)), cmp.Or(firstErr, err)
+	if err := observer.loadAlbums(ctx, unlistedIDs); err != nil {
+		return nil, err
 	}
-	albums = lo.Filter(albums, func(album *entity, _ int) bool { return observer.isOnProfile(album) })
-	if len(albums) == 0 && firstErr == nil {
-		firstErr = observer.validateProfiles(ctx)
+	albums, err := observer.recheckAlbums(ctx, unlistedIDs)
+	if slices.ContainsFunc(albums, func(album *entity) bool { return album.Artist.ID == "" }) {
+		return albums, transport.NewShapeError("an album's artist.id")
 	}
-	return &model.ProfileScan{Editions: observer.convertAlbums(albums), Failure: transport.ToFailure(firstErr)}
+	return albums, err
 }
 
 // validateProfiles tells an empty profile from one that does not exist, which a search by name cannot.

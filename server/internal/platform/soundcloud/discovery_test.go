@@ -96,14 +96,6 @@ func TestObserve_FindsNewUploadWithWrongISRCDuringAMove(t *testing.T) {
 	assert.Equal(t, []model.ISRC{"QZG000009001"}, otherEditions[0].ISRCs())
 }
 
-func TestObserve_ScanOmitsUploadsWithoutISRC(t *testing.T) {
-	fixture := newUploadsFixture(t, formatTrack(2, tide), formatTrack(1, model.Recording{Title: "Sunday Mix"}))
-
-	scan := fixture.Scan(newRequest())
-
-	assert.Equal(t, []string{"Tide"}, platformtest.ListTitles(scan.Editions))
-}
-
 func TestObserve_NameAndTitleAloneDoNotIdentifyAProfile(t *testing.T) {
 	fixture := newUploadsFixture(t, formatTrack(1, model.Recording{Title: "Glass"}))
 	fixture.Stub("/users", formatPage(`{"urn":"`+userURN+`","username":"Marlowe Vane"}`))

@@ -2,9 +2,6 @@ package soundcloud
 
 import (
 	"context"
-	"slices"
-
-	"github.com/samber/lo"
 
 	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/platform"
@@ -32,10 +29,7 @@ func (observer *observer) observe(ctx context.Context) model.Observation {
 		observation.Lookups[query.ReleaseID] = observer.lookUpRelease(ctx, query)
 	}
 	if request.HasProfileToScan() {
-		observation.ProfileScan = &model.ProfileScan{
-			Editions: observer.listProfileEditions(observation.Lookups),
-			Failure:  transport.ToFailure(observer.content.missingProfileErr),
-		}
+		observation.ProfileScan = observer.scanProfiles(observation.Lookups)
 	}
 	return observation
 }
@@ -75,27 +69,6 @@ func (observer *observer) validateAbsence(query platform.ReleaseQuery) error {
 	default:
 		return observer.content.missingProfileErr
 	}
-}
-
-// listProfileEditions omits other uploads without an ISRC, because artists also post demos and mixes.
-func (observer *observer) listProfileEditions(lookups map[string]model.Lookup) []model.Edition {
-	editions := lo.Filter(trackedition.ListFoundEditions(observer.request.Releases, lookups), func(edition model.Edition, _ int) bool {
-		return lo.Some(trackedition.ListProfileIDs(edition), observer.request.ProfileIDs)
-	})
-	otherTracks := lo.WithoutBy(observer.content.tracks, track.getURN, trackedition.ListTrackIDs(editions...)...)
-	otherTracks = lo.Filter(otherTracks, func(item track, _ int) bool { return item.getISRC() != "" })
-	slices.Reverse(otherTracks)
-
-	editionIDs := lo.SliceToMap(otherTracks, func(item track) (string, string) { return item.URN, item.URN })
-	for _, list := range observer.content.playlists {
-		for _, item := range list.Tracks {
-			editionIDs[item.URN] = list.URN
-		}
-	}
-	for _, tracks := range lo.PartitionBy(otherTracks, func(item track) string { return editionIDs[item.URN] }) {
-		editions = append(editions, observer.buildEdition(tracks, model.Edition{ID: editionIDs[tracks[0].URN]}))
-	}
-	return editions
 }
 
 func (observer *observer) claimEdition(edition model.Edition) {

@@ -126,3 +126,22 @@ func TestObserve_DoesNotScanSharedChannel(t *testing.T) {
 	assert.Empty(t, scan.Editions)
 	assert.NotNil(t, scan.Failure)
 }
+
+func TestObserve_EmptyUploadsBesideLiveReleaseFailScan(t *testing.T) {
+	fixture := platformtest.NewFixture(t, platformCode)
+	request := fixture.NewRepeatRequest(fixture.PublishRelease(1))
+	fixture.Stub(uploadsPath, `{"items":[]}`)
+
+	assert.NotNil(t, fixture.Scan(request).Failure)
+}
+
+func TestObserve_EditionSearchThatMissesLiveNewVersionIsIncomplete(t *testing.T) {
+	fixture := platformtest.NewFixture(t, platformCode)
+	release := fixture.PublishRelease(1)
+	request := fixture.NewMoveRequest(release)
+	fixture.Apply(fakeplatform.ScenarioMoveMatch, release)
+	request.Releases[0].NewEditionID = fixture.LookUp(request).OtherEditions[0].ID
+	fixture.Stub(uploadsPath, `{"items":[]}`)
+
+	assert.False(t, fixture.LookUp(request).IsEditionSearchComplete)
+}

@@ -29,6 +29,8 @@ func classifyResponse(response transport.Response) error {
 	switch {
 	case isDailyLimit || lo.Some(reasons, []string{"quotaExceeded", "dailyLimitExceeded"}):
 		return transport.NewError(model.ReasonQuotaExhausted, "HTTP %d: daily quota exceeded", response.StatusCode)
+	case response.StatusCode == http.StatusForbidden && lo.Some(reasons, []string{"rateLimitExceeded", "userRateLimitExceeded"}):
+		return transport.NewError(model.ReasonRateLimited, "HTTP 403: rate limit exceeded")
 	case lo.Some(reasons, []string{"keyInvalid", "API_KEY_INVALID"}):
 		return transport.NewError(model.ReasonCredentialsRejected, "HTTP %d: API key is invalid", response.StatusCode)
 	case response.StatusCode == http.StatusOK:

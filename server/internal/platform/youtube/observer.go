@@ -64,6 +64,9 @@ func (observer *observer) lookUpRelease(ctx context.Context, query platform.Rele
 		newEditions, searchErr = observer.findEditions(ctx, query, len(editions) > 0)
 		editions = append(editions, newEditions...)
 	}
+	if searchErr == nil {
+		searchErr = observer.validateNewVersion(ctx, query.NewEditionID, editions)
+	}
 	if len(editions) == 0 && searchErr != nil {
 		return transport.NewInconclusiveLookup(searchErr)
 	}
@@ -77,12 +80,27 @@ func (observer *observer) lookUpRelease(ctx context.Context, query platform.Rele
 	return lookup
 }
 
+// validateNewVersion returns an error when editions lack the move's new version although its video still plays.
+func (observer *observer) validateNewVersion(ctx context.Context, videoID string, editions []model.Edition) error {
+	if videoID == "" || slices.ContainsFunc(editions, func(edition model.Edition) bool { return edition.HasID(videoID) }) {
+		return nil
+	}
+	tracks, err := observer.reader.listTracks(ctx, []string{videoID})
+	if slices.ContainsFunc(tracks, artTrack.isPlayable) {
+		return transport.NewError(model.ReasonUnverifiable, "search omits the playable video %s", videoID)
+	}
+	return err
+}
+
 func (observer *observer) scanProfiles(ctx context.Context, lookups map[string]model.Lookup) *model.ProfileScan {
 	var uploads []artTrack
 	var firstErr error
 	for _, channelID := range observer.request.ProfileIDs {
 		tracks, err := observer.reader.listUploads(ctx, channelID)
 		uploads, firstErr = append(uploads, tracks...), cmp.Or(firstErr, err)
+	}
+	if firstErr == nil && len(uploads) == 0 {
+		firstErr = transport.ValidateEmptyProfiles(observer.request.ProfileIDs, lookups)
 	}
 
 	uploadsByID := lo.KeyBy(uploads, func(track artTrack) string { return track.videoID })

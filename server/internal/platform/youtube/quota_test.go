@@ -1,6 +1,7 @@
 package youtube_test
 
 import (
+	"net/http"
 	"testing"
 	"time"
 
@@ -70,4 +71,13 @@ func TestObserve_SendsNothingOnceTheQuotaIsUsed(t *testing.T) {
 
 	assert.Equal(t, model.ReasonQuotaExhausted, failure.Reason)
 	assert.Empty(t, fixture.ListRequestPaths())
+}
+
+func TestObserve_RateLimitWithStatus403IsNoRejectedKey(t *testing.T) {
+	fixture := platformtest.NewFixture(t, platformCode)
+	fixture.StubStatus(videosPath, http.StatusForbidden, `{"error":{"errors":[{"reason":"userRateLimitExceeded"}]}}`)
+
+	failure := platformtest.RequireInconclusive(t, fixture.LookUp(newSingleRequest(fixture, "video1")))
+
+	assert.Equal(t, model.ReasonRateLimited, failure.Reason)
 }

@@ -35,7 +35,7 @@ func (observer *observer) refreshEdition(ctx context.Context, query platform.Rel
 }
 
 func (observer *observer) replaceUnplayableTracks(ctx context.Context, query platform.ReleaseQuery, tracks []artTrack) {
-	candidates, err := observer.listCandidateTracks(ctx, query, replacementSearch)
+	candidates, err := observer.listCandidateTracks(ctx, query, trackReplacementSearch)
 	replacements := observer.indexDeliveryTracks(candidates, *query.StoredEdition)
 	for index, track := range tracks {
 		if track.isPlayable() {

@@ -29,9 +29,12 @@ const (
 	// replacementSearch decides a takedown. It runs twice a day, for a miss and
 	// its confirmation, and may use the reserve.
 	replacementSearch searchPurpose = "replacement"
+	// trackReplacementSearch does the same for one track of a live edition. Its results are
+	// cached separately, because they can predate a later change to the whole edition.
+	trackReplacementSearch searchPurpose = "track-replacement"
 )
 
-var dailySearchCounts = map[searchPurpose]int{discoverySearch: 1, replacementSearch: 2}
+var dailySearchCounts = map[searchPurpose]int{discoverySearch: 1, replacementSearch: 2, trackReplacementSearch: 2}
 
 type cachedSearch struct {
 	IDs         []string `json:"ids"`

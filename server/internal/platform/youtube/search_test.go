@@ -70,3 +70,16 @@ func TestObserve_ReservesSearchesForTakedowns(t *testing.T) {
 
 	platformtest.RequireAbsent(t, fixture.LookUp(newSingleRequest(fixture, "video1")))
 }
+
+func TestObserve_SearchesForOneTrackDoNotDecideATakedown(t *testing.T) {
+	fixture := platformtest.NewFixture(t, platformCode)
+	release := fixture.PublishRelease(3)
+	request := fixture.NewRepeatRequest(release)
+	fixture.StubStatus(uploadsPath, http.StatusNotFound, playlistNotFoundBody)
+	fixture.Apply(fakeplatform.ScenarioTrackUnplayable, release)
+	fixture.LookUp(request)
+	fixture.LookUp(request)
+	fixture.Apply(fakeplatform.ScenarioIDReplaced, release)
+
+	platformtest.RequireFound(t, fixture.LookUp(request))
+}
