@@ -3,9 +3,10 @@
 
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
-    <!-- Notifee adds this for scheduled notifications, which the app does not use. -->
+    <!-- Notifee and background fetch add this for exact alarms, which the app does not use. -->
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
 
+    <!-- The in-app browser opens a mailto link only if it can query the mail app. -->
     <queries>
         <intent>
             <action android:name="android.intent.action.VIEW" />
@@ -13,7 +14,11 @@
         </intent>
     </queries>
 
-    <!-- React Navigation does not support predictive back. React Native's Gradle plugin allows cleartext in debug builds only. -->
+    <!--
+        enableOnBackInvokedCallback: React Navigation does not support predictive back.
+        usesCleartextTraffic: React Native's Gradle plugin sets it to true in debug builds only.
+        supportsRtl: the app's text is English, so a right-to-left locale must not mirror its layout.
+    -->
     <application
         android:name=".MainApplication"
         android:label="@string/app_name"
@@ -23,7 +28,8 @@
         android:enableOnBackInvokedCallback="false"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}"
-        android:supportsRtl="true">
+        android:supportsRtl="false"
+        tools:replace="android:supportsRtl">
 
         <!-- An edge-to-edge window keeps its size under adjustResize, so ScreenContainer adds the keyboard's padding. -->
         <activity
