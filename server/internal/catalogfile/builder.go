@@ -2,34 +2,39 @@ package catalogfile
 
 import (
 	"cmp"
-	"slices"
-	"strings"
-	"sync"
 
 	"stillspin.app/server/internal/model"
 )
 
-// maxItemCount bounds memory, which grows with distinct releases and tracks, not with rows.
-const maxItemCount = 350_000
+// The limits bound memory, which grows with distinct releases and tracks, not with rows.
+const (
+	maxReleaseCount = 60_000
+	maxTrackCount   = 300_000
+)
 
-type pendingKey struct {
-	isrc  model.ISRC
-	title string
+// recordingDraft merges the entries that have one ISRC and no UPC, which another row can still supply.
+type recordingDraft struct {
+	Recording
+	hasInvalidUPC bool
 }
 
 // catalogBuilder merges entries into releases as they are read.
 type catalogBuilder struct {
-	releases      []*releaseDraft
-	releasesByUPC map[model.UPC]*releaseDraft
-	trackCount    int
-	// pendingEntries have no UPC, which a later row can still supply.
-	pendingEntries []*entry
-	pendingKeys    map[pendingKey]bool
-	problems       problemList
+	releases         []*releaseDraft
+	releasesByUPC    map[model.UPC]*releaseDraft
+	trackCount       int
+	recordings       []*recordingDraft
+	recordingsByISRC map[model.ISRC]*recordingDraft
+	titlesWithoutUPC titleList
+	problems         problemList
 }
 
 func newCatalogBuilder() *catalogBuilder {
-	return &catalogBuilder{releasesByUPC: map[model.UPC]*releaseDraft{}, pendingKeys: map[pendingKey]bool{}}
+	return &catalogBuilder{
+		releasesByUPC:    map[model.UPC]*releaseDraft{},
+		recordingsByISRC: map[model.ISRC]*recordingDraft{},
+		titlesWithoutUPC: titleList{isListed: map[string]bool{}},
+	}
 }
 
 func (builder *catalogBuilder) add(item entry) error {
@@ -37,16 +42,15 @@ func (builder *catalogBuilder) add(item entry) error {
 		builder.problems.add(item.location, text)
 	}
 	isBookkeeping := item.isSale && item.artistName == ""
-	title := cmp.Or(item.trackTitle, item.releaseTitle)
 	switch {
 	case item.upc != "":
 		builder.addToRelease(item)
 	case item.isrc != "":
-		builder.addPending(pendingKey{item.isrc, item.releaseTitle}, item)
-	case title != "" && !isBookkeeping && len(item.problems) == 0:
-		builder.addPending(pendingKey{title: title}, item)
+		builder.addToRecording(item)
+	case !isBookkeeping && len(item.problems) == 0:
+		builder.titlesWithoutUPC.add(item.location, cmp.Or(item.trackTitle, item.releaseTitle), "UPC or ISRC")
 	}
-	if len(builder.releases)+builder.trackCount+len(builder.pendingEntries) > maxItemCount {
+	if len(builder.releases)+len(builder.titlesWithoutUPC.titles) > maxReleaseCount || builder.trackCount > maxTrackCount {
 		return errTooManyItems
 	}
 	return nil
@@ -64,21 +68,27 @@ func (builder *catalogBuilder) addToRelease(item entry) {
 	builder.trackCount += len(draft.tracks) - previousTrackCount
 }
 
-// addPending copies the values that it keeps, which would otherwise keep their whole row in memory.
-func (builder *catalogBuilder) addPending(key pendingKey, item entry) {
-	if builder.pendingKeys[key] {
-		return
+func (builder *catalogBuilder) addToRecording(item entry) {
+	draft := builder.recordingsByISRC[item.isrc]
+	if draft == nil {
+		draft = &recordingDraft{}
+		draft.ISRC, draft.Row = item.isrc, item.location.rowNumber
+		builder.recordingsByISRC[item.isrc] = draft
+		builder.recordings = append(builder.recordings, draft)
+		builder.trackCount++
 	}
-	builder.pendingKeys[pendingKey{key.isrc, strings.Clone(key.title)}] = true
-	item.releaseTitle, item.trackTitle = strings.Clone(item.releaseTitle), strings.Clone(item.trackTitle)
-	item.artistName, item.problems = strings.Clone(item.artistName), slices.Clone(item.problems)
-	builder.pendingEntries = append(builder.pendingEntries, new(item))
+	fillText(&draft.Title, item.trackTitle)
+	fillText(&draft.ArtistName, item.artistName)
+	fillText(&draft.ReleaseTitle, item.releaseTitle)
+	if len(item.problems) > 0 {
+		draft.hasInvalidUPC = true
+	} else {
+		builder.titlesWithoutUPC.add(item.location, item.releaseTitle, "UPC")
+	}
 }
 
 func (builder *catalogBuilder) build() (Catalog, error) {
-	// No row follows, and the catalog needs the memory.
-	builder.pendingKeys = nil
-	catalog := Catalog{Releases: make([]Release, 0, len(builder.releases)), RecordingsWithoutUPC: builder.matchPendingISRCs()}
+	catalog := Catalog{Releases: make([]Release, 0, len(builder.releases)), RecordingsWithoutUPC: builder.matchRecordings()}
 	for _, draft := range builder.releases {
 		release, err := draft.build(&builder.problems)
 		if err != nil {
@@ -86,7 +96,7 @@ func (builder *catalogBuilder) build() (Catalog, error) {
 		}
 		catalog.Releases = append(catalog.Releases, release)
 	}
-	builder.reportUnidentified(catalog)
+	builder.titlesWithoutUPC.reportUnknown(catalog, &builder.problems)
 	catalog.Errors = builder.problems.formatErrors(location.String)
 	if len(catalog.Releases)+len(catalog.RecordingsWithoutUPC)+len(catalog.Errors) == 0 {
 		return Catalog{}, errNoReleases
@@ -94,73 +104,26 @@ func (builder *catalogBuilder) build() (Catalog, error) {
 	return catalog, nil
 }
 
-// matchPendingISRCs merges each pending entry into the release that has its ISRC, and
-// returns the recordings that are on no release.
-func (builder *catalogBuilder) matchPendingISRCs() []Recording {
-	recordings := make([]Recording, 0, len(builder.pendingEntries))
-	getReleasesByISRC := sync.OnceValue(builder.indexReleasesByISRC)
-	isRecorded := map[model.ISRC]bool{}
-	for _, item := range builder.pendingEntries {
-		if item.isrc == "" || isRecorded[item.isrc] {
-			continue
-		}
-		drafts := getReleasesByISRC()[item.isrc]
-		if len(drafts) == 0 {
-			recordings, isRecorded[item.isrc] = append(recordings, newRecording(item)), true
-		}
-		// One recording can be on a single and an album, which must not take each other's title or date.
-		if len(drafts) == 1 && len(item.problems) == 0 && drafts[0].acceptsTitle(item.releaseTitle) {
-			drafts[0].merge(*item)
-		}
-	}
-	return recordings
-}
-
-func (builder *catalogBuilder) indexReleasesByISRC() map[model.ISRC][]*releaseDraft {
+// matchRecordings merges each recording into the release that has its ISRC, and returns those on no release.
+func (builder *catalogBuilder) matchRecordings() []Recording {
 	releasesByISRC := map[model.ISRC][]*releaseDraft{}
-	for _, draft := range builder.releases {
-		for _, track := range draft.tracks {
-			releasesByISRC[track.ISRC] = append(releasesByISRC[track.ISRC], draft)
+	for _, release := range builder.releases {
+		for _, track := range release.tracks {
+			if builder.recordingsByISRC[track.ISRC] != nil {
+				releasesByISRC[track.ISRC] = append(releasesByISRC[track.ISRC], release)
+			}
 		}
 	}
-	return releasesByISRC
-}
-
-func newRecording(item *entry) Recording {
-	return Recording{
-		Recording:    model.Recording{Title: cleanText(item.trackTitle), ISRC: item.isrc},
-		ArtistName:   cleanText(item.artistName),
-		ReleaseTitle: cleanText(item.releaseTitle),
-		Row:          item.location.rowNumber,
-	}
-}
-
-// reportUnidentified adds a problem for each pending title that catalog does not contain.
-func (builder *catalogBuilder) reportUnidentified(catalog Catalog) {
-	getKnownTitles := sync.OnceValue(func() map[string]bool { return collectTitles(catalog) })
-	for _, item := range builder.pendingEntries {
-		title, missingCodes := item.releaseTitle, "UPC"
-		if item.isrc == "" {
-			title, missingCodes = cmp.Or(item.trackTitle, item.releaseTitle), "UPC or ISRC"
+	unmatched := make([]Recording, 0, len(builder.recordings)-len(releasesByISRC))
+	for _, draft := range builder.recordings {
+		releases := releasesByISRC[draft.ISRC]
+		if len(releases) == 0 {
+			unmatched = append(unmatched, draft.Recording)
 		}
-		if title != "" && len(item.problems) == 0 && !getKnownTitles()[model.NormalizeText(title)] {
-			builder.problems.add(item.location,
-				quoteText(title)+" has no "+missingCodes+". Add one from your distributor, or import it by link.")
+		// One recording can be on a single and an album, which must not take each other's title.
+		if len(releases) == 1 && !draft.hasInvalidUPC && releases[0].acceptsTitle(draft.ReleaseTitle) {
+			releases[0].mergeRecording(draft.Recording)
 		}
 	}
-}
-
-func collectTitles(catalog Catalog) map[string]bool {
-	titles := map[string]bool{}
-	for _, release := range catalog.Releases {
-		titles[model.NormalizeText(release.Title)] = true
-		for _, track := range release.Tracks {
-			titles[model.NormalizeText(track.Title)] = true
-		}
-	}
-	for _, recording := range catalog.RecordingsWithoutUPC {
-		titles[model.NormalizeText(recording.Title)] = true
-		titles[model.NormalizeText(recording.ReleaseTitle)] = true
-	}
-	return titles
+	return unmatched
 }

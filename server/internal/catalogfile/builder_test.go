@@ -17,6 +17,18 @@ func TestRead_FillsUPCFromRowWithSameISRC(t *testing.T) {
 	assert.Equal(t, "Night Ferry", release.Title)
 }
 
+func TestRead_RowWithoutUPCGivesNoDateToAnotherRelease(t *testing.T) {
+	release := readRelease(t, "UPC,Release Date,ISRC", ",2023-01-20,QZABC2400001", "036000291452,,QZABC2400001")
+
+	assert.Empty(t, release.OriginalDate)
+}
+
+func TestRead_RowWithInvalidUPCGivesNoTitleToAnotherRelease(t *testing.T) {
+	catalog := readCatalog(t, "UPC,Album,ISRC", "8.10122E+11,Best Of,QZABC2400001", "036000291452,,QZABC2400001")
+
+	assert.Empty(t, catalog.Releases[0].Title)
+}
+
 func TestRead_KeepsOneISRCOnSeveralReleases(t *testing.T) {
 	catalog := readCatalog(t, "UPC,Title,ISRC", "036000291452,Low Tide,QZABC2400001", "810121774182,Low Tide,QZABC2400001")
 
@@ -76,6 +88,17 @@ func TestRead_TrackColumnBesideTitleCanBeANumber(t *testing.T) {
 	release := readRelease(t, "UPC,Track,Title,ISRC", "036000291452,1,Low Tide,QZABC2400001")
 
 	assert.Equal(t, []model.Recording{lowTide}, release.Tracks)
+}
+
+func TestRead_OrdersTracksByNumberInAnySpreadsheetFormat(t *testing.T) {
+	for _, format := range []string{"%d", "0%d", "%d.0", "%d,00", "%d.00E+00", "'%d"} {
+		t.Run(format, func(t *testing.T) {
+			release := readRelease(t, "UPC;Track Title;ISRC;Track Number",
+				"036000291452;Café Noir;QZABC2400002;"+fmt.Sprintf(format, 2), "036000291452;Low Tide;QZABC2400001;"+fmt.Sprintf(format, 1))
+
+			assert.Equal(t, []model.Recording{lowTide, cafeNoir}, release.Tracks)
+		})
+	}
 }
 
 func TestRead_DoesNotEchoShiftedCells(t *testing.T) {

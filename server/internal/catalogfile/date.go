@@ -73,7 +73,7 @@ func (column *dateColumn) parseCell(text string, source location, uses1904Epoch 
 	if readings.dayFirst != "" && readings.monthFirst == "" {
 		column.hasDayFirst = true
 	}
-	return &dateCell{dateReadings: readings, column: column, text: text, location: source}
+	return &dateCell{dateReadings: readings, column: column, text: cleanText(text), location: source}
 }
 
 // getOrder prefers the values to the declared order, because a spreadsheet saves dates in its own locale.
@@ -103,7 +103,7 @@ func (cell *dateCell) resolve() (model.ReleaseDate, error) {
 	default:
 		const layout = "January 2"
 		return "", &FileError{ReasonAmbiguousDate, fmt.Sprintf(
-			"%s: %s in the %s column is ambiguous: it could be %s or %s. Write that column's dates as YYYY-MM-DD.",
+			"%s: %s in the %s column is ambiguous: it could be %s or %s. Write that column’s dates as YYYY-MM-DD.",
 			cell.location, quoteText(cell.text), quoteText(cell.column.name),
 			cell.monthFirst.StartTime().Format(layout), cell.dayFirst.StartTime().Format(layout))}
 	}

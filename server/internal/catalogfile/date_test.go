@@ -61,7 +61,7 @@ func TestRead_RefusesAmbiguousDateColumn(t *testing.T) {
 	assert.Equal(t, &catalogfile.FileError{
 		Reason: catalogfile.ReasonAmbiguousDate,
 		Message: "Row 2: “03/04/2024” in the “Release Date” column is ambiguous: it could be March 4 or April 3. " +
-			"Write that column's dates as YYYY-MM-DD.",
+			"Write that column’s dates as YYYY-MM-DD.",
 	}, actual)
 }
 
@@ -89,7 +89,7 @@ func TestRead_ChoosesOriginalDateColumn(t *testing.T) {
 
 func TestRead_ReportsAndOmitsUnusableDate(t *testing.T) {
 	cases := map[string][]string{
-		"isn't a date":            {"UPC,Release Date", "036000291452,2024-02-30"},
+		"isn’t a date":            {"UPC,Release Date", "036000291452,2024-02-30"},
 		"differs from 2024-03-15": {"UPC,Release Date", "036000291452,2024-03-15", "036000291452,2024-03-16"},
 	}
 	for expectedCause, lines := range cases {

@@ -31,15 +31,15 @@ var (
 	errWorkbookTooLarge = &FileError{ReasonTooLarge,
 		"This workbook is larger than 50 MB when unpacked. Save the sheet as CSV or export a shorter period."}
 	errTooManyItems = &FileError{ReasonTooLarge,
-		"This file lists more than 350,000 different releases and tracks. Split it into smaller files."}
+		"This file lists more than 60,000 releases or 300,000 tracks. Split it into smaller files."}
 	errTooManyColumns = &FileError{ReasonTooLarge,
-		"This file has more than 1,000 columns. Remove the columns that don't describe releases or tracks."}
+		"This file has more than 1,000 columns. Remove the columns that don’t describe releases or tracks."}
 	errNoHeader = &FileError{ReasonNoHeader,
-		"We couldn't find a column named UPC, EAN, Barcode or ISRC. Add a header row, use our template, or import by link instead."}
+		"We couldn’t find a column named UPC, EAN, Barcode or ISRC. Add a header row, use our template, or import by link instead."}
 	errNoReleases = &FileError{ReasonNoReleases,
 		"This file has no rows with a UPC or ISRC. Add a row for each track, or import by link instead."}
 	errOldWorkbook = &FileError{ReasonOldWorkbook,
 		"This is an old Excel file (.xls) or has a password. Save it as .xlsx or CSV without a password."}
 	errNotTable = &FileError{ReasonNotTable,
-		"This file is damaged or isn't a table. Save it from your spreadsheet app as CSV UTF-8 or .xlsx. If it's a ZIP file, unzip it first."}
+		"This file is damaged or isn’t a table. Save it from your spreadsheet app as CSV UTF-8 or .xlsx. If it’s a ZIP file, unzip it first."}
 )

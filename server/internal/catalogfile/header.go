@@ -114,7 +114,7 @@ func findColumns(field field, keys, names []string) []column {
 		if index < 0 {
 			continue
 		}
-		match := column{index: index, name: names[index]}
+		match := column{index: index, name: cleanText(names[index])}
 		if field == fieldOriginalDate || field == fieldReleaseDate {
 			match.dates = &dateColumn{name: match.name, declaredOrder: findDeclaredOrder(match.name, keys)}
 		}

@@ -67,14 +67,14 @@ func repairUPC(text string) (upc model.UPC, cause string) {
 	}
 	if scientificPattern.MatchString(digits) || roundedPattern.MatchString(digits) {
 		return "", "is a UPC that a spreadsheet shortened with scientific notation, which loses digits. " +
-			"Use your distributor's original file, or format the column as text and enter the UPC again."
+			"Use your distributor’s original file, or format the column as text and enter the UPC again."
 	}
 	upc, err := model.ParseUPC(digits)
 	if errors.Is(err, model.ErrUPCCheckDigit) {
-		return "", "isn't a valid UPC: its check digit doesn't match, so a digit is wrong or missing. Copy it again from your distributor."
+		return "", "isn’t a valid UPC: its check digit doesn’t match, so a digit is wrong or missing. Copy it again from your distributor."
 	}
 	if err != nil {
-		return "", "isn't a UPC, which has 12 or 13 digits. Copy it again from your distributor."
+		return "", "isn’t a UPC, which has 12 or 13 digits. Copy it again from your distributor."
 	}
 	return upc, ""
 }
@@ -83,7 +83,7 @@ func repairUPC(text string) (upc model.UPC, cause string) {
 func repairISRC(text string) (isrc model.ISRC, cause string) {
 	isrc = model.NormalizeISRC(strings.TrimPrefix(removeTextMarkers(text), "ISRC "))
 	if isrc == "" {
-		return "", "isn't an ISRC, which has 12 characters like USABC2600001. Copy it again from your distributor."
+		return "", "isn’t an ISRC, which has 12 characters like USABC2600001. Copy it again from your distributor."
 	}
 	return isrc, ""
 }

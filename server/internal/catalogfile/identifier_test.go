@@ -53,6 +53,6 @@ func TestRead_NamesTheCauseOfAnInvalidUPC(t *testing.T) {
 func TestRead_ReportsInvalidISRC(t *testing.T) {
 	catalog := readCatalog(t, "UPC,ISRC Code", "036000291452,QZABC24")
 
-	assert.Equal(t, []catalogfile.RowError{{Row: 2, Message: "Row 2: “QZABC24” in the “ISRC Code” column isn't an ISRC, " +
+	assert.Equal(t, []catalogfile.RowError{{Row: 2, Message: "Row 2: “QZABC24” in the “ISRC Code” column isn’t an ISRC, " +
 		"which has 12 characters like USABC2600001. Copy it again from your distributor."}}, catalog.Errors)
 }

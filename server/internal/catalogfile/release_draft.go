@@ -35,9 +35,19 @@ func (draft *releaseDraft) merge(item entry) {
 	draft.release.Type = cmp.Or(draft.release.Type, item.releaseType)
 	draft.originalDates = appendDistinctDate(draft.originalDates, item.originalDate)
 	draft.releaseDates = appendDistinctDate(draft.releaseDates, item.releaseDate)
-	if key := cmp.Or(string(item.isrc), item.trackTitle); key != "" {
-		draft.mergeTrack(key, item)
+	switch {
+	case item.isrc != "":
+		draft.mergeTrack(string(item.isrc), item)
+	case item.trackTitle != "":
+		draft.mergeTrack(cleanText(item.trackTitle), item)
 	}
+}
+
+// mergeRecording completes the release from a recording that is one of its tracks.
+func (draft *releaseDraft) mergeRecording(recording Recording) {
+	fillText(&draft.release.Title, recording.ReleaseTitle)
+	fillText(&draft.release.ArtistName, recording.ArtistName)
+	fillText(&draft.tracksByKey[string(recording.ISRC)].Title, recording.Title)
 }
 
 func (draft *releaseDraft) mergeTrack(key string, item entry) {
@@ -109,11 +119,11 @@ func resolveDates(cells []*dateCell, problems *problemList) (model.ReleaseDate, 
 			return "", err
 		}
 		if date == "" {
-			problems.add(cell.location, describeCell(cell.text, cell.column.name, "isn't a date. Write it as YYYY-MM-DD."))
+			problems.add(cell.location, describeCell(cell.text, cell.column.name, "isn’t a date. Write it as YYYY-MM-DD."))
 		}
 		if !date.Matches(agreedDate) {
 			problems.add(cell.location, describeCell(cell.text, cell.column.name, fmt.Sprintf(
-				"differs from %s on another row of this release. Use the release's date on all of its rows.", agreedDate)))
+				"differs from %s on another row of this release. Use the release’s date on all of its rows.", agreedDate)))
 			return "", nil
 		}
 		// Of two matching dates, the more precise one sorts last.

@@ -2,6 +2,7 @@ package catalogfile
 
 import (
 	"cmp"
+	"math"
 	"slices"
 	"strconv"
 	"strings"
@@ -119,17 +120,17 @@ func (current row) getText(field field) string {
 	return ""
 }
 
-// getNumber returns 0 unless field holds an integer.
+// getNumber returns 0 unless field holds a track or disc number. A spreadsheet can save 2 as "2,00" or "2.00E+00".
 func (current row) getNumber(field field) int {
 	text := current.getText(field)
 	if text == "" {
 		return 0
 	}
-	number, err := strconv.Atoi(strings.TrimSuffix(removeTextMarkers(text), ".0"))
-	if err != nil {
+	number, err := strconv.ParseFloat(strings.Replace(removeTextMarkers(text), ",", ".", 1), 64)
+	if err != nil || number != math.Trunc(number) || math.Abs(number) > maxTrackCount {
 		return 0
 	}
-	return number
+	return int(number)
 }
 
 func (current row) getCell(column column) string {

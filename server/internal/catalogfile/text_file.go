@@ -33,19 +33,22 @@ func readTextFile(data []byte) (Catalog, error) {
 		return Catalog{}, errNotTable
 	}
 	text = normalizeLineEndings(text)
+	delimiter, hasHeader := detectDelimiter(text)
+	if !hasHeader {
+		if list := ParseUPCList(text); len(list.Releases) > len(list.Errors) {
+			return list, nil
+		}
+	}
 	table := tableReader{builder: newCatalogBuilder(), hasFixedWidth: true}
-	for rowNumber, cells := range splitRows(text, detectDelimiter(text)) {
+	for rowNumber, cells := range splitRows(text, delimiter) {
 		if err := table.readRow(rowNumber, cells); err != nil {
 			return Catalog{}, err
 		}
 	}
-	if table.header != nil {
-		return table.builder.build()
+	if table.header == nil {
+		return Catalog{}, errNoHeader
 	}
-	if list := ParseUPCList(text); len(list.Releases) > len(list.Errors) {
-		return list, nil
-	}
-	return Catalog{}, errNoHeader
+	return table.builder.build()
 }
 
 func decodeText(data []byte) (string, error) {
@@ -70,8 +73,8 @@ func normalizeLineEndings(text string) string {
 	return strings.ReplaceAll(strings.ReplaceAll(text, "\r\n", "\n"), "\r", "\n")
 }
 
-// detectDelimiter returns the delimiter that yields the widest header.
-func detectDelimiter(text string) rune {
+// detectDelimiter returns the delimiter that yields the widest header, and whether any yields one.
+func detectDelimiter(text string) (rune, bool) {
 	bestDelimiter, bestWidth := ',', 0
 	for _, delimiter := range delimiters {
 		for rowNumber, cells := range splitRows(text, delimiter) {
@@ -83,7 +86,7 @@ func detectDelimiter(text string) rune {
 			}
 		}
 	}
-	return bestDelimiter
+	return bestDelimiter, bestWidth > 0
 }
 
 // splitRows yields each row's number and cells. Unlike csv.Reader, it counts empty
@@ -91,31 +94,36 @@ func detectDelimiter(text string) rune {
 func splitRows(text string, delimiter rune) iter.Seq2[int, []string] {
 	return func(yield func(int, []string) bool) {
 		buffer := bufio.NewReader(nil)
-		for rowNumber, offset := 1, 0; offset < len(text); rowNumber++ {
-			cells, byteCount := splitFirstRow(text[offset:], delimiter, buffer)
+		allocatedByteCount := len(text)
+		for rowNumber := 1; text != ""; rowNumber++ {
+			var cells []string
+			cells, text = cutFirstRow(text, delimiter, buffer)
 			if !yield(rowNumber, cells) {
 				return
 			}
-			offset += byteCount
+			// Copying the remainder frees the rows that were read, while the catalog grows.
+			if len(text) < allocatedByteCount/2 {
+				text, allocatedByteCount = strings.Clone(text), len(text)
+			}
 		}
 	}
 }
 
-func splitFirstRow(text string, delimiter rune, buffer *bufio.Reader) (cells []string, byteCount int) {
-	line, _, _ := strings.Cut(text, "\n")
+func cutFirstRow(text string, delimiter rune, buffer *bufio.Reader) (cells []string, remainder string) {
+	line, remainder, _ := strings.Cut(text, "\n")
 	if !strings.Contains(line, `"`) {
-		return splitLine(line, delimiter), len(line) + 1
+		return splitLine(line, delimiter), remainder
 	}
 	buffer.Reset(strings.NewReader(text[:min(len(text), maxQuotedRowBytes)]))
 	reader := csv.NewReader(buffer)
 	reader.Comma = delimiter
 	reader.TrimLeadingSpace = delimiter != '\t'
 	if record, err := reader.Read(); err == nil && reader.InputOffset() < maxQuotedRowBytes {
-		return record, int(reader.InputOffset())
+		return record, text[reader.InputOffset():]
 	}
 	// Some exports do not escape titles such as `"Heroes" (Live)`. LazyQuotes would
 	// merge the following rows into that cell.
-	return splitLine(line, delimiter), len(line) + 1
+	return splitLine(line, delimiter), remainder
 }
 
 func splitLine(line string, delimiter rune) []string {

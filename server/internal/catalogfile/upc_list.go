@@ -31,7 +31,7 @@ var (
 func ParseUPCList(text string) Catalog {
 	catalog := Catalog{Releases: []Release{}, RecordingsWithoutUPC: []Recording{}}
 	if len(text) > MaxUPCListBytes {
-		catalog.Errors = []RowError{{Row: 1, Message: "This list is too long. Paste up to 10,000 UPCs at a time."}}
+		catalog.Errors = []RowError{{Row: 1, Message: "This list is too long. Paste up to 2,000 UPCs at a time."}}
 		return catalog
 	}
 	var problems problemList

@@ -42,12 +42,12 @@ func TestParseUPCList_ReportsOtherTextAndKeepsTheUPC(t *testing.T) {
 
 	assert.Equal(t, []model.UPC{"036000291452"}, listUPCs(catalog))
 	assert.Equal(t, []catalogfile.RowError{
-		{Row: 2, Message: "Line 2: “Night Ferry” isn't a UPC, which has 12 or 13 digits. Copy it again from your distributor."},
+		{Row: 2, Message: "Line 2: “Night Ferry” isn’t a UPC, which has 12 or 13 digits. Copy it again from your distributor."},
 	}, catalog.Errors)
 }
 
 func TestParseUPCList_RefusesOversizedText(t *testing.T) {
 	catalog := catalogfile.ParseUPCList(strings.Repeat("1", catalogfile.MaxUPCListBytes+1))
 
-	assert.Equal(t, []catalogfile.RowError{{Row: 1, Message: "This list is too long. Paste up to 10,000 UPCs at a time."}}, catalog.Errors)
+	assert.Equal(t, []catalogfile.RowError{{Row: 1, Message: "This list is too long. Paste up to 2,000 UPCs at a time."}}, catalog.Errors)
 }

@@ -1,0 +1,24 @@
+package catalogfile
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+)
+
+func TestAdd_RefusesReleaseAboveTheLimit(t *testing.T) {
+	builder := newCatalogBuilder()
+	builder.releases = make([]*releaseDraft, 59_999)
+	require.NoError(t, builder.add(entry{identifiers: identifiers{upc: "036000291452"}}))
+
+	assert.ErrorIs(t, builder.add(entry{identifiers: identifiers{upc: "810121774182"}}), errTooManyItems)
+}
+
+func TestAdd_RefusesTrackAboveTheLimit(t *testing.T) {
+	builder := newCatalogBuilder()
+	builder.trackCount = 299_999
+	require.NoError(t, builder.add(entry{identifiers: identifiers{upc: "036000291452", isrc: "QZABC2400001"}}))
+
+	assert.ErrorIs(t, builder.add(entry{identifiers: identifiers{isrc: "QZABC2400002"}}), errTooManyItems)
+}
