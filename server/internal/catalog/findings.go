@@ -18,11 +18,14 @@ type correction struct {
 
 // discardFindings removes what checks concluded from the details that were wrong.
 func (change correction) discardFindings(ctx context.Context, tx *store.Store, now time.Time) error {
-	newListings := lo.FilterMap(change.before.Listings, func(previous model.Listing, _ int) (model.Listing, bool) {
-		listing := model.NewListing(change.after, previous.Platform)
-		listing.IsNotDelivered = previous.IsNotDelivered
-		return listing, change.invalidatesListing(previous)
-	})
+	var newListings []model.Listing
+	for _, previous := range change.before.Listings {
+		if change.invalidatesListing(previous) {
+			listing := model.NewListing(change.after, previous.Platform)
+			listing.IsNotDelivered = previous.IsNotDelivered
+			newListings = append(newListings, listing)
+		}
+	}
 	if err := tx.ReplaceListings(ctx, change.after.ID, newListings); err != nil {
 		return err
 	}

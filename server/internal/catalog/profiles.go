@@ -25,11 +25,11 @@ func ParseLink(text string) (link.Link, error) {
 	parsedLink, err := link.Parse(text)
 	switch {
 	case errors.Is(err, link.ErrShortLink):
-		return parsedLink, newLinkError("That's a short link, which doesn't say where it leads. Open it in a browser, then paste the full address from the address bar.")
+		return parsedLink, newLinkError("That’s a short link, which doesn’t say where it leads. Open it in a browser, then paste the full address from the address bar.")
 	case errors.Is(err, link.ErrPandoraToken):
-		return parsedLink, newLinkError("Pandora's share links can't be looked up. Checks find your Pandora profile from your releases, or you can paste its ID, such as AR:12345.")
+		return parsedLink, newLinkError("Pandora’s share links can’t be looked up. Checks find your Pandora profile from your releases, or you can paste its ID, such as AR:12345.")
 	case err != nil:
-		return parsedLink, newLinkError("That isn't a link to an artist or album page. Open the page, choose Share, and copy its link.")
+		return parsedLink, newLinkError("That isn’t a link to an artist or album page. Open the page, choose Share, and copy its link.")
 	default:
 		return parsedLink, nil
 	}
@@ -89,7 +89,7 @@ func (service *Service) lookUpProfile(ctx context.Context, market string, profil
 	platformName := profileLink.Platform.DisplayName()
 	client, isEnabled := service.deps.Clients[profileLink.Platform]
 	if !isEnabled {
-		return model.Profile{}, newLinkError(platformName + " isn't connected on this server, so we can't watch profiles there.")
+		return model.Profile{}, newLinkError(platformName + " isn’t connected on this server, so we can’t watch profiles there.")
 	}
 	lookupCtx, cancel := context.WithTimeout(ctx, profileLookupTimeout)
 	defer cancel()
@@ -102,7 +102,7 @@ func (service *Service) lookUpProfile(ctx context.Context, market string, profil
 		return profile, newLinkError(platformName + " has no artist at that link. Copy it again from your artist page.")
 	case err != nil:
 		service.deps.Log.WarnContext(ctx, "look up profile", "platform", profileLink.Platform, "error", err)
-		return profile, newLinkError("We couldn't ask " + platformName + " just now. Nothing was changed. Try again.")
+		return profile, newLinkError("We couldn’t ask " + platformName + " just now. Nothing was changed. Try again.")
 	case profile.IsShared:
 		return profile, newLinkError("That page is shared by many artists. Paste the link to your own artist page.")
 	default:

@@ -34,11 +34,11 @@ func TestAddProfileLink_NamesCauseOfRejection(t *testing.T) {
 	f.Platforms.SetFault(model.PlatformDeezer, fakeplatform.FaultServerError)
 	sharedProfileID := f.Platforms.GetProfileID(model.PlatformTidal, "Various Artists")
 	tests := map[string]string{
-		"Harbor Lanterns":          "That isn't a link to an artist or album page.",
-		"https://spotify.link/abc": "That's a short link",
+		"Harbor Lanterns":          "That isn’t a link to an artist or album page.",
+		"https://spotify.link/abc": "That’s a short link",
 		"https://open.spotify.com/album/0000000000000000000000":  "That link leads to a release.",
 		"https://open.spotify.com/artist/0000000000000000000000": "Spotify has no artist at that link.",
-		"https://www.deezer.com/artist/1":                        "We couldn't ask Deezer just now.",
+		"https://www.deezer.com/artist/1":                        "We couldn’t ask Deezer just now.",
 		"https://tidal.com/artist/" + sharedProfileID:            "That page is shared by many artists.",
 	}
 	for link, expected := range tests {

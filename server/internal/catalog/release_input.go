@@ -97,16 +97,22 @@ func ParseTitle(field, text string) (string, error) {
 func ParseOriginalDate(field, text string, now time.Time) (model.ReleaseDate, error) {
 	text = strings.TrimSpace(text)
 	date := model.NormalizeReleaseDate(text)
-	switch start := date.StartTime(); {
+	switch {
 	case text == "":
 		return "", &model.ValidationError{Field: field, Message: "Enter the date it was first released."}
 	case date == "":
 		return "", &model.ValidationError{Field: field, Message: "Write the date as year-month-day, such as 2024-03-15."}
-	case start.Year() < minReleaseYear || start.After(now.AddDate(maxLeadYears, 0, 0)):
-		return "", &model.ValidationError{Field: field, Message: fmt.Sprintf("Check the year: %d doesn't look right.", start.Year())}
+	case !IsPlausibleDate(date, now):
+		return "", &model.ValidationError{Field: field, Message: fmt.Sprintf("Check the year: %d doesn’t look right.", date.StartTime().Year())}
 	default:
 		return date, nil
 	}
+}
+
+// IsPlausibleDate reports whether date is between minReleaseYear and maxLeadYears after now.
+func IsPlausibleDate(date model.ReleaseDate, now time.Time) bool {
+	start := date.StartTime()
+	return start.Year() >= minReleaseYear && !start.After(now.AddDate(maxLeadYears, 0, 0))
 }
 
 // parseUPC accepts storedUPC as it is, because platforms also hold barcodes with a wrong check digit.

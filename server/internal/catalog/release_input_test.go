@@ -36,7 +36,7 @@ func TestParse_NamesInvalidField(t *testing.T) {
 		"upc: A UPC has 12 or 13 digits.":                        func(input *ReleaseInput) { input.UPC = "123" },
 		"upc: One of the digits is wrong.":                       func(input *ReleaseInput) { input.UPC = "036000291453" },
 		"originalDate: Write the date as year-month-day":         func(input *ReleaseInput) { input.OriginalDate = "03/04/2024" },
-		"originalDate: Check the year: 2042 doesn't look right.": func(input *ReleaseInput) { input.OriginalDate = "2042-03-15" },
+		"originalDate: Check the year: 2042 doesn’t look right.": func(input *ReleaseInput) { input.OriginalDate = "2042-03-15" },
 		"track-isrc-2: An ISRC looks like USABC2600001.":         func(input *ReleaseInput) { input.Tracks[1].ISRC = "123" },
 		"track-title-1: Add at least one track.":                 func(input *ReleaseInput) { input.Tracks = nil },
 	}

@@ -10,7 +10,7 @@ import (
 
 var (
 	errDuplicateUPC  = &model.ValidationError{Field: FieldUPC, Message: "This artist already has a release with that UPC."}
-	errUPCDuringMove = &model.ValidationError{Field: FieldUPC, Message: "Finish or cancel this release's move in the app before you change its UPC."}
+	errUPCDuringMove = &model.ValidationError{Field: FieldUPC, Message: "Finish or cancel this release’s move in the app before you change its UPC."}
 )
 
 // AddRelease adds a release from the user's own data, without asking any platform.
@@ -25,7 +25,7 @@ func (service *Service) AddRelease(ctx context.Context, artist model.Artist, inp
 }
 
 // CorrectRelease replaces a release's details, and discards the listing states and
-// alerts that rested on the wrong ones.
+// alerts that were derived from the wrong ones.
 func (service *Service) CorrectRelease(ctx context.Context, accountID, releaseID string, input ReleaseInput) error {
 	return convertDuplicateError(service.changeRelease(ctx, accountID, releaseID, func(tx *store.Store, before model.Release) error {
 		now := service.deps.Now()

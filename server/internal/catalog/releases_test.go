@@ -47,7 +47,7 @@ func TestAddRelease_RejectsDuplicateUPC(t *testing.T) {
 func TestCorrectRelease_RemovalOfPreviousUPCIsNoTakedown(t *testing.T) {
 	f := catalogtest.NewFixture(t)
 	release, input := createLiveRelease(t, f, 1)
-	f.RunChecks(t)
+	f.RunCheck(t)
 	input.UPC = unpublishedUPC
 
 	require.NoError(t, f.Catalog.CorrectRelease(t.Context(), f.Account.ID, release.ID, input))
@@ -57,7 +57,7 @@ func TestCorrectRelease_RemovalOfPreviousUPCIsNoTakedown(t *testing.T) {
 	assert.Empty(t, f.ListOpenAlertGroups(t))
 }
 
-func TestCorrectRelease_WithdrawsOnlyAlertsThatRestedOnTheWrongValue(t *testing.T) {
+func TestCorrectRelease_WithdrawsOnlyAlertsDerivedFromTheWrongValue(t *testing.T) {
 	changeUPC := func(input *catalog.ReleaseInput) { input.UPC = unpublishedUPC }
 	changeTitles := func(input *catalog.ReleaseInput) {
 		input.Title, input.Tracks[0].Title, input.Tracks[1].Title = "A", "B", "C"
@@ -113,14 +113,14 @@ func TestCorrectRelease_RejectsNewUPCDuringMove(t *testing.T) {
 
 	err := f.Catalog.CorrectRelease(t.Context(), f.Account.ID, release.ID, input)
 
-	assert.ErrorContains(t, err, "upc: Finish or cancel this release's move")
+	assert.ErrorContains(t, err, "upc: Finish or cancel this release’s move")
 }
 
 func TestRemoveRelease_LeavesGroupWithTheOtherReleases(t *testing.T) {
 	f := catalogtest.NewFixture(t)
 	first, _ := createLiveRelease(t, f, 1)
 	createLiveRelease(t, f, 2)
-	f.RunChecks(t)
+	f.RunCheck(t)
 	for _, release := range f.ListReleases(t) {
 		require.NoError(t, f.Platforms.Apply(fakeplatform.ScenarioTakedown, model.PlatformDeezer, release.UPC))
 	}
@@ -147,7 +147,7 @@ func TestRemoveRelease_DeletesItsCover(t *testing.T) {
 func TestRemoveRelease_LastOneStopsScheduledChecks(t *testing.T) {
 	f := catalogtest.NewFixture(t)
 	release, _ := createLiveRelease(t, f, 1)
-	f.RunChecks(t)
+	f.RunCheck(t)
 
 	require.NoError(t, f.Catalog.RemoveRelease(t.Context(), f.Account.ID, release.ID))
 

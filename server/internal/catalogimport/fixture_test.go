@@ -66,7 +66,7 @@ func (f fixture) selectAll(t *testing.T, catalogImport model.CatalogImport, inpu
 	return Selection{Items: lo.SliceToMap(candidates, func(candidate Candidate) (string, ItemInput) { return candidate.ID, input })}
 }
 
-// saveDefaults confirms what the preview ticks by default.
+// saveDefaults confirms what the preview selects by default.
 func (f fixture) saveDefaults(t *testing.T, catalogImport model.CatalogImport) {
 	t.Helper()
 	items := lo.FilterSliceToMap(f.getPreview(t, catalogImport).Candidates, func(candidate Candidate) (string, ItemInput, bool) {

@@ -130,10 +130,10 @@ func (source source) buildLinkItems(content linkContent, artistName string, aler
 func describeLinkError(code model.PlatformCode, err error) string {
 	switch {
 	case errors.Is(err, platform.ErrNotFound):
-		return fmt.Sprintf("%s has nothing at that link. Copy it again from the artist or album page.", code.DisplayName())
+		return fmt.Sprintf("%s has no page at that link, so nothing was imported. Copy it again from the artist or album page.", code.DisplayName())
 	case errors.Is(err, errSharedProfile):
-		return "That page is shared by many artists. Paste a link to your own artist page or to an album."
+		return "That page is shared by many artists, so nothing was imported. Paste a link to your own artist page or to an album."
 	default:
-		return fmt.Sprintf("We couldn't ask %s just now. Try again, or paste a link from another platform.", code.DisplayName())
+		return fmt.Sprintf("We couldn’t ask %s just now, so nothing was imported. Try again, or paste a link from another platform.", code.DisplayName())
 	}
 }

@@ -98,8 +98,8 @@ func TestLinkImport_TellsOutageFromUnknownLink(t *testing.T) {
 	f := newFixture(t)
 	f.Platforms.SetFault(model.PlatformDeezer, fakeplatform.FaultServerError)
 	tests := map[string]string{
-		"https://www.deezer.com/album/1": "We couldn't ask Deezer just now.",
-		"https://tidal.com/album/1":      "TIDAL has nothing at that link.",
+		"https://www.deezer.com/album/1": "We couldn’t ask Deezer just now, so nothing was imported.",
+		"https://tidal.com/album/1":      "TIDAL has no page at that link, so nothing was imported.",
 	}
 	for link, expected := range tests {
 		t.Run(expected, func(t *testing.T) {

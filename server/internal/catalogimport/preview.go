@@ -36,7 +36,7 @@ func (candidate Candidate) IsSelectable() bool {
 	return addsCover || !slices.Equal(release.Recordings(), mergeTracks(release.Recordings(), candidate.Tracks))
 }
 
-// IsSelectedByDefault reports whether nothing speaks against importing the candidate.
+// IsSelectedByDefault reports whether the candidate has details, a conclusive lookup and no warning.
 func (candidate Candidate) IsSelectedByDefault() bool {
 	isConclusive := candidate.HasOutcome(model.OutcomeFound) || !candidate.HasOutcome(model.OutcomeInconclusive)
 	hasDetails := candidate.Title != "" || len(candidate.Tracks) > 0
@@ -68,26 +68,28 @@ func (service *Service) GetPreview(ctx context.Context, catalogImport model.Cata
 
 func buildPreview(items []model.ImportItem, releases []model.Release) Preview {
 	releasesByUPC := map[model.UPC]*model.Release{}
-	var knownISRCs []model.ISRC
+	isOnRelease := map[model.ISRC]bool{}
 	for _, release := range releases {
 		releasesByUPC[release.UPC] = &release
-		knownISRCs = append(knownISRCs, listISRCs(release.Recordings())...)
+		for _, track := range release.Tracks {
+			isOnRelease[track.ISRC] = true
+		}
 	}
 
 	var candidates []Candidate
 	releaseItems, recordingItems := lo.FilterReject(items, func(item model.ImportItem, _ int) bool { return item.UPC != "" })
 	for _, item := range releaseItems {
 		candidates = append(candidates, Candidate{ImportItem: item, ExistingRelease: releasesByUPC[item.UPC]})
-		knownISRCs = append(knownISRCs, listISRCs(item.Tracks)...)
+		for _, track := range item.Tracks {
+			isOnRelease[track.ISRC] = true
+		}
 	}
 	markDuplicates(candidates, releases)
 	slices.SortStableFunc(candidates, compareByDate)
 
 	return Preview{
-		Candidates: candidates,
-		UnidentifiedRecordings: lo.Reject(recordingItems, func(item model.ImportItem, _ int) bool {
-			return slices.Contains(knownISRCs, item.Tracks[0].ISRC)
-		}),
+		Candidates:             candidates,
+		UnidentifiedRecordings: slices.DeleteFunc(recordingItems, func(item model.ImportItem) bool { return isOnRelease[item.Tracks[0].ISRC] }),
 	}
 }
 

@@ -2,7 +2,6 @@ package catalogimport
 
 import (
 	"cmp"
-	"slices"
 
 	"github.com/samber/lo"
 
@@ -92,31 +91,4 @@ func selectEarlierDate(a, b model.ReleaseDate) model.ReleaseDate {
 		return max(a, b)
 	}
 	return min(a, b)
-}
-
-// mergeTracks returns tracks with their empty fields filled from otherTracks,
-// followed by the otherTracks that match none of them.
-func mergeTracks(tracks, otherTracks []model.Recording) []model.Recording {
-	merged := slices.Clone(tracks)
-	otherISRCs := listISRCs(otherTracks)
-	for _, other := range otherTracks {
-		index := slices.IndexFunc(tracks, func(track model.Recording) bool { return track.ISRC != "" && track.ISRC == other.ISRC })
-		if index < 0 {
-			// A track that is matched by ISRC cannot also match by title: an album can have two named "Interlude".
-			index = slices.IndexFunc(tracks, func(track model.Recording) bool {
-				return !slices.Contains(otherISRCs, track.ISRC) && track.Title != "" && titlematch.IsSameTitle(track.Title, other.Title)
-			})
-		}
-		if index < 0 {
-			merged = append(merged, other)
-			continue
-		}
-		merged[index].Title = cmp.Or(merged[index].Title, other.Title)
-		merged[index].ISRC = cmp.Or(merged[index].ISRC, other.ISRC)
-	}
-	return merged
-}
-
-func listISRCs(tracks []model.Recording) []model.ISRC {
-	return lo.FilterMap(tracks, func(track model.Recording, _ int) (model.ISRC, bool) { return track.ISRC, track.ISRC != "" })
 }

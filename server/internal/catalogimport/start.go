@@ -5,8 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"io"
-	"iter"
-	"slices"
 	"strings"
 
 	"github.com/samber/lo"
@@ -15,7 +13,6 @@ import (
 	"stillspin.app/server/internal/catalogfile"
 	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/platform/link"
-	"stillspin.app/server/internal/platform/titlematch"
 	"stillspin.app/server/internal/store"
 )
 
@@ -26,13 +23,7 @@ const (
 	FieldFile    = "file"
 )
 
-const (
-	// maxItemCount bounds the platform requests of one import.
-	maxItemCount = 2000
-	// maxOtherArtistItemCount keeps a label's file from being looked up whole for each of its artists.
-	maxOtherArtistItemCount = 100
-	maxQuotedRowErrorCount  = 3
-)
+const maxQuotedRowErrorCount = 3
 
 // StartLinkImport starts an import from an artist or album link and returns its ID.
 func (service *Service) StartLinkImport(ctx context.Context, artist model.Artist, text string) (string, error) {
@@ -80,67 +71,19 @@ func (service *Service) StartFileImport(ctx context.Context, artist model.Artist
 
 func (service *Service) startCatalogImport(ctx context.Context, artist model.Artist, content catalogfile.Catalog, field string) (string, error) {
 	rowErrors := lo.Map(content.Errors, func(rowError catalogfile.RowError, _ int) string { return rowError.Message })
-	var ownItems, otherItems []model.ImportItem
-	omittedCount := 0
-	for item := range iterateItems(content) {
-		switch {
-		case item.ArtistName == "" || titlematch.CreditsArtist(item.ArtistName, artist.Name):
-			ownItems = append(ownItems, item)
-		case len(otherItems) < maxOtherArtistItemCount:
-			item.Warning = model.WarningOtherArtist
-			otherItems = append(otherItems, item)
-		default:
-			omittedCount++
-		}
-		if len(ownItems) > maxItemCount {
-			return "", &model.ValidationError{Field: field, Message: "That's more than 2,000 releases. Import them in smaller parts."}
-		}
+	items, omittedCount, err := selectFileItems(content, artist.Name, field)
+	if err != nil {
+		return "", err
 	}
-	if len(ownItems)+len(otherItems) == 0 {
+	if len(items) == 0 {
 		causes := lo.Slice(rowErrors, 0, maxQuotedRowErrorCount)
 		return "", &model.ValidationError{Field: field, Message: strings.Join(append([]string{"We found nothing to import."}, causes...), " ")}
 	}
+	rowErrors = append(rowErrors, removeImplausibleDates(items, service.deps.Now())...)
 	if omittedCount > 0 {
 		rowErrors = append(rowErrors, fmt.Sprintf("We left out %d more by other artists. Import this file for each of them.", omittedCount))
 	}
-	return service.createImport(ctx, model.CatalogImport{ArtistID: artist.ID, RowErrors: rowErrors}, slices.Concat(ownItems, otherItems))
-}
-
-// iterateItems builds no slice, because a file can have 100 times the items that an import takes.
-func iterateItems(content catalogfile.Catalog) iter.Seq[model.ImportItem] {
-	return func(yield func(model.ImportItem) bool) {
-		for _, release := range content.Releases {
-			if !yield(convertFileRelease(release)) {
-				return
-			}
-		}
-		for _, recording := range content.RecordingsWithoutUPC {
-			if !yield(convertFileRecording(recording)) {
-				return
-			}
-		}
-	}
-}
-
-func convertFileRelease(release catalogfile.Release) model.ImportItem {
-	return model.ImportItem{
-		RowNumber:    release.Row,
-		UPC:          release.UPC,
-		Title:        release.Title,
-		ArtistName:   release.ArtistName,
-		Type:         release.Type,
-		OriginalDate: release.OriginalDate,
-		Tracks:       release.Tracks,
-	}
-}
-
-func convertFileRecording(recording catalogfile.Recording) model.ImportItem {
-	return model.ImportItem{
-		RowNumber:  recording.Row,
-		Title:      recording.ReleaseTitle,
-		ArtistName: recording.ArtistName,
-		Tracks:     []model.Recording{recording.Recording},
-	}
+	return service.createImport(ctx, model.CatalogImport{ArtistID: artist.ID, RowErrors: rowErrors}, items)
 }
 
 func (service *Service) createImport(ctx context.Context, catalogImport model.CatalogImport, items []model.ImportItem) (string, error) {
@@ -166,7 +109,7 @@ func addPendingItems(ctx context.Context, database *store.Store, importID string
 }
 
 func (service *Service) describeUnsupportedPlatform(code model.PlatformCode) string {
-	message := fmt.Sprintf("We can't import from %s.", code.DisplayName())
+	message := fmt.Sprintf("We can’t import from %s.", code.DisplayName())
 	if len(service.sources) == 0 {
 		return message + " Import a file instead."
 	}

@@ -118,6 +118,6 @@ func (service *Service) failImport(ctx context.Context, catalogImport *model.Cat
 	}
 	service.deleteUnusedCovers(ctx, items)
 	catalogImport.State = model.ImportFailed
-	catalogImport.Problem = "Something went wrong on our side. Trying again won't create duplicates."
+	catalogImport.Problem = "Something went wrong on our side. Trying again won’t create duplicates."
 	return nil
 }

@@ -53,15 +53,17 @@ func (s *server) listAlerts(c *gin.Context) error {
 		return err
 	}
 
-	showsNames := len(artists) > 1 && view.ArtistID == ""
-	rows := lo.Map(groups.Items, func(group model.AlertGroup, _ int) alertRow {
-		artistName := ""
-		if showsNames {
-			artistName = namesByID[group.ArtistID]
+	for _, group := range groups.Items {
+		row := alertRow{AlertGroup: group, Text: alerttext.DescribeGroup(group)}
+		if len(artists) > 1 && view.ArtistID == "" {
+			row.ArtistName = namesByID[group.ArtistID]
 		}
-		return alertRow{AlertGroup: group, Text: alerttext.DescribeGroup(group), ArtistName: artistName}
-	})
-	view.UnreadRows, view.ReadRows = lo.FilterReject(rows, func(row alertRow, _ int) bool { return row.ReadAt == nil })
+		if group.ReadAt == nil {
+			view.UnreadRows = append(view.UnreadRows, row)
+		} else {
+			view.ReadRows = append(view.ReadRows, row)
+		}
+	}
 	view.ArtistLinks = buildArtistFilter(c, artists)
 	view.StateLinks = lo.Map(alertStates, func(state model.AlertState, _ int) navigationLink {
 		return navigationLink{Label: lo.Capitalize(string(state)), Path: buildListPath(c, "state", string(state)), IsCurrent: state == view.State}

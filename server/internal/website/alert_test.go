@@ -7,7 +7,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"stillspin.app/server/dev/fakeplatform"
-	"stillspin.app/server/internal/catalog/catalogtest"
 	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/triage"
 )
@@ -27,7 +26,7 @@ func TestAlerts_ShowTheAppsReadMark(t *testing.T) {
 	alertID := f.raiseTakedown(t).FirstAlert.ID
 	require.Equal(t, "Unread", f.openPage(t, "/web/alerts").getText("h2"))
 
-	require.NoError(t, triage.NewService(f.Store, f.Events, f.Now).UpdateAlert(t.Context(), f.Account.ID, alertID, triage.Update{ReadAt: new(f.Now())}))
+	require.NoError(t, f.triage.UpdateAlert(t.Context(), f.Account.ID, alertID, triage.Update{ReadAt: new(f.Now())}))
 
 	assert.Equal(t, "Read", f.openPage(t, "/web/alerts").getText("h2"))
 }
@@ -35,7 +34,7 @@ func TestAlerts_ShowTheAppsReadMark(t *testing.T) {
 func TestAlerts_CanBeMarkedReadWithoutAPlan(t *testing.T) {
 	f := newFixture(t)
 	group := f.raiseTakedown(t)
-	require.NoError(t, f.accounts.SetPlan(t.Context(), catalogtest.Email, "Artist", model.PlanCanceled))
+	f.cancelPlan(t)
 
 	f.submitForm(t, f.openPage(t, "/web/alerts"), "Mark all read", nil)
 
@@ -80,7 +79,7 @@ func TestAlert_DismissalLeavesLaterAlertOpen(t *testing.T) {
 func TestAlerts_ClosedListCannotMarkOpenAlertsRead(t *testing.T) {
 	f := newFixture(t)
 	dismissal := triage.Update{State: new(model.AlertDismissed)}
-	require.NoError(t, triage.NewService(f.Store, f.Events, f.Now).UpdateAlertGroup(t.Context(), f.Account.ID, f.raiseTakedown(t).ID, dismissal))
+	require.NoError(t, f.triage.UpdateAlertGroup(t.Context(), f.Account.ID, f.raiseTakedown(t).ID, dismissal))
 
 	list := f.openPage(t, "/web/alerts?state=dismissed")
 

@@ -30,30 +30,6 @@ func (s *server) getArtist(c *gin.Context, artistID string) (model.Artist, error
 	return s.Store.GetArtist(c.Request.Context(), getAccount(c).ID, artistID)
 }
 
-func (s *server) listArtists(c *gin.Context) error {
-	return s.renderArtistList(c, form{})
-}
-
-func (s *server) renderArtistList(c *gin.Context, values form) error {
-	artists, err := s.Store.ListArtistSummaries(c.Request.Context(), getAccount(c).ID)
-	if err != nil {
-		return err
-	}
-	return s.renderForm(c, "artists/list", artists, values)
-}
-
-func (s *server) createArtist(c *gin.Context) error {
-	artist, err := s.Accounts.CreateArtist(c.Request.Context(), getAccount(c).ID, getFormValue(c, "name"))
-	if rejected, isRejected := asRejectedForm(c, err); isRejected {
-		return s.renderArtistList(c, rejected)
-	}
-	if err != nil {
-		return err
-	}
-	s.setNotice(c, toneGreen, "Artist added.")
-	return redirectTo(c, getArtistPath(artist.ID)+"/distributor")
-}
-
 func (s *server) showArtist(c *gin.Context, artist model.Artist) error {
 	return s.renderArtist(c, artist, form{})
 }
@@ -99,11 +75,10 @@ func (s *server) setDistributor(c *gin.Context, artist model.Artist) error {
 		return err
 	}
 	s.setNotice(c, toneGreen, "Distributor saved.")
-	nextPath := getArtistPath(artist.ID) + "/import"
 	if hasReleases {
-		nextPath = setupPath
+		return redirectTo(c, setupPath)
 	}
-	return redirectTo(c, nextPath)
+	return redirectTo(c, getArtistPath(artist.ID)+"/import")
 }
 
 func (s *server) showArtistRemoval(c *gin.Context, artist model.Artist) error {

@@ -5,7 +5,6 @@ import (
 	"embed"
 	"encoding/json"
 	"fmt"
-	"io/fs"
 	"net/http"
 
 	"github.com/gin-gonic/gin"
@@ -30,10 +29,12 @@ var (
 
 // buildAssetPaths adds a content hash to each file's URL, so that browsers can cache it indefinitely.
 func buildAssetPaths() map[string]string {
-	return lo.SliceToMap(lo.Must(staticFiles.ReadDir("static")), func(file fs.DirEntry) (string, string) {
+	paths := map[string]string{}
+	for _, file := range lo.Must(staticFiles.ReadDir("static")) {
 		hash := sha256.Sum256(lo.Must(staticFiles.ReadFile("static/" + file.Name())))
-		return file.Name(), fmt.Sprintf("/web/static/%s?v=%.6x", file.Name(), hash)
-	})
+		paths[file.Name()] = fmt.Sprintf("/web/static/%s?v=%.6x", file.Name(), hash)
+	}
+	return paths
 }
 
 func parseIconPaths() map[string]string {
@@ -43,10 +44,11 @@ func parseIconPaths() map[string]string {
 }
 
 func getIconPath(name string) (string, error) {
-	if !lo.HasKey(iconPaths, name) {
+	path, isKnown := iconPaths[name]
+	if !isKnown {
 		return "", fmt.Errorf("icon %q is not in icons.json", name)
 	}
-	return iconPaths[name], nil
+	return path, nil
 }
 
 func serveAsset(c *gin.Context) error {

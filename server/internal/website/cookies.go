@@ -40,11 +40,10 @@ func (s *server) deleteCookie(c *gin.Context, name string) {
 
 // getCookieName adds the prefix with which browsers refuse the cookie from a sibling domain.
 func (s *server) getCookieName(name string) string {
-	prefix := "stillspin_"
 	if s.isHTTPS() {
-		prefix = "__Host-stillspin_"
+		return "__Host-stillspin_" + name
 	}
-	return prefix + name
+	return "stillspin_" + name
 }
 
 func (s *server) isHTTPS() bool {

@@ -3,9 +3,9 @@ package website
 import (
 	"errors"
 	"net/http"
+	"net/url"
 
 	"github.com/gin-gonic/gin"
-	"github.com/samber/lo"
 
 	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/store"
@@ -19,13 +19,21 @@ var (
 
 var homeLink = navigationLink{Label: "Go to your workspace", Path: homePath}
 
-// errorView is the page for one cause of failure.
+// errorView is the page for one expected cause of failure.
 type errorView struct {
 	cause  error
 	status int
 	Title  string
 	Text   string
 	Link   navigationLink
+}
+
+// serverErrorView offers to repeat a failed request, so that the values typed into a form are not lost.
+type serverErrorView struct {
+	Path     string
+	IsWrite  bool
+	IsUpload bool
+	Values   url.Values
 }
 
 var errorViews = []errorView{
@@ -44,33 +52,32 @@ var errorViews = []errorView{
 // handle adapts a handler or middleware that returns an error, and shows that error's page.
 func (s *server) handle(handler func(c *gin.Context) error) gin.HandlerFunc {
 	return func(c *gin.Context) {
-		if err := handler(c); err != nil {
-			c.Abort()
-			s.renderError(c, err)
+		cause := handler(c)
+		if cause == nil {
+			return
+		}
+		c.Abort()
+		if err := s.renderError(c, cause); err != nil {
+			s.Log.ErrorContext(c.Request.Context(), "render error page", "error", err)
+			c.Status(http.StatusInternalServerError)
 		}
 	}
 }
 
-func (s *server) renderError(c *gin.Context, err error) {
-	ctx := c.Request.Context()
-	view, isExpected := lo.Find(errorViews, func(view errorView) bool { return errors.Is(err, view.cause) })
-	if !isExpected {
-		view = newInternalErrorView(c.Request.Method)
+func (s *server) renderError(c *gin.Context, cause error) error {
+	for _, view := range errorViews {
+		if errors.Is(cause, view.cause) {
+			return s.renderWithStatus(c, view.status, "general/error", view, form{})
+		}
 	}
-	if !isExpected && ctx.Err() == nil {
-		s.Log.ErrorContext(ctx, "handle page request", "route", c.FullPath(), "error", err)
+	if ctx := c.Request.Context(); ctx.Err() == nil {
+		s.Log.ErrorContext(ctx, "handle page request", "route", c.FullPath(), "error", cause)
 	}
-	if err := s.renderWithStatus(c, view.status, "general/error", view, form{}); err != nil {
-		s.Log.ErrorContext(ctx, "render error page", "error", err)
-		c.Status(http.StatusInternalServerError)
+	view := serverErrorView{
+		Path:     c.Request.URL.RequestURI(),
+		IsWrite:  c.Request.Method == http.MethodPost,
+		IsUpload: c.ContentType() == gin.MIMEMultipartPOSTForm,
+		Values:   c.Request.PostForm,
 	}
-}
-
-func newInternalErrorView(method string) errorView {
-	view := errorView{status: http.StatusInternalServerError, Title: "Something went wrong on our side", Link: homeLink}
-	view.Text = "We couldn’t load this page. Try again in a moment."
-	if method == http.MethodPost {
-		view.Text = "We can’t tell whether your change was saved. Check it before you try again."
-	}
-	return view
+	return s.renderWithStatus(c, http.StatusInternalServerError, "general/server_error", view, form{})
 }

@@ -34,6 +34,7 @@ type fixture struct {
 	browser
 	auth       *auth.Service
 	accounts   *accounts.Service
+	triage     *triage.Service
 	imports    *catalogimport.Service
 	inbox      *fakemail.Inbox
 	artistPath string
@@ -54,12 +55,13 @@ func newFixture(t *testing.T) *fixture {
 		auth.Dependencies{Store: f.Store, Mailer: mailer, Events: f.Events, Now: f.Now},
 	))
 	f.accounts = accounts.NewService(f.Store, f.Events, f.Covers, f.Now)
+	f.triage = triage.NewService(f.Store, f.Events, f.Now)
 	f.imports = catalogimport.NewService(catalogimport.Dependencies{
 		Store: f.Store, Clients: f.Clients, Covers: f.Covers, Catalog: f.Catalog, Now: f.Now, Log: f.Log,
 	})
 	engine := gin.New()
 	website.Register(engine, website.Config{PublicURL: publicURL, Secret: []byte(secret), SupportEmail: "help@stillspin.example"}, website.Dependencies{
-		Store: f.Store, Auth: f.auth, Accounts: f.accounts, Triage: triage.NewService(f.Store, f.Events, f.Now),
+		Store: f.Store, Auth: f.auth, Accounts: f.accounts, Triage: f.triage,
 		Catalog: f.Catalog, Imports: f.imports, Covers: f.Covers, Now: f.Now, Log: f.Log,
 	})
 	f.browser = browser{handler: engine, cookies: lo.Must(cookiejar.New(nil))}
@@ -89,6 +91,11 @@ func (f *fixture) completeSignIn(t *testing.T, emailPage page, email string) pag
 func (f *fixture) getAccount(t *testing.T) model.Account {
 	t.Helper()
 	return lo.Must(f.Store.GetAccount(t.Context(), f.Account.ID))
+}
+
+func (f *fixture) cancelPlan(t *testing.T) {
+	t.Helper()
+	require.NoError(t, f.accounts.SetPlan(t.Context(), catalogtest.Email, "Artist", model.PlanCanceled))
 }
 
 // finishProgress runs the import worker and loads the progress page again.

@@ -27,6 +27,11 @@ func (f form) GetField(name string) field {
 	return field{Name: name, Value: f.values.Get(name), Error: f.errors[name]}
 }
 
+// HasErrors reports whether any field is invalid.
+func (f form) HasErrors() bool {
+	return len(f.errors) > 0
+}
+
 // getFormValue replaces Gin's PostForm, which would also parse a multipart body to disk.
 func getFormValue(c *gin.Context, name string) string {
 	return c.Request.PostForm.Get(name)
@@ -46,5 +51,5 @@ func asRejectedForm(c *gin.Context, err error) (form, bool) {
 			rejected.errors[validationError.Field] = validationError.Message
 		}
 	}
-	return rejected, len(rejected.errors) > 0
+	return rejected, rejected.HasErrors()
 }

@@ -12,10 +12,8 @@ import (
 
 const profileField = "profile"
 
-// selector decides which candidates are ticked when the preview is shown.
+// selector decides which candidates are selected when the preview is shown.
 type selector func(catalogimport.Candidate) bool
-
-var selectDefault selector = catalogimport.Candidate.IsSelectedByDefault
 
 type candidateRow struct {
 	catalogimport.Candidate
@@ -52,7 +50,7 @@ func (s *server) confirmImport(c *gin.Context, catalogImport model.CatalogImport
 	return redirectToImport(c, catalogImport, err)
 }
 
-// changeImportSelection ticks or unticks every release and keeps the typed values.
+// changeImportSelection selects or deselects every release and keeps the typed values.
 func (s *server) changeImportSelection(c *gin.Context, catalogImport model.CatalogImport) error {
 	if catalogImport.State != model.ImportPreview {
 		return redirectTo(c, getImportPath(catalogImport.ID))
@@ -107,9 +105,13 @@ func buildCandidateRow(candidate catalogimport.Candidate, values form, isChecked
 }
 
 func listUnreachablePlatforms(preview catalogimport.Preview) []model.PlatformCode {
-	items := lo.Map(preview.Candidates, func(candidate catalogimport.Candidate, _ int) model.ImportItem { return candidate.ImportItem })
-	platforms := lo.FlatMap(slices.Concat(items, preview.UnidentifiedRecordings), func(item model.ImportItem, _ int) []model.PlatformCode {
-		return item.ListPlatforms(model.OutcomeInconclusive)
-	})
-	return slices.SortedFunc(slices.Values(lo.Uniq(platforms)), model.ComparePlatforms)
+	var platforms []model.PlatformCode
+	for _, candidate := range preview.Candidates {
+		platforms = append(platforms, candidate.ListPlatforms(model.OutcomeInconclusive)...)
+	}
+	for _, recording := range preview.UnidentifiedRecordings {
+		platforms = append(platforms, recording.ListPlatforms(model.OutcomeInconclusive)...)
+	}
+	slices.SortFunc(platforms, model.ComparePlatforms)
+	return slices.Compact(platforms)
 }

@@ -40,7 +40,7 @@ func (s *server) handleImport(handler func(*gin.Context, model.CatalogImport) er
 func (s *server) showImport(c *gin.Context, catalogImport model.CatalogImport) error {
 	switch catalogImport.State {
 	case model.ImportPreview:
-		return s.renderPreview(c, catalogImport, form{}, selectDefault)
+		return s.renderPreview(c, catalogImport, form{}, catalogimport.Candidate.IsSelectedByDefault)
 	case model.ImportDone:
 		return s.renderImportResult(c, catalogImport)
 	case model.ImportFailed:

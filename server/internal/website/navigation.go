@@ -2,6 +2,7 @@ package website
 
 import (
 	"net/url"
+	"strings"
 
 	"github.com/gin-gonic/gin"
 
@@ -47,6 +48,10 @@ func getReleasePath(releaseID string) string {
 
 func getImportPath(importID string) string {
 	return "/web/imports/" + importID
+}
+
+func getSearchQuery(c *gin.Context) string {
+	return strings.TrimSpace(c.Query("q"))
 }
 
 func getPageRequest(c *gin.Context) store.PageRequest {

@@ -1,8 +1,8 @@
 package website
 
 import (
+	"cmp"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -39,7 +39,7 @@ type releaseListView struct {
 }
 
 func (s *server) listReleases(c *gin.Context, artist model.Artist) error {
-	query := strings.TrimSpace(c.Query("q"))
+	query := getSearchQuery(c)
 	releases, err := s.Store.SearchReleases(c.Request.Context(), artist.ID, query, getPageRequest(c))
 	if err != nil {
 		return err
@@ -79,15 +79,18 @@ func buildReleaseRow(release model.Release, artist model.Artist, now time.Time) 
 
 func describeCoverage(coverage model.Coverage) (string, tone) {
 	text := fmt.Sprintf("Live on %d of %d", coverage.LiveCount, coverage.MonitoredCount)
-	var tones []tone
+	var textTone tone
 	for _, note := range coverageNotes {
-		platforms := lo.FilterMap(coverage.Listings, func(listing model.DisplayedListing, _ int) (model.PlatformCode, bool) {
-			return listing.Listing.Platform, listing.State == note.state
-		})
+		var platforms []model.PlatformCode
+		for _, listing := range coverage.Listings {
+			if listing.State == note.state {
+				platforms = append(platforms, listing.Listing.Platform)
+			}
+		}
 		if len(platforms) > 0 {
 			text += fmt.Sprintf(" · %s %s", note.prefix, alerttext.FormatPlatforms(platforms))
-			tones = append(tones, note.tone)
+			textTone = cmp.Or(textTone, note.tone)
 		}
 	}
-	return text, lo.FirstOrEmpty(tones)
+	return text, textTone
 }

@@ -22,12 +22,15 @@ const pageDirectory = "templates/pages/"
 //go:embed templates
 var templateFiles embed.FS
 
+var pageTemplates = parseTemplates()
+
 // page is the root value of every template.
 type page struct {
 	// Section is the template's directory, which selects the current tab.
 	Section string
 	// Account is nil on a page without a session.
 	Account       *model.Account
+	Theme         model.ThemePreference
 	HasNavigation bool
 	IsReadOnly    bool
 	Now           time.Time
@@ -52,9 +55,9 @@ func (s *server) renderPage(c *gin.Context, name string, data any) error {
 }
 
 func (s *server) renderForm(c *gin.Context, name string, data any, values form) error {
-	status := http.StatusUnprocessableEntity
-	if len(values.errors) == 0 {
-		status = http.StatusOK
+	status := http.StatusOK
+	if values.HasErrors() {
+		status = http.StatusUnprocessableEntity
 	}
 	return s.renderWithStatus(c, status, name, data, values)
 }
@@ -63,12 +66,13 @@ func (s *server) renderWithStatus(c *gin.Context, status int, name string, data 
 	root := page{Section: path.Dir(name), Now: s.Now(), Notice: s.takeNotice(c), Form: values, Data: data}
 	if session, isSignedIn := findSession(c); isSignedIn {
 		root.Account = &session.Account
+		root.Theme = session.Account.Prefs.Theme
 		root.HasNavigation = session.Account.DeletionRequestedAt == nil
 		root.IsReadOnly = session.Account.IsReadOnly(root.Now)
 	}
 	// A template can fail halfway, and a partial page must not be sent.
 	var body bytes.Buffer
-	if err := s.templates[name].ExecuteTemplate(&body, "layout", root); err != nil {
+	if err := pageTemplates[name].ExecuteTemplate(&body, "layout", root); err != nil {
 		return fmt.Errorf("render page %s: %w", name, err)
 	}
 	c.Data(status, "text/html; charset=utf-8", body.Bytes())

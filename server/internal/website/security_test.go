@@ -6,7 +6,6 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"stillspin.app/server/dev/fakeplatform"
 	"stillspin.app/server/internal/catalog/catalogtest"
@@ -41,7 +40,7 @@ func TestWrite_FromAnotherOriginIsRefused(t *testing.T) {
 func TestWrite_NeedsAnActivePlan(t *testing.T) {
 	f := newFixture(t)
 	paths := append(f.createResourcePaths(t), "/web/artists", f.artistPath+"/profiles", f.artistPath+"/profiles/remove")
-	require.NoError(t, f.accounts.SetPlan(t.Context(), catalogtest.Email, "Artist", model.PlanCanceled))
+	f.cancelPlan(t)
 
 	for _, path := range paths {
 		assert.Equal(t, http.StatusForbidden, f.postValues(t, path, nil).status, path)
@@ -56,20 +55,6 @@ func TestResources_OfAnotherAccountAreNotFound(t *testing.T) {
 	for _, path := range paths {
 		assert.Equal(t, http.StatusNotFound, f.openPage(t, path).status, path)
 		assert.Equal(t, http.StatusNotFound, f.postValues(t, path, url.Values{"action": {"resolved"}, "detectedUntil": {"2027-01-09T00:00:00Z"}}).status, path)
-	}
-}
-
-func TestMalformedAddress_GetsAnErrorPage(t *testing.T) {
-	f := newFixture(t)
-	tests := map[string]string{
-		"/web/unknown":                   "We can’t find that page",
-		"/web/artists/not-an-id":         "We can’t find that page",
-		"/web/alerts?artist=not-an-id":   "We can’t find that page",
-		"/web/alerts?cursor=x":           "We can’t find that page",
-		f.artistPath + "/releases?q=%00": "We couldn’t read that request",
-	}
-	for path, expected := range tests {
-		assert.Equal(t, expected, f.openPage(t, path).getText("h1"), path)
 	}
 }
 

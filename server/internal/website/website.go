@@ -4,7 +4,6 @@
 package website
 
 import (
-	"html/template"
 	"log/slog"
 	"net"
 	"net/http"
@@ -49,14 +48,13 @@ type Dependencies struct {
 
 type server struct {
 	Dependencies
-	config    Config
-	templates map[string]*template.Template
+	config Config
 }
 
 // Register mounts the website on "/", "/web/" and "/open/". The pages have their own
 // router, so that an unknown path gets an HTML page instead of the API's JSON.
 func Register(engine *gin.Engine, config Config, dependencies Dependencies) {
-	s := &server{Dependencies: dependencies, config: config, templates: parseTemplates()}
+	s := &server{Dependencies: dependencies, config: config}
 	router := gin.New()
 	// Only the outer engine knows the trusted proxies.
 	router.ForwardedByClientIP = false
@@ -99,9 +97,9 @@ func (s *server) addAccountRoutes(signedIn *gin.RouterGroup) {
 	readable := signedIn.Group("", s.handle(redirectPendingDeletion))
 	readable.GET("/", s.handle(s.showHome))
 	readable.GET("/setup", s.handle(s.showSetup))
-	readable.GET("/releases", s.handle(s.newPageRedirect(model.WebPageReleases)))
-	readable.GET("/import", s.handle(s.newPageRedirect(model.WebPageImport)))
-	readable.GET("/distributor", s.handle(s.newPageRedirect(model.WebPageDistributor)))
+	readable.GET("/releases", s.newPageRedirect(model.WebPageReleases))
+	readable.GET("/import", s.newPageRedirect(model.WebPageImport))
+	readable.GET("/distributor", s.newPageRedirect(model.WebPageDistributor))
 	readable.POST("/plan/trial", s.handle(s.startTrial))
 	readable.GET("/plan/deletion", s.handle(s.showDeletionForm))
 	readable.POST("/plan/deletion", s.handle(s.requestDeletion))

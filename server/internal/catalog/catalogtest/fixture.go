@@ -32,7 +32,8 @@ const (
 
 var startTime = time.Date(2027, time.January, 8, 12, 0, 0, 0, time.UTC)
 
-// Fixture has one account with an active plan and one artist without releases.
+// Fixture has one account with an active plan and one artist without releases. To keep checks
+// short, the artist monitors two platforms that match by UPC and one that matches by title.
 type Fixture struct {
 	catalog.Dependencies
 	Catalog   *catalog.Service
@@ -46,7 +47,7 @@ type Fixture struct {
 	elapsedNanoseconds atomic.Int64
 }
 
-// NewFixture returns a fixture whose clock stands at noon on 2027-01-08.
+// NewFixture returns a fixture whose clock starts at noon on 2027-01-08.
 func NewFixture(t testing.TB) *Fixture {
 	t.Helper()
 	f := &Fixture{Platforms: fakeplatform.Start(), Recorder: eventstest.NewRecorder(t)}
@@ -63,7 +64,9 @@ func NewFixture(t testing.TB) *Fixture {
 	})
 	f.Catalog = catalog.NewService(f.Dependencies)
 	f.Account = storetest.CreateAccount(t, f.Store, Email)
-	f.Artist = storetest.CreateArtist(t, f.Store, f.Account.ID, ArtistName)
+	f.Artist = model.NewArtist(f.Account.ID, ArtistName)
+	f.Artist.MonitoredPlatforms = []model.PlatformCode{model.PlatformSpotify, model.PlatformDeezer, model.PlatformPandora}
+	require.NoError(t, f.Store.CreateArtist(t.Context(), &f.Artist))
 	return f
 }
 
@@ -90,20 +93,26 @@ func (f *Fixture) CreateRelease(t testing.TB, delivery fakeplatform.Release) mod
 	return release
 }
 
+// RunCheck runs a check an hour after the previous one.
+func (f *Fixture) RunCheck(t testing.TB) {
+	t.Helper()
+	f.AdvanceClock(time.Hour)
+	_, err := f.Checks.RunArtistCheck(t.Context(), f.Artist.ID)
+	require.NoError(t, err)
+}
+
 // RunChecks runs the two checks that confirm an absence.
 func (f *Fixture) RunChecks(t testing.TB) {
 	t.Helper()
 	for range model.ConfirmedMissCount {
-		f.AdvanceClock(time.Hour)
-		_, err := f.Checks.RunArtistCheck(t.Context(), f.Artist.ID)
-		require.NoError(t, err)
+		f.RunCheck(t)
 	}
 }
 
 // RaiseAlert runs checks before and after scenario, and returns the one open group that results.
 func (f *Fixture) RaiseAlert(t testing.TB, scenario fakeplatform.Scenario, code model.PlatformCode, upc model.UPC) model.AlertGroup {
 	t.Helper()
-	f.RunChecks(t)
+	f.RunCheck(t)
 	require.NoError(t, f.Platforms.Apply(scenario, code, upc))
 	f.RunChecks(t)
 	groups := f.ListOpenAlertGroups(t)

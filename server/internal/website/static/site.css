@@ -1,4 +1,4 @@
-/* Tokens. The dark values appear twice: for the account's preference and for the system's. */
+/* Tokens of the light theme, which dark.css overrides */
 :root {
   color-scheme: light;
   --background: #ffffff;
@@ -17,42 +17,6 @@
   --neutral: #5f6b6c;
   --vinyl: #121516;
   --vinyl-groove: #ffffff;
-}
-:root[data-theme='dark'] {
-  color-scheme: dark;
-  --background: #000000;
-  --surface: #15191a;
-  --surface-raised: #222728;
-  --border: #2c3334;
-  --text-primary: #ffffff;
-  --text-secondary: #a3adae;
-  --accent: #5f9ea0;
-  --on-accent: #000000;
-  --link: #84c7c9;
-  --success: #4cc38a;
-  --warning: #e0ae2f;
-  --warning-fill: #e0ae2f;
-  --danger: #f4685e;
-  --neutral: #8a9596;
-}
-@media (prefers-color-scheme: dark) {
-  :root[data-theme='system'] {
-    color-scheme: dark;
-    --background: #000000;
-    --surface: #15191a;
-    --surface-raised: #222728;
-    --border: #2c3334;
-    --text-primary: #ffffff;
-    --text-secondary: #a3adae;
-    --accent: #5f9ea0;
-    --on-accent: #000000;
-    --link: #84c7c9;
-    --success: #4cc38a;
-    --warning: #e0ae2f;
-    --warning-fill: #e0ae2f;
-    --danger: #f4685e;
-    --neutral: #8a9596;
-  }
 }
 
 /* Elements */

@@ -1,6 +1,6 @@
 {{define "layout" -}}
 <!doctype html>
-<html lang="en" data-theme="{{with .Account}}{{.Prefs.Theme}}{{else}}system{{end}}">
+<html lang="en">
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -8,6 +8,7 @@
   <title>{{template "title" .}} · Stillspin</title>
   <link rel="icon" href="{{getAssetPath "favicon.svg"}}" type="image/svg+xml">
   <link rel="stylesheet" href="{{getAssetPath "site.css"}}">
+  {{if ne .Theme "light"}}<link rel="stylesheet" href="{{getAssetPath "dark.css"}}" media="{{if eq .Theme "dark"}}all{{else}}(prefers-color-scheme: dark){{end}}">{{end}}
   <script src="{{getAssetPath "site.js"}}" defer></script>
 </head>
 <body>

@@ -1,46 +1,63 @@
 {{define "title"}}Artists{{end}}
 
 {{define "content"}}
-{{with .Data}}
+{{$isPartial := or .Data.Query .Data.Pagination.FirstPath}}
+{{if or .Data.Rows $isPartial}}
 <div class="stack">
   <div class="spread">
     <h1>Artists</h1>
-    {{if not $.IsReadOnly}}<a class="button" href="#name">{{template "icon" "plus"}}New artist</a>{{end}}
+    {{if not .IsReadOnly}}<a class="button" href="#name">{{template "icon" "plus"}}New artist</a>{{end}}
   </div>
-  <ul class="list">
-    {{range .}}
-    {{$status := .GetStatus $.Account $.Now}}
-    <li>
-      <a class="row" href="{{getArtistPath .ID}}">
-        {{template "cover" getCoverPath .CoverKey}}
-        <span class="row-body">
-          <span class="row-title"><bdi>{{.Name}}</bdi></span>
-          <span class="caption">
-            {{if not .ReleaseCount}}No releases imported yet
-            {{else}}
-            <span class="dot tone-{{$status}}"></span>
-            {{if eq $status "grey"}}Monitoring is off
-            {{else if .OpenAlertCount}}{{formatCount .OpenAlertCount "open alert"}}
-            {{else if or .HasCheckFailed (.IsCheckOverdue $.Account $.Now)}}Checks aren’t getting through
-            {{else}}No open alerts{{end}}
-            · {{formatCount .ReleaseCount "release"}}
-            {{end}}
-          </span>
-        </span>
-        {{template "icon" "chevron-right"}}
-      </a>
-    </li>
-    {{end}}
-  </ul>
+  {{if or $isPartial (gt (len .Data.Rows) 1)}}
+  <form class="input-frame" role="search" action="/web/artists">
+    {{template "icon" "magnify"}}
+    <input class="input" type="search" name="q" value="{{.Data.Query}}" placeholder="Search artists" aria-label="Search artists">
+  </form>
+  {{end}}
+  {{with .Data.Rows}}{{template "rows" .}}{{else}}
+  <div class="stack hero">
+    {{template "icon" "magnify"}}
+    <h2>No artists match</h2>
+    <p class="secondary">Try part of the name.</p>
+    <a class="button" href="/web/artists">Show all artists</a>
+  </div>
+  {{end}}
+  {{template "pagination" .Data.Pagination}}
 </div>
+{{if not .IsReadOnly}}
+<section class="stack">
+  <h2 class="section-label">New artist</h2>
+  {{template "new-artist" .}}
+</section>
+{{end}}
 {{else}}
 <div class="stack stack-tight">
   <h1>Add an artist</h1>
   <p class="secondary">Whose music should we watch? You can add more artists later.</p>
 </div>
+{{template "new-artist" .}}
 {{end}}
-<form class="stack" method="post" action="/web/artists">
-  {{if .Data}}<h2 class="section-label">New artist</h2>{{end}}
+{{end}}
+
+{{define "rows"}}
+<ul class="list">
+  {{range .}}
+  <li>
+    <a class="row" href="/web/artists/{{.ID}}">
+      {{template "cover" .CoverPath}}
+      <span class="row-body">
+        <span class="row-title"><bdi>{{.Name}}</bdi></span>
+        <span class="caption">{{with .Status}}<span class="dot tone-{{.}}"></span>{{end}} {{.Summary}}</span>
+      </span>
+      {{template "icon" "chevron-right"}}
+    </a>
+  </li>
+  {{end}}
+</ul>
+{{end}}
+
+{{define "new-artist"}}
+<form method="post" action="/web/artists">
   <fieldset class="panel stack" {{if .IsReadOnly}}disabled{{end}}>
     {{template "artist-name-field" .Form.GetField "name"}}
     <div class="actions"><button class="button button-filled">Add artist</button></div>

@@ -5,53 +5,17 @@ import (
 	"net/url"
 	"testing"
 
-	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 
-	"stillspin.app/server/internal/catalog/catalogtest"
 	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/store/storetest"
 )
-
-func TestArtist_SavesNameAndDistributor(t *testing.T) {
-	f := newFixture(t)
-
-	result := f.submitForm(t, f.openPage(t, f.artistPath), "Save", url.Values{"name": {"The Lanterns"}, "distributorId": {"cdbaby"}})
-
-	assert.Equal(t, []string{"The Lanterns", "CD Baby"}, result.listTexts("h1, option[selected]"))
-}
-
-func TestArtist_ListsAddedProfile(t *testing.T) {
-	f := newFixture(t)
-
-	result := f.submitForm(t, f.openPage(t, f.artistPath), "Add profile", url.Values{"link": {f.GetSpotifyLink(catalogtest.ArtistName)}})
-
-	assert.Equal(t, "Harbor Lanterns", result.getText(`#profiles li:contains("Spotify") a[target]`))
-}
-
-func TestArtist_ProfileIsRemovedAfterConfirmation(t *testing.T) {
-	f := newFixture(t)
-	artistPage := f.postValues(t, f.artistPath+"/profiles", url.Values{"link": {f.GetSpotifyLink(catalogtest.ArtistName)}})
-	confirmation := f.openPage(t, artistPage.getAttribute(`a[aria-label="Remove Spotify profile Harbor Lanterns"]`, "href"))
-
-	f.submitForm(t, confirmation, "Remove profile", nil)
-
-	assert.Empty(t, f.ListSpotifyProfileNames(t))
-}
-
-func TestArtist_IsRemovedAfterConfirmation(t *testing.T) {
-	f := newFixture(t)
-
-	f.submitForm(t, f.openPage(t, f.artistPath+"/remove"), "Remove artist", nil)
-
-	assert.Empty(t, lo.Must(f.Store.ListArtists(t.Context(), f.Account.ID)))
-}
 
 func TestReleases_NameWhereTheyAreMissing(t *testing.T) {
 	f := newFixture(t)
 	f.raiseTakedown(t)
 
-	assert.Contains(t, f.openPage(t, "/web/releases").getText("main li"), "Live on 7 of 8 · missing on Deezer")
+	assert.Contains(t, f.openPage(t, "/web/releases").getText("main li"), "Live on 2 of 3 · missing on Deezer")
 }
 
 func TestReleases_SearchTitlesAndCodes(t *testing.T) {
@@ -121,21 +85,4 @@ func TestRelease_IsRemovedAfterConfirmation(t *testing.T) {
 	f.submitForm(t, f.openPage(t, "/web/releases/"+release.ID+"/remove"), "Remove release", nil)
 
 	assert.Empty(t, f.ListReleases(t))
-}
-
-func TestLists_StatementCountDoesNotGrowWithRows(t *testing.T) {
-	f := newFixture(t)
-	storetest.CreateRelease(t, f.Store, f.Artist.ID, "First", 1)
-	openLists := func() {
-		for _, path := range []string{"/web/setup", "/web/artists", f.artistPath + "/releases"} {
-			f.openPage(t, path)
-		}
-	}
-	expectedCount := f.Counter.CountStatements(openLists)
-	for range 5 {
-		storetest.CreateRelease(t, f.Store, f.Artist.ID, "More", 1)
-		storetest.CreateArtist(t, f.Store, f.Account.ID, "Other")
-	}
-
-	assert.Equal(t, expectedCount, f.Counter.CountStatements(openLists))
 }
