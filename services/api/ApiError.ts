@@ -27,6 +27,13 @@ export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return getErrorBody(error)?.code === code;
 }
 
+/** A rejection handler for the deletion of a resource that may not exist. */
+export function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, 'not_found')) {
+    throw error;
+  }
+}
+
 /** Whether the API gave no answer, so that the request may or may not have taken effect. */
 export function isUnconfirmed(error: unknown): boolean {
   return error instanceof ApiError && error.body === undefined;
@@ -37,5 +44,6 @@ export function isRetryable(error: unknown): boolean {
     return false;
   }
   const { status = 0 } = error;
-  return isUnconfirmed(error) || status === 429 || status >= 500;
+  const isClientError = status >= 400 && status < 500;
+  return !isClientError || status === 408 || status === 429;
 }

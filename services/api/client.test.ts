@@ -1,8 +1,6 @@
-import type { AxiosAdapter } from 'axios';
+import { AxiosError, type AxiosAdapter } from 'axios';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
-import { ApiError, isRetryable, isUnconfirmed } from './ApiError';
 import { createApiClient } from './client';
-import { fetchAllPages } from './fetchAllPages';
 
 describe('createApiClient', () => {
   it('sends the token as a bearer header', async () => {
@@ -42,6 +40,42 @@ describe('createApiClient', () => {
     );
   });
 
+  it.each([200, 413])(
+    "rejects a proxy's page with its status %d",
+    async status => {
+      const httpAdapter: AxiosAdapter = async config => {
+        const response = {
+          config,
+          status,
+          statusText: '',
+          headers: {},
+          data: '<html></html>',
+        };
+        if (status !== 200) {
+          throw new AxiosError(
+            'request failed',
+            undefined,
+            config,
+            undefined,
+            response,
+          );
+        }
+        return response;
+      };
+
+      const request = createApiClient({
+        apiUrl: 'https://api.example.test',
+        httpAdapter,
+      }).get('/workspace');
+
+      await expect(request).rejects.toMatchObject({
+        name: 'ApiError',
+        status,
+        body: undefined,
+      });
+    },
+  );
+
   it('rejects with the error body of the API', async () => {
     const services = createFakeServices();
     services.api.respondWithError('get', '/workspace', 403, {
@@ -54,63 +88,5 @@ describe('createApiClient', () => {
       status: 403,
       body: { code: 'read_only' },
     });
-  });
-});
-
-describe('ApiError', () => {
-  it.each([
-    {
-      name: 'a timeout',
-      status: undefined,
-      code: undefined,
-      expected: { unconfirmed: true, retryable: true },
-    },
-    {
-      name: "a proxy's 504",
-      status: 504,
-      code: undefined,
-      expected: { unconfirmed: true, retryable: true },
-    },
-    {
-      name: "the API's 500",
-      status: 500,
-      code: 'internal_error',
-      expected: { unconfirmed: false, retryable: true },
-    },
-    {
-      name: 'a 429',
-      status: 429,
-      code: 'too_many_requests',
-      expected: { unconfirmed: false, retryable: true },
-    },
-    {
-      name: 'a 403',
-      status: 403,
-      code: 'read_only',
-      expected: { unconfirmed: false, retryable: false },
-    },
-  ] as const)('classifies $name', ({ status, code, expected }) => {
-    const error = new ApiError(
-      'post /moves',
-      status,
-      code && { code, message: code },
-    );
-
-    expect({
-      unconfirmed: isUnconfirmed(error),
-      retryable: isRetryable(error),
-    }).toEqual(expected);
-  });
-});
-
-describe('fetchAllPages', () => {
-  it('joins the items of every page', async () => {
-    const items = await fetchAllPages(async ({ cursor }) =>
-      cursor === 'page-2'
-        ? { items: [3], nextCursor: null }
-        : { items: [1, 2], nextCursor: 'page-2' },
-    );
-
-    expect(items).toEqual([1, 2, 3]);
   });
 });

@@ -27,6 +27,9 @@ export function createApiClient(
     baseURL: apiUrl,
     adapter: httpAdapter,
     timeout: REQUEST_TIMEOUT_MS,
+    // By default, axios resolves a body that is not JSON, such as a proxy's page, as a string.
+    responseType: 'json',
+    transitional: { silentJSONParsing: false },
     headers: token ? { Authorization: `Bearer ${token}` } : {},
   });
 

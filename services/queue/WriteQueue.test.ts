@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 import type { QueuedWrite } from '../../model/queuedWrite';
 import type { Report } from '../../model/report';
 import { ApiError, type ErrorCode } from '../api/ApiError';
-import { WriteQueue, type WriteQueueState } from './WriteQueue';
+import { EMPTY_QUEUE_STATE, WriteQueue } from './WriteQueue';
 
 const THEME_WRITE: QueuedWrite = {
   type: 'updatePrefs',
@@ -16,10 +16,7 @@ let stopQueue: () => void;
 afterEach(() => stopQueue());
 
 function startQueue(send = jest.fn().mockResolvedValue(undefined)) {
-  const store = createStore<WriteQueueState>(() => ({
-    pendingWrites: [],
-    rejectedWrites: [],
-  }));
+  const store = createStore(() => EMPTY_QUEUE_STATE);
   const queue = new WriteQueue(store, {
     send,
     onEnqueued: jest.fn(),
@@ -103,16 +100,22 @@ describe('WriteQueue', () => {
     ]);
   });
 
-  it('sends later writes after a rejection', async () => {
-    const { queue, send } = startQueueWithFirstFailure(403, 'read_only');
+  it.each([
+    { sender: 'the API', status: 403, code: 'read_only' },
+    { sender: 'a proxy', status: 413, code: undefined },
+  ] as const)(
+    'sends later writes after a rejection by $sender',
+    async ({ status, code }) => {
+      const { queue, send } = startQueueWithFirstFailure(status, code);
 
-    await enqueueAndWait(queue, buildDraftWrite('First'), THEME_WRITE);
+      await enqueueAndWait(queue, buildDraftWrite('First'), THEME_WRITE);
 
-    expect(send.mock.calls.flat()).toEqual([
-      buildDraftWrite('First'),
-      THEME_WRITE,
-    ]);
-  });
+      expect(send.mock.calls.flat()).toEqual([
+        buildDraftWrite('First'),
+        THEME_WRITE,
+      ]);
+    },
+  );
 
   it('keeps the text of a rejected draft', async () => {
     const { queue } = startQueueWithFirstFailure(403, 'read_only');

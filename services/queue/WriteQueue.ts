@@ -25,6 +25,11 @@ export interface WriteQueueState {
   rejectedWrites: RejectedWrite[];
 }
 
+export const EMPTY_QUEUE_STATE: WriteQueueState = {
+  pendingWrites: [],
+  rejectedWrites: [],
+};
+
 interface WriteHandlers {
   send(write: QueuedWrite): Promise<unknown>;
   onEnqueued(write: QueuedWrite): void;

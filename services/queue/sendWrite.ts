@@ -1,6 +1,6 @@
 import type { QueuedWrite } from '../../model/queuedWrite';
 import type { Report } from '../../model/report';
-import { hasErrorCode } from '../api/ApiError';
+import { hasErrorCode, ignoreNotFound } from '../api/ApiError';
 import type { ApiClient } from '../api/client';
 
 /** Sends one queued write. Sending the same write twice has the effect of sending it once. */
@@ -21,7 +21,10 @@ export async function sendWrite(
     case 'saveReport':
       return saveReport(api, write.report);
     case 'deleteReport':
-      return deleteReport(api, write.reportId);
+      // The server never had a draft whose creation it rejected.
+      return api
+        .delete('/reports/{id}', { path: { id: write.reportId } })
+        .catch(ignoreNotFound);
   }
 }
 
@@ -33,16 +36,5 @@ async function saveReport(api: ApiClient, report: Report): Promise<void> {
       throw error;
     }
     await api.post('/reports', { body: report });
-  }
-}
-
-async function deleteReport(api: ApiClient, reportId: string): Promise<void> {
-  try {
-    await api.delete('/reports/{id}', { path: { id: reportId } });
-  } catch (error) {
-    // The server never had a draft whose creation it rejected.
-    if (!hasErrorCode(error, 'not_found')) {
-      throw error;
-    }
   }
 }
