@@ -42,9 +42,11 @@ export function invalidateMatchingQueries(
   queryClient: QueryClient,
   predicate: (query: Query) => boolean,
 ): Promise<void> {
-  // `invalidateQueries` does not restart a first fetch, whose response can predate the change.
+  // A response in flight can predate the change. `invalidateQueries` restarts neither
+  // a first fetch nor the fetch of a query that is no longer on screen.
   queryClient.cancelQueries({
-    predicate: query => query.state.data === undefined && predicate(query),
+    predicate: query =>
+      (query.state.data === undefined || !query.isActive()) && predicate(query),
   });
   return queryClient.invalidateQueries({ predicate });
 }
