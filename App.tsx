@@ -7,6 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 import { AppThemeProvider } from './components/root/AppThemeProvider';
 import { CrashScreen } from './components/root/CrashScreen';
+import { UnreadableWritesGate } from './components/storage/UnreadableWritesGate';
 import { RuntimeContext } from './contexts/RuntimeContext';
 import { RootNavigator } from './navigation/RootNavigator';
 import { startRuntime, type Runtime } from './services/runtime';
@@ -38,7 +39,9 @@ export function App({ services }: { services: Services }): ReactElement | null {
               FallbackComponent={CrashScreen}
               onError={error => services.crashReporter.reportError(error)}
             >
-              <RootNavigator />
+              <UnreadableWritesGate>
+                <RootNavigator />
+              </UnreadableWritesGate>
             </ErrorBoundary>
           </AppThemeProvider>
         </SafeAreaProvider>

@@ -7,7 +7,7 @@ import { QueryPersister } from './QueryPersister';
 function startPersister() {
   const storage = new FakeKeyValueStorage();
   const queryClient = createQueryClient();
-  new QueryPersister(queryClient, storage, 'query/').start(jest.fn());
+  new QueryPersister(queryClient, storage, 'query/', jest.fn()).start();
   return { storage, queryClient };
 }
 
@@ -28,7 +28,12 @@ async function persistReleases(
 
 async function restoreReleases(storage: FakeKeyValueStorage, artistId: string) {
   const queryClient = createQueryClient();
-  await new QueryPersister(queryClient, storage, 'query/').restoreQueries();
+  await new QueryPersister(
+    queryClient,
+    storage,
+    'query/',
+    jest.fn(),
+  ).restoreQueries();
   return queryClient.getQueryState(queryKeys.releases(artistId));
 }
 
@@ -79,6 +84,15 @@ describe('QueryPersister', () => {
       expect(state?.data).toEqual(expectedData);
     },
   );
+
+  it('restores the other queries when one row is corrupt', async () => {
+    const storage = await persistReleases({ first: ['Undertow'] });
+    await storage.setItem('query/check', '{"version":1,"que');
+
+    const state = await restoreReleases(storage, 'first');
+
+    expect(state?.data).toEqual(['Undertow']);
+  });
 
   it('restores a catalog of 3 MB', async () => {
     const storage = await persistReleases({ first: 'x'.repeat(3_000_000) });

@@ -27,6 +27,7 @@ export class QueryPersister {
     private readonly queryClient: QueryClient,
     private readonly storage: KeyValueStorage,
     private readonly keyPrefix: string,
+    private readonly onError: (error: unknown) => void,
   ) {}
 
   async restoreQueries(): Promise<void> {
@@ -35,9 +36,10 @@ export class QueryPersister {
       allKeys.filter(key => key.startsWith(this.keyPrefix)),
     );
     const entries = Object.entries(rows)
-      .flatMap(([key, text]) =>
-        text ? { key, text, query: JSON.parse(text) as StoredQuery } : [],
-      )
+      .flatMap(([key, text]) => {
+        const query = text && this.parseQuery(text);
+        return query ? { key, text, query } : [];
+      })
       .sort((a, b) => a.query.updatedAt - b.query.updatedAt);
 
     for (const { key, text, query } of entries) {
@@ -52,12 +54,21 @@ export class QueryPersister {
     await this.queryClient.invalidateQueries();
   }
 
-  start(onError: (error: unknown) => void): Unsubscribe {
+  start(): Unsubscribe {
     return this.queryClient.getQueryCache().subscribe(event => {
       if (event.type === 'updated' && event.action.type === 'success') {
-        this.persistQuery(event.query).catch(onError);
+        this.persistQuery(event.query).catch(this.onError);
       }
     });
+  }
+
+  private parseQuery(text: string): StoredQuery | undefined {
+    try {
+      return JSON.parse(text);
+    } catch (error) {
+      this.onError(error);
+      return undefined;
+    }
   }
 
   private async persistQuery({

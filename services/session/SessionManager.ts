@@ -1,9 +1,10 @@
 import { createStore } from 'zustand';
 import { hasErrorCode, isUnconfirmed } from '../api/ApiError';
 import { createApiClient, type ApiClient } from '../api/client';
-import type { ConnectivityMonitor } from './ConnectivityMonitor';
+import { EMPTY_QUEUE_STATE } from '../queue/WriteQueue';
 import type { Credentials, Services } from '../types';
 import { eraseAccountData } from './accountStorage';
+import type { ConnectivityMonitor } from './ConnectivityMonitor';
 import { openSession, type Session } from './openSession';
 
 export type SignOutReason = 'user' | 'expired' | 'deleted';
@@ -35,23 +36,37 @@ export class SessionManager {
   }
 
   async signIn(credentials: Credentials): Promise<void> {
-    await eraseAccountData(
-      this.services.keyValueStorage,
-      credentials.accountId,
+    const { keyValueStorage, tokenStorage, crashReporter } = this.services;
+    // A session reads only its own account's keys, so a failed erase exposes nothing.
+    await eraseAccountData(keyValueStorage, credentials.accountId).catch(
+      crashReporter.reportError,
     );
-    await this.services.tokenStorage.save(credentials);
+    await tokenStorage.save(credentials);
     await this.startSession(credentials);
   }
 
   /** An expired session keeps its cache and queued writes for the account's next sign-in. */
   async signOut(reason: SignOutReason): Promise<void> {
+    const { keyValueStorage, tokenStorage, push, crashReporter } =
+      this.services;
     this.closeSession();
     this.store.setState({ session: undefined, signOutReason: reason });
-    await this.services.tokenStorage.clear();
+    // A failed step must skip neither the later steps nor the caller's revocation of the token.
+    await tokenStorage.clear().catch(crashReporter.reportError);
     if (reason !== 'expired') {
-      await eraseAccountData(this.services.keyValueStorage);
+      await eraseAccountData(keyValueStorage).catch(crashReporter.reportError);
     }
-    await this.services.push.removeDisplayedMessages();
+    await push.removeDisplayedMessages().catch(crashReporter.reportError);
+  }
+
+  discardUnreadableWrites(): void {
+    const { session } = this.store.getState();
+    if (session?.hasUnreadableWrites) {
+      session.writeQueue.store.setState(EMPTY_QUEUE_STATE);
+      this.store.setState({
+        session: { ...session, hasUnreadableWrites: false },
+      });
+    }
   }
 
   closeSession(): void {
@@ -76,9 +91,7 @@ export class SessionManager {
         const isCurrentSession =
           token !== undefined && token === this.store.getState().session?.token;
         if (isCurrentSession && hasErrorCode(error, 'unauthorized')) {
-          this.signOut('expired').catch(
-            this.services.crashReporter.reportError,
-          );
+          this.signOut('expired');
         } else if (isUnconfirmed(error)) {
           this.connectivity.probeServer();
         }

@@ -1,7 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 import { getWrittenReportId } from '../../model/queuedWrite';
-import { createPersistedStore } from '../../stores/createPersistedStore';
 import { loadUiStore, type UiState } from '../../stores/uiStore';
 import type { ApiClient } from '../api/client';
 import { createQueryClient } from '../cache/queryClient';
@@ -10,18 +9,24 @@ import {
   applyWriteToCache,
   invalidateWrittenQueries,
 } from '../queue/cacheUpdates';
+import {
+  loadStoredQueue,
+  type QueueStorageState,
+} from '../queue/loadStoredQueue';
 import { sendWrite } from '../queue/sendWrite';
-import { WriteQueue, type WriteQueueState } from '../queue/WriteQueue';
+import { WriteQueue } from '../queue/WriteQueue';
 import type { Credentials, Services } from '../types';
 import { getAccountKeyPrefix } from './accountStorage';
 import { LiveUpdates } from './LiveUpdates';
 
 /** Everything that belongs to one signed-in account. Nothing is shared between sessions. */
-export interface Session {
-  token: string;
+export interface Session extends Credentials {
   api: ApiClient;
   queryClient: QueryClient;
   writeQueue: WriteQueue;
+  /** The stored queue could not be read. The next enqueued write would overwrite it. */
+  hasUnreadableWrites: boolean;
+  queueStorageStatus: StoreApi<QueueStorageState>;
   liveUpdates: LiveUpdates;
   uiStore: StoreApi<UiState>;
   close(): void;
@@ -40,23 +45,17 @@ export async function openSession(
     queryClient,
     keyValueStorage,
     `${keyPrefix}query/`,
+    crashReporter.reportError,
   );
 
-  const [uiStore, queueStore] = await Promise.all([
+  const [uiStore, storedQueue] = await Promise.all([
     loadUiStore(keyValueStorage, `${keyPrefix}ui`),
-    createPersistedStore<WriteQueueState>(
-      keyValueStorage,
-      `${keyPrefix}writes`,
-      {
-        pendingWrites: [],
-        rejectedWrites: [],
-      },
-    ),
+    loadStoredQueue(services, `${keyPrefix}writes`),
     // An unreadable cache is fetched again.
     persister.restoreQueries().catch(crashReporter.reportError),
   ]);
 
-  const writeQueue = new WriteQueue(queueStore, {
+  const writeQueue = new WriteQueue(storedQueue.store, {
     send: write => sendWrite(api, write),
     onEnqueued: write => applyWriteToCache(queryClient, write),
     onSettled: write => invalidateWrittenQueries(queryClient, write),
@@ -69,16 +68,19 @@ export async function openSession(
 
   const liveUpdates = new LiveUpdates(services, token, queryClient);
   const stopCallbacks = [
-    persister.start(crashReporter.reportError),
+    persister.start(),
     writeQueue.start(),
     liveUpdates.start(),
   ];
 
   return {
+    accountId,
     token,
     api,
     queryClient,
     writeQueue,
+    hasUnreadableWrites: storedQueue.isUnreadable,
+    queueStorageStatus: storedQueue.storageStatus,
     liveUpdates,
     uiStore,
     close: () => stopCallbacks.forEach(stop => stop()),
