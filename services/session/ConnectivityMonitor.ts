@@ -30,7 +30,7 @@ export class ConnectivityMonitor {
     };
   }
 
-  /** Tests the server after an unanswered request, and repeats the test until it answers. */
+  /** Requests `/healthz` after an unanswered request, and repeats that until the server responds. */
   async probeServer(): Promise<void> {
     if (!this.isStarted || !this.hasNetwork || this.isProbing) {
       return;
@@ -49,6 +49,9 @@ export class ConnectivityMonitor {
   }
 
   private publishStatus(): void {
-    onlineManager.setOnline(this.hasNetwork && this.isServerReachable);
+    // `onlineManager` is global, and Android starts a new monitor with each activity.
+    if (this.isStarted) {
+      onlineManager.setOnline(this.hasNetwork && this.isServerReachable);
+    }
   }
 }
