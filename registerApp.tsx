@@ -12,11 +12,7 @@ import type { Services } from './services/types';
 export function registerApp(services: Services): void {
   function Root(): ReactElement {
     // In an effect, so that a headless launch does not reschedule the task that it runs.
-    useEffect(() => {
-      scheduleBackgroundFetch(services).catch(
-        services.crashReporter.reportError,
-      );
-    }, []);
+    useEffect(() => scheduleBackgroundFetch(services), []);
 
     return <App services={services} />;
   }

@@ -13,7 +13,8 @@ import { SettingsScreen } from '../components/settings/SettingsScreen';
 import { ToolsScreen } from '../components/tools/ToolsScreen';
 import { useCurrentArtist } from '../contexts/WorkspaceContext';
 import { useOfflineData } from '../hooks/useOfflineData';
-import { usePushDelivery, usePushNavigation } from '../hooks/usePushMessages';
+import { usePushDelivery } from '../hooks/usePushDelivery';
+import { usePushNavigation } from '../hooks/usePushNavigation';
 import type { TabParamList } from './routes';
 
 const TAB_BAR_HEIGHT = 56;

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import {
   createFakeServices,
@@ -38,12 +39,17 @@ async function runHeadlessTask(
   await runTask?.({ taskId: 'task-1', timeout });
 }
 
+async function scheduleFetch(services = createFakeServices()) {
+  scheduleBackgroundFetch(services);
+  await jest.advanceTimersByTimeAsync(0);
+}
+
 beforeEach(() => jest.clearAllMocks());
 
 describe('scheduleBackgroundFetch', () => {
   it('displays the stored messages on a fetch event', async () => {
     const services = createServicesWithMessage();
-    await scheduleBackgroundFetch(services);
+    await scheduleFetch(services);
     const emitFetchEvent = jest.mocked(BackgroundFetch.configure).mock
       .lastCall?.[1];
 
@@ -57,9 +63,23 @@ describe('scheduleBackgroundFetch', () => {
       .mocked(BackgroundFetch.status)
       .mockResolvedValueOnce(BackgroundFetch.STATUS_DENIED);
 
-    await scheduleBackgroundFetch(createFakeServices());
+    await scheduleFetch();
 
     expect(BackgroundFetch.configure).not.toHaveBeenCalled();
+  });
+
+  it('schedules in the foreground after Background App Refresh is turned on', async () => {
+    jest
+      .mocked(BackgroundFetch.status)
+      .mockResolvedValueOnce(BackgroundFetch.STATUS_DENIED);
+    await scheduleFetch();
+    const emitAppState = jest.mocked(AppState.addEventListener).mock
+      .lastCall?.[1];
+
+    emitAppState?.('active');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(BackgroundFetch.configure).toHaveBeenCalledTimes(1);
   });
 });
 
@@ -101,13 +121,21 @@ describe('the headless fetch task', () => {
     expect(BackgroundFetch.finish).toHaveBeenCalledWith('task-1');
   });
 
-  it('finishes without a crash report after a failed request', async () => {
+  it('finishes after a failed request', async () => {
     const services = createFakeServices();
     services.api.respondWithTimeout('get', '/push-messages');
 
     await runHeadlessTask(services);
 
     expect(BackgroundFetch.finish).toHaveBeenCalledWith('task-1');
+  });
+
+  it('sends no crash report for a failed request', async () => {
+    const services = createFakeServices();
+    services.api.respondWithTimeout('get', '/push-messages');
+
+    await runHeadlessTask(services);
+
     expect(services.crashReporter.reportError).not.toHaveBeenCalled();
   });
 

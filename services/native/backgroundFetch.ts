@@ -1,8 +1,9 @@
+import { AppState } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import { ApiError } from '../api/ApiError';
 import { createApiClient } from '../api/client';
 import { deliverPushMessages } from '../push/deliverPushMessages';
-import type { Services } from '../types';
+import type { Services, Unsubscribe } from '../types';
 
 /** The shortest interval that either operating system accepts. */
 const FETCH_INTERVAL_MINUTES = 15;
@@ -18,10 +19,22 @@ export function registerHeadlessFetch(services: Services): void {
   });
 }
 
-export async function scheduleBackgroundFetch(
-  services: Services,
-): Promise<void> {
-  // `configure` rejects when the user has turned off Background App Refresh.
+/** Also schedules on each return to the foreground, because Background App Refresh can be off at launch. */
+export function scheduleBackgroundFetch(services: Services): Unsubscribe {
+  const scheduleFetch = (): void => {
+    configureFetch(services).catch(services.crashReporter.reportError);
+  };
+  scheduleFetch();
+  const subscription = AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      scheduleFetch();
+    }
+  });
+  return () => subscription.remove();
+}
+
+async function configureFetch(services: Services): Promise<void> {
+  // `configure` rejects while Background App Refresh is off.
   if ((await BackgroundFetch.status()) !== BackgroundFetch.STATUS_AVAILABLE) {
     return;
   }
@@ -39,13 +52,13 @@ export async function scheduleBackgroundFetch(
 }
 
 async function runFetchTask(services: Services, taskId: string): Promise<void> {
-  const { tokenStorage, push, crashReporter } = services;
+  const { tokenStorage, crashReporter } = services;
   try {
     const credentials = await tokenStorage.load();
-    // Without permission, delivery would acknowledge messages that nobody saw.
-    if (credentials && (await push.permission()) === 'granted') {
-      const api = createApiClient(services, { token: credentials.token });
-      await deliverPushMessages(api, push);
+    if (credentials) {
+      const { token } = credentials;
+      const api = createApiClient(services, { token });
+      await deliverPushMessages(services, { api, token });
     }
   } catch (error) {
     // After a failed request, the server keeps the messages for the next fetch.
