@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../contexts/RuntimeContext';
+import { useSession } from '../contexts/SessionContext';
 import type { WebViewProps } from '../services/types';
 import { useAndroidBack } from './useAndroidBack';
 
@@ -23,6 +24,7 @@ interface Browser {
 /** The state of the in-app browser. `resolveUrl` runs for every load and every external open. */
 export function useBrowser(resolveUrl: UrlResolver): Browser {
   const { linkOpener } = useServices();
+  const { accountId } = useSession();
   const webViewRef = useRef<{ goBack(): void }>(null);
   const [page, setPage] = useState({ url: '', canGoBack: false });
   const [progress, setProgress] = useState(0);
@@ -70,6 +72,7 @@ export function useBrowser(resolveUrl: UrlResolver): Browser {
       ? {
           ref: webViewRef,
           url: startUrl,
+          profileName: accountId,
           onNavigate: setPage,
           onProgress: setProgress,
           onError: showLoadError,

@@ -97,6 +97,8 @@ export interface PasskeyService {
 export interface WebViewProps {
   ref: Ref<{ goBack(): void }>;
   url: string;
+  /** Pages share web storage only within one profile. */
+  profileName: string;
   onNavigate(page: { url: string; canGoBack: boolean }): void;
   /** `progress` is between 0 and 1. */
   onProgress(progress: number): void;

@@ -10,7 +10,12 @@ function renderWebView() {
     onError: jest.fn(),
   };
   render(
-    <NativeWebView ref={null} url="https://example.test/form" {...handlers} />,
+    <NativeWebView
+      ref={null}
+      url="https://example.test/form"
+      profileName="account-1"
+      {...handlers}
+    />,
   );
   return handlers;
 }
@@ -22,6 +27,18 @@ describe('NativeWebView', () => {
     expect(screen.root).toHaveProp('source', {
       uri: 'https://example.test/form',
     });
+  });
+
+  it('starts without the cookies of earlier pages', () => {
+    renderWebView();
+
+    expect(screen.root).toHaveProp('incognito', true);
+  });
+
+  it('keeps web storage in the given profile', () => {
+    renderWebView();
+
+    expect(screen.root).toHaveProp('profile', 'account-1');
   });
 
   it.each([

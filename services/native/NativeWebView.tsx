@@ -9,6 +9,7 @@ const PAGE_ORIGINS = ['https://*', 'http://*', 'about:*', 'blob:*', 'data:*'];
 export function NativeWebView({
   ref,
   url,
+  profileName,
   onNavigate,
   onProgress,
   onError,
@@ -22,6 +23,10 @@ export function NativeWebView({
     <WebView
       ref={webViewRef}
       source={{ uri: url }}
+      // The library cannot clear cookies on sign-out, so each view starts without them.
+      incognito
+      // On Android, `incognito` clears cookies but not web storage, which `profile` isolates.
+      profile={profileName}
       originWhitelist={PAGE_ORIGINS}
       mediaCapturePermissionGrantType="deny"
       allowsBackForwardNavigationGestures
