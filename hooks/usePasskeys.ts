@@ -24,6 +24,7 @@ export function usePasskeys(): UseQueryResult<Passkey[]> {
 export function useAddPasskey(): Write<Passkey | null> {
   const { passkeys } = useServices();
   const { api } = useSession();
+  const knownIds = usePasskeys().data?.map(({ id }) => id);
   return useWrite({
     topic: 'workspace',
     send: async () => {
@@ -35,6 +36,10 @@ export function useAddPasskey(): Write<Passkey | null> {
           body: { challengeId, credential, name: PASSKEY_NAME },
         })
       );
+    },
+    findResult: async () => {
+      const { items } = await api.get('/passkeys');
+      return knownIds && items.find(({ id }) => !knownIds.includes(id));
     },
   });
 }
