@@ -1,13 +1,7 @@
-import { FakeKeyValueStorage } from '../../test/fakes/FakeStorage';
+import { FakeRowStorage } from '../../test/fakes/FakeStorage';
 import { ChunkedStorage } from './ChunkedStorage';
 
 const LARGE_VALUE = '夜'.repeat(1_200_000);
-
-class FakeRowStorage extends FakeKeyValueStorage {
-  async setMany(entries: Record<string, string>) {
-    Object.entries(entries).forEach(([key, row]) => this.values.set(key, row));
-  }
-}
 
 function createStorage() {
   const rows = new FakeRowStorage();

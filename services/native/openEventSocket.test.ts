@@ -41,12 +41,19 @@ describe('openEventSocket', () => {
     expect(listeners.onClose).toHaveBeenCalledTimes(1);
   });
 
-  it('does not report a close by the caller', () => {
-    const { socket, listeners, closeSocket } = openFakeSocket();
+  it('closes the socket', () => {
+    const { socket, closeSocket } = openFakeSocket();
 
     closeSocket();
 
     expect(socket.close).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not report a close by the caller', () => {
+    const { listeners, closeSocket } = openFakeSocket();
+
+    closeSocket();
+
     expect(listeners.onClose).not.toHaveBeenCalled();
   });
 });

@@ -5,7 +5,11 @@ import type {
 } from '../../services/types';
 
 export class FakeKeyValueStorage implements KeyValueStorage {
-  readonly values = new Map<string, string>();
+  readonly values: Map<string, string>;
+
+  constructor(initialValues: Record<string, string> = {}) {
+    this.values = new Map(Object.entries(initialValues));
+  }
 
   async getItem(key: string) {
     return this.values.get(key) ?? null;
@@ -31,6 +35,13 @@ export class FakeKeyValueStorage implements KeyValueStorage {
 
   async getAllKeys() {
     return [...this.values.keys()];
+  }
+}
+
+/** The AsyncStorage under a `ChunkedStorage`. */
+export class FakeRowStorage extends FakeKeyValueStorage {
+  async setMany(entries: Record<string, string>) {
+    Object.entries(entries).forEach(([key, row]) => this.values.set(key, row));
   }
 }
 
