@@ -1,5 +1,6 @@
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { createSentryMetroSerializer } = require('@sentry/react-native/metro');
 
 const IGNORED_DIRECTORIES = [
   'server',
@@ -21,4 +22,7 @@ function createDirectoryPattern(directory) {
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   resolver: { blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern) },
+  // Adds the debug ID by which Sentry matches a release bundle to its source map.
+  // `withSentryConfig` does that too, but it also replaces modules with empty ones.
+  serializer: { customSerializer: createSentryMetroSerializer() },
 });
