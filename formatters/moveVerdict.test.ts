@@ -28,7 +28,7 @@ it.each<[MoveOptions, string, string]>([
       readyAt: '2027-01-13T10:00:00Z',
     },
     'Keep the old version up for now.',
-    'The new version matches everywhere. Leave both versions up until 13 Jan, so that play counts have five days to link.',
+    'The new version matches everywhere. Leave both versions up until 13\u00a0Jan, so that play counts have five days to link.',
   ],
   [
     { state: 'matched', verdict: 'ready' },
@@ -52,9 +52,9 @@ it.each<[MoveOptions, string, string]>([
   ],
   [
     { state: 'canceled', verdict: 'ready', endedAt: '2027-01-06T10:00:00Z' },
-    'You canceled this move on 6 Jan.',
+    'You canceled this move on 6\u00a0Jan.',
     'The release was left unchanged.',
   ],
-])('words the verdict of %j', (options, title, detail) => {
+])('formats the verdict of %j', (options, title, detail) => {
   expect(formatMoveVerdict(buildMove(options))).toEqual({ title, detail });
 });

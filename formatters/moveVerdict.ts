@@ -53,8 +53,13 @@ export function formatMoveVerdict(move: Move): VerdictText {
   }
 }
 
+/** Why an incomplete move should not be finished yet, and what finishing does. */
+export function formatFinishWarning(move: Move): string {
+  return `${formatVerdictReason(move)} If you finish now, we'll stop comparing the two versions and monitor the new one as it is.`;
+}
+
 /** "TIDAL doesn't match; 2 more are waiting." */
-export function formatUnmatchedPlatforms(move: Move): string {
+function formatUnmatchedPlatforms(move: Move): string {
   const problemClauses = [
     ...formatStateClause(move, 'mismatch', "doesn't match", "don't match"),
     ...formatStateClause(

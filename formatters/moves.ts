@@ -58,6 +58,8 @@ interface PlatformDescription {
   /** The row's second line. */
   summary?: string;
   explanation: string;
+  /** Applies only while the move is active. */
+  nextStep?: string;
 }
 
 export function describeMovePlatform(row: MovePlatform): PlatformDescription {
@@ -72,7 +74,8 @@ export function describeMovePlatform(row: MovePlatform): PlatformDescription {
     case 'mismatch':
       return {
         summary: `Different ${formatList(row.differences.map(({ field }) => DIFFERENCE_NAMES[field] ?? field))}`,
-        explanation: `The new version on ${name} doesn't match your move kit, so it may lose its play counts. Ask your new distributor to correct it.`,
+        explanation: `The new version on ${name} doesn't match your move kit, so it may lose its play counts.`,
+        nextStep: 'Ask your new distributor to correct it.',
       };
   }
 }
@@ -84,14 +87,17 @@ function describeWaitingPlatform(
   if (row.unknownReason) {
     return {
       summary: UNKNOWN_REASON_LABELS[row.unknownReason],
-      explanation: `We have no current result from ${name}. If you can see the new version there yourself, confirm it.`,
+      explanation: `We have no current result from ${name}.`,
+      nextStep: 'If you can see the new version there yourself, confirm it.',
     };
   }
   return {
     summary: row.isOldVersionLive
       ? 'Only the old version seen'
       : 'No new version yet',
-    explanation: `We haven't seen the new version on ${name}. A platform can reuse the old page for it, so confirm it if that page already names your new distributor or label.`,
+    explanation: `We haven't seen the new version on ${name}.`,
+    nextStep:
+      'A platform can reuse the old page for it, so confirm it if that page already names your new distributor or label.',
   };
 }
 
@@ -102,16 +108,19 @@ function describeFoundPlatform(
   if (row.unverifiedReason === 'wrong_profile') {
     return {
       summary: "On another artist's profile",
-      explanation: `The new version on ${name} isn't on your profile. Ask your new distributor to move it there before you take the old version down.`,
+      explanation: `The new version on ${name} isn't on your profile.`,
+      nextStep:
+        'Ask your new distributor to move it there before you take the old version down.',
     };
   }
-  const reason =
+  const explanation =
     row.unverifiedReason === 'never_overlapped'
       ? `${name} replaced the old page with a new one, which platforms also do on their own.`
       : `A new version is on ${name}, which shows no UPC or ISRCs to compare.`;
   return {
     summary: 'Open it and confirm',
-    explanation: `${reason} Open it and confirm that it's your new upload.`,
+    explanation,
+    nextStep: "Open it and confirm that it's your new upload.",
   };
 }
 

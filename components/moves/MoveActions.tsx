@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { formatUnmatchedPlatforms } from '../../formatters/moveVerdict';
+import { formatFinishWarning } from '../../formatters/moveVerdict';
 import { useCancelMove, useFinishMove } from '../../hooks/useMoves';
 import { useWriteRestriction } from '../../hooks/usePlan';
 import { isMoveComplete, type Move } from '../../model/move';
@@ -40,7 +40,7 @@ export function MoveActions({ move }: { move: Move }): ReactElement {
           isDisabled={isDisabled}
           isBusy={finish.isPending}
           onPress={
-            move.state === 'matched'
+            isMoveComplete(move)
               ? finish.mutate
               : () => setVisibleSheet('finish')
           }
@@ -58,8 +58,8 @@ export function MoveActions({ move }: { move: Move }): ReactElement {
       />
       <ConfirmSheet
         isVisible={visibleSheet === 'finish'}
-        title="Finish before everything matches?"
-        message={`${formatUnmatchedPlatforms(move)} If you finish now, we'll stop comparing the two versions and monitor the new one as it is.`}
+        title="Finish this move early?"
+        message={formatFinishWarning(move)}
         cancelLabel="Keep watching"
         confirmLabel="Finish anyway"
         isDestructive

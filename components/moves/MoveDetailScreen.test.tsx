@@ -179,6 +179,28 @@ describe('platform rows', () => {
     ).toBeVisible();
   });
 
+  it("asks about the profile when the version is on another artist's", async () => {
+    await renderMove({
+      platformOverrides: {
+        spotify: { state: 'found', unverifiedReason: 'wrong_profile' },
+      },
+    });
+
+    await pressButton(/^Spotify, Found/);
+
+    expect(
+      screen.getByRole('button', { name: "It's on my profile" }),
+    ).toBeVisible();
+  });
+
+  it('asks for no confirmation after the move has ended', async () => {
+    await renderMove({ ...PANDORA_FOUND, state: 'canceled' });
+
+    await pressButton(/^Pandora, Found/);
+
+    expect(screen.queryAllByText(/confirm/)).toEqual([]);
+  });
+
   it('offers no confirmation of a mismatch', async () => {
     await renderMove(TIDAL_MISMATCH);
 
@@ -191,13 +213,24 @@ describe('platform rows', () => {
 });
 
 describe('ending the move', () => {
-  it('finishes a matched move without a confirmation', async () => {
+  it('finishes a ready move without a confirmation', async () => {
     const { api } = await renderMove({ state: 'matched', verdict: 'ready' });
 
     await pressButton('Finish move');
 
     expect(api.getRequests('post', '/moves/{id}/finish')).toHaveLength(1);
   });
+
+  it.each(['isrc_warning', 'overlapping'] as const)(
+    'asks before finishing a matched move with the verdict %s',
+    async verdict => {
+      await renderMove({ state: 'matched', verdict });
+
+      await pressButton('Finish move');
+
+      expect(screen.getByText('Finish this move early?')).toBeVisible();
+    },
+  );
 
   it('finishes an unmatched move after a confirmation', async () => {
     const { api } = await renderMove();

@@ -17,7 +17,7 @@ const STEPS_BY_REASON: Record<MoveReason, string[]> = {
   reupload: [
     'Find out why it was taken down. A lapsed payment or a copyright claim has to be settled first, and may need no new upload.',
     'Upload the same audio with the titles, UPC, ISRCs and original date in your move kit, unless your distributor requires new codes.',
-    'Wait for each platform to match, and confirm the ones we can’t verify.',
+    "Wait for each platform to match, and confirm the ones we can't verify.",
     'Check your play counts, then finish the move here.',
   ],
 };

@@ -9,6 +9,7 @@ import { useOpenMusicLink } from '../../hooks/useOpenMusicLink';
 import { useWriteRestriction } from '../../hooks/usePlan';
 import {
   canConfirmPlatform,
+  isMoveActive,
   type Move,
   type MovePlatform,
 } from '../../model/move';
@@ -31,14 +32,19 @@ export function MovePlatformDetails({
   const openMusicLink = useOpenMusicLink();
   const restriction = useWriteRestriction();
   const confirmation = useConfirmMovePlatform(move.id, row.platform);
-  const { explanation } = describeMovePlatform(row);
+  const { explanation, nextStep } = describeMovePlatform(row);
   useAnnouncement(confirmation.isSuccess ? explanation : undefined);
   const { url, provider, differences } = row;
+  const isOnWrongProfile = row.unverifiedReason === 'wrong_profile';
 
   return (
     <ScrollView>
       <Column $gap="md">
-        <Body>{explanation}</Body>
+        <Body>
+          {nextStep && isMoveActive(move)
+            ? `${explanation} ${nextStep}`
+            : explanation}
+        </Body>
         {provider ? (
           <Footnote icon="truck-outline" text={`Provided by ${provider}`} />
         ) : null}
@@ -61,9 +67,15 @@ export function MovePlatformDetails({
               error={confirmation.error}
             />
             <Button
-              variant={row.state === 'found' ? 'filled' : 'subtle'}
+              variant={
+                row.state === 'found' && !isOnWrongProfile ? 'filled' : 'subtle'
+              }
               icon="check"
-              label="I see the new version"
+              label={
+                isOnWrongProfile
+                  ? "It's on my profile"
+                  : 'I see the new version'
+              }
               isDisabled={restriction !== undefined}
               isBusy={confirmation.isPending}
               onPress={confirmation.mutate}

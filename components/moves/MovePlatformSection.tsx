@@ -42,14 +42,16 @@ export function MovePlatformSection({ move }: { move: Move }): ReactElement {
   const selectedRow = move.platforms.find(
     row => row.platform === selectedPlatform,
   );
+  const isActive = isMoveActive(move);
 
   return (
-    <Section title={isMoveActive(move) ? 'New version' : 'When the move ended'}>
+    <Section title={isActive ? 'New version' : 'When the move ended'}>
       <ListPanel>
         {sortPlatformsByState(move, ROW_ORDER).map(row => (
           <PlatformRow
             key={row.platform}
             row={row}
+            summary={isActive ? describeMovePlatform(row).summary : undefined}
             onPress={() => setSelectedPlatform(row.platform)}
           />
         ))}
@@ -74,14 +76,15 @@ export function MovePlatformSection({ move }: { move: Move }): ReactElement {
 
 function PlatformRow({
   row,
+  summary,
   onPress,
 }: {
   row: MovePlatform;
+  summary: string | undefined;
   onPress(): void;
 }): ReactElement {
   const name = PLATFORM_NAMES[row.platform];
   const stateLabel = getStateLabel(row);
-  const { summary } = describeMovePlatform(row);
   return (
     <RowTarget
       aria-label={[name, stateLabel.label, summary].filter(Boolean).join(', ')}
