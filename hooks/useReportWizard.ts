@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { draftReport } from '../formatters/drafts/report';
 import { REPORT_STEPS, type Report } from '../model/report';
-import { resolveFacts } from '../model/drafts/reportFacts';
 import type {
   ReportCatalog,
   ReportSources,
@@ -33,6 +32,8 @@ interface ReportWizard {
   isWaitingForEvidence: boolean;
   /** The user entered the review step with edited text, which is kept until they answer. */
   isRewriteOffered: boolean;
+  /** Checks saw the problem of the saved draft end. */
+  hasProblemEnded: boolean;
   goToNextStep(): void;
   goToPreviousStep(): void;
   rewriteText(): void;
@@ -50,7 +51,8 @@ export function useReportWizard(
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const [isRewriteOffered, setIsRewriteOffered] = useState(false);
   const sources = { ...catalog, ...evidence };
-  const errors = validateStep(report, resolveFacts(report, sources));
+  const errors = validateStep(report, sources);
+  const storedReport = catalog.reports.find(({ id }) => id === report.id);
 
   function goToStep(step: number): void {
     setAreErrorsShown(false);
@@ -78,6 +80,10 @@ export function useReportWizard(
     },
     isWaitingForEvidence: isLoading && report.step === REPORT_STEPS.facts,
     isRewriteOffered,
+    // On the first step, the user can choose a scope that the server has not evaluated.
+    hasProblemEnded:
+      storedReport?.problemState === 'ended' &&
+      report.step !== REPORT_STEPS.scope,
     goToNextStep,
     goToPreviousStep: () => goToStep(report.step - 1),
     rewriteText: () =>

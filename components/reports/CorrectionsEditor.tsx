@@ -18,6 +18,7 @@ const CORRECTABLE_FIELDS = [
   'upc',
   'isrcs',
 ] as const;
+/** The limit of `FieldChange` in server/openapi.yaml. */
 const MAX_VALUE_LENGTH = 10_000;
 
 interface CorrectionsEditorProps {
@@ -106,6 +107,7 @@ function CorrectionPanel({
         <TextField
           label="Shown now"
           aria-label={`${label} shown now`}
+          autoCorrect={false}
           maxLength={MAX_VALUE_LENGTH}
           value={correction.after}
           onChangeText={after => onChange({ ...correction, after })}
@@ -113,6 +115,7 @@ function CorrectionPanel({
         <TextField
           label="Should be"
           aria-label={`${label} should be`}
+          autoCorrect={false}
           maxLength={MAX_VALUE_LENGTH}
           value={correction.before}
           onChangeText={before => onChange({ ...correction, before })}

@@ -27,7 +27,7 @@ export function FactsStep({
           detail="A knowingly false notice can make you liable for damages. First consider whether the use is licensed or fair use. The uploader may be given your contact details."
         />
       )}
-      {listFactSections(report).map(({ title, fields }) => (
+      {listFactSections(report, sources).map(({ title, fields }) => (
         <Section key={title} title={title}>
           {fields.map(field => (
             <FactEditor

@@ -22,6 +22,7 @@ export function MessageHandoff({
   const navigation = useNavigation();
   const { isCopied, copyText } = useCopy();
   const copyBody = (): void => copyText(message.body);
+  const isEmail = message.deliveryMethod === 'email';
 
   function openForm(url: string): void {
     copyBody();
@@ -30,10 +31,8 @@ export function MessageHandoff({
 
   return (
     <Column $gap="sm">
-      {message.deliveryMethod === 'email' && (
-        <MailAppButton message={message} onCopyBody={copyBody} />
-      )}
-      {message.deliveryMethod === 'form' && formUrl ? (
+      {isEmail && <MailAppButton message={message} onCopyBody={copyBody} />}
+      {!isEmail && formUrl ? (
         <Button
           variant="filled"
           icon="open-in-new"
@@ -42,7 +41,7 @@ export function MessageHandoff({
         />
       ) : null}
       <Button
-        variant="subtle"
+        variant={isEmail || formUrl ? 'subtle' : 'filled'}
         icon={isCopied ? 'check-circle' : 'content-copy'}
         label={isCopied ? 'Copied' : 'Copy'}
         onPress={copyBody}

@@ -1,7 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { buildReport, COPY_FACTS } from '../../test/fixtures/reports';
-import type { FakeServices } from '../../test/fakes/createFakeServices';
+import {
+  createFakeServices,
+  type FakeServices,
+} from '../../test/fakes/createFakeServices';
+import { buildPage } from '../../test/fixtures/page';
 import { buildWorkspace } from '../../test/fixtures/workspace';
 import { pressButton } from '../../test/pressButton';
 import { advanceTime, restartApp, setHasNetwork } from '../../test/renderApp';
@@ -86,10 +90,18 @@ describe('a copy notice', () => {
 
     await pressButton('Continue');
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'Check 1 field to continue',
-    );
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).toHaveBeenLastCalledWith('Check 1 field to continue', { queue: true });
   });
+});
+
+it('says when the problem ended before the draft was sent', async () => {
+  await renderReport(
+    buildReport({ step: 4, state: 'ready', problemState: 'ended' }),
+  );
+
+  expect(screen.getByText('The problem has ended.')).toBeVisible();
 });
 
 describe('saving', () => {
@@ -263,6 +275,21 @@ describe('the review step', () => {
     expect(listStoredReports()).toMatchObject([
       { state: 'ready', deliveryMethod: 'form' },
     ]);
+  });
+
+  it('offers the support form for a distributor with no known channel', async () => {
+    const services = createFakeServices();
+    services.api.respond(
+      'get',
+      '/distributors',
+      buildPage([{ id: 'distrokid', name: 'DistroKid' }]),
+    );
+
+    await renderReport(buildReport({ recipient: '' }), services);
+
+    expect(
+      screen.getByRole('radio', { name: 'Use their support form' }),
+    ).toBeVisible();
   });
 
   it('quotes a correction that the user added', async () => {

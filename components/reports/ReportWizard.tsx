@@ -16,7 +16,7 @@ import { SCREEN_MARGIN, spacing } from '../../theme/metrics';
 import { Caption, Heading } from '../../theme/typography';
 import { Button, ButtonRow } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
-import { ResultMessage } from '../common/ResultMessage';
+import { Notice, ResultMessage } from '../common/ResultMessage';
 import { ScrollContent } from '../common/ScrollContent';
 import { ProgressBar } from '../common/SegmentBar';
 import { StateLabel } from '../common/StateLabel';
@@ -91,6 +91,13 @@ export function ReportWizard({
           <ResultMessage
             tone="danger"
             title="Couldn't sync this draft. Your text is kept on this phone."
+          />
+        )}
+        {wizard.hasProblemEnded && (
+          <Notice
+            tone="success"
+            title="The problem has ended."
+            detail="Our checks no longer see it, so you may not need to send this."
           />
         )}
         <Content {...wizard.stepProps} />

@@ -3,6 +3,7 @@ import { formatDestinationName } from '../../formatters/reports';
 import type { StepProps } from '../../hooks/useReportWizard';
 import type { DeliveryMethod } from '../../model/report';
 import { getDestination } from '../../model/drafts/reportDestination';
+import { getHost } from '../../model/url';
 import { Footnote } from '../common/Footnote';
 import type { Option } from '../common/Option';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -26,10 +27,15 @@ export function ReviewStep({
   const addressNote = destination.email
     ? ''
     : `We have no verified email address for ${formatDestinationName(destination)}. `;
+  // Without a known address, the user may still have a form or a chat to paste into.
+  const canUseForm = !destination.email || destination.formUrl !== undefined;
+  const formNote = destination.formUrl
+    ? `Next, you'll copy this draft and find their form on ${getHost(destination.formUrl)}.`
+    : "Next, you'll copy this draft to paste into their form or chat.";
 
   return (
     <>
-      {(destination.formUrl || report.deliveryMethod === 'form') && (
+      {(canUseForm || report.deliveryMethod === 'form') && (
         <SegmentedControl
           label="How to send it"
           options={DELIVERY_OPTIONS}
@@ -40,10 +46,7 @@ export function ReviewStep({
         />
       )}
       {report.deliveryMethod === 'form' ? (
-        <Footnote
-          icon="form-select"
-          text={`${addressNote}Next, you'll copy this draft and paste it into their form.`}
-        />
+        <Footnote icon="form-select" text={addressNote + formNote} />
       ) : (
         <TextField
           label="To"

@@ -7,8 +7,6 @@ import {
   formatReportTitle,
 } from '../../formatters/reports';
 import { capitalizeText } from '../../formatters/text';
-import { useIsReadOnly } from '../../hooks/usePlan';
-import { useReportWrites } from '../../hooks/useReports';
 import { useReportCatalog } from '../../hooks/useReportSources';
 import {
   getReportStatus,
@@ -18,22 +16,19 @@ import {
 import type { AccountScreenProps } from '../../navigation/routes';
 import { Column } from '../../theme/layout';
 import { Body, Heading } from '../../theme/typography';
-import { Button } from '../common/Button';
-import { ConfirmSheet } from '../common/ConfirmSheet';
 import { EmptyState } from '../common/EmptyState';
 import { ListPanel } from '../common/ListPanel';
 import { ListRow } from '../common/ListRow';
 import { QueryFallback } from '../common/QueryFallback';
-import { RestrictionNote } from '../common/RestrictionNote';
 import { ResultMessage, type MessageTone } from '../common/ResultMessage';
 import { ScrollContent } from '../common/ScrollContent';
 import { Section } from '../common/Section';
 import { StateLabel } from '../common/StateLabel';
-import { ScreenFooter } from '../layout/ScreenContainer';
 import { StackScreen } from '../layout/StackScreen';
 import { FollowUpDraft } from './FollowUpDraft';
 import { MessagePreview } from './MessagePreview';
 import { REPORT_STATUS_STYLES } from './reportAppearance';
+import { SentReportActions } from './SentReportActions';
 
 const TONES_BY_STATUS: Partial<Record<ReportStatus, MessageTone>> = {
   follow_up_due: 'warning',
@@ -80,7 +75,7 @@ export function SentReportScreen({
         <>
           <ReportDetails report={report} />
           {report.state === 'sent_by_user' && (
-            <ReportActions
+            <SentReportActions
               report={report}
               onFollowUp={() => setIsFollowingUp(true)}
             />
@@ -121,52 +116,5 @@ function ReportDetails({ report }: { report: Report }): ReactElement {
         <MessagePreview message={report} />
       </Section>
     </ScrollContent>
-  );
-}
-
-function ReportActions({
-  report,
-  onFollowUp,
-}: {
-  report: Report;
-  onFollowUp(): void;
-}): ReactElement {
-  const { saveReport } = useReportWrites();
-  const isReadOnly = useIsReadOnly();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const status = getReportStatus(report);
-  const closeReport = (): void => saveReport({ ...report, state: 'closed' });
-
-  return (
-    <ScreenFooter>
-      <RestrictionNote
-        restriction={isReadOnly ? 'read_only' : undefined}
-        action="update this report"
-      />
-      {status === 'follow_up_due' && (
-        <Button
-          variant="filled"
-          icon="reply-outline"
-          label="Draft a follow-up"
-          isDisabled={isReadOnly}
-          onPress={onFollowUp}
-        />
-      )}
-      <Button
-        variant={status === 'fixed' ? 'filled' : 'subtle'}
-        label="Close report"
-        isDisabled={isReadOnly}
-        onPress={status === 'fixed' ? closeReport : () => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        isVisible={isConfirming}
-        title="Close this report?"
-        message="We haven't seen the problem end. A closed report gets no follow-up and can't be reopened."
-        cancelLabel="Keep it open"
-        confirmLabel="Close it"
-        onConfirm={closeReport}
-        onClose={() => setIsConfirming(false)}
-      />
-    </ScreenFooter>
   );
 }

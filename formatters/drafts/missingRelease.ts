@@ -29,7 +29,7 @@ interface AbsenceWording {
   label: string;
   /** Completes "The release … Deezer". */
   predicate: string;
-  /** `object` is "it" or "them". */
+  /** `object` is "it" or "each release". */
   formatRequest(object: string): string;
 }
 
@@ -55,8 +55,8 @@ export const ABSENCE_WORDING: Record<AbsenceType, AbsenceWording> = {
   no_show: {
     label: 'Not live after its release date',
     predicate: 'is past its release date but not live on',
-    formatRequest: () =>
-      'Please check the status of the delivery and tell me when it will be live.',
+    formatRequest: object =>
+      `Please check the status of the delivery and tell me when ${object} will be live.`,
   },
   not_found: {
     label: 'Not found',
@@ -79,7 +79,7 @@ export function draftMissingRelease(
     ? describeOneRelease(onlyRelease, absences)
     : describeSeveralReleases(releases, absences, scope, artist.name);
   const requests = groupByType(absences).map(({ wording }) =>
-    wording.formatRequest(onlyRelease ? 'it' : 'them'),
+    wording.formatRequest(onlyRelease ? 'it' : 'each release'),
   );
 
   return {

@@ -51,6 +51,14 @@ export function formatReleaseFacts({
   );
 }
 
+export function formatReleaseDetails(release: Release, urls: string[]): string {
+  return joinLines(
+    formatReleaseFacts(release),
+    formatFact('Link', joinLines(...urls)),
+    formatFact('Tracks', formatRecordings(release.recordings)),
+  );
+}
+
 /** The reader's time zone is unknown. */
 export function formatUtcTime(time: string | undefined): string | undefined {
   return time && moment.utc(time).format('D MMM YYYY, HH:mm [UTC]');

@@ -1,4 +1,5 @@
 import { buildAlert } from '../../test/fixtures/alerts';
+import { PLATFORMS } from '../../test/fixtures/referenceData';
 import {
   buildReport,
   buildReportSources,
@@ -68,6 +69,7 @@ The release below appears on my artist profile on Deezer, but it is not my music
 Please have it moved off my profile and onto the right artist's. This is a request to correct the artist mapping, not a copyright claim.
 
 Artist: Harbor Lanterns
+Account: owner@example.test
 My profile: https://music.example.test/me
 
 Release that is not mine: Midnight Drive
@@ -92,6 +94,20 @@ it('names both profiles of a release filed under a namesake', () => {
   );
 });
 
+it('omits the distributor account from a mapping request to a platform', () => {
+  const platforms = PLATFORMS.map(platform => ({
+    ...platform,
+    wrongProfileChannel: { url: 'https://form.example.test' },
+  }));
+
+  const { body } = draftReport(
+    buildReport({ kind: 'wrong_profile' }),
+    buildReportSources({ platforms }),
+  );
+
+  expect(body).not.toContain('Account:');
+});
+
 it('puts each changed detail beside its correct value', () => {
   const alert = buildAlert({
     evidence: {
@@ -108,5 +124,19 @@ it('puts each changed detail beside its correct value', () => {
 
   expect(body).toContain(
     'Title\nShown now: Low Tide\nShould be: Low Tide Radio',
+  );
+});
+
+it.each([
+  ['2026-02-13', 'Should be: 13 Feb 2026'],
+  ['Feb 13th, 2026', 'Should be: Feb 13th, 2026'],
+])('writes the corrected date %s as "%s"', (before, expectedLine) => {
+  const report = buildReport({
+    kind: 'wrong_details',
+    facts: { corrections: [{ field: 'date', before, after: '' }] },
+  });
+
+  expect(draftReport(report, buildReportSources()).body).toContain(
+    expectedLine,
   );
 });

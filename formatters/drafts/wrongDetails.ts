@@ -1,3 +1,4 @@
+import moment from 'moment';
 import type { FieldChange } from '../../model/alert';
 import type { Release } from '../../model/release';
 import type { ReportFacts, ReportScope, ReportText } from '../../model/report';
@@ -5,13 +6,13 @@ import {
   listReleaseUrls,
   type ReportSources,
 } from '../../model/drafts/reportSources';
+import { formatReleaseDate } from '../dates';
 import { FIELD_LABELS } from '../fieldChanges';
 import { formatPlatformNames, formatPlatformSummary } from '../platforms';
 import {
   formatFact,
   formatLetter,
-  formatRecordings,
-  formatReleaseFacts,
+  formatReleaseDetails,
   joinLines,
 } from './parts';
 
@@ -38,12 +39,10 @@ export function draftWrongDetails(
       joinLines(
         formatFact('Artist', artist.name),
         formatFact('Account', distributorAccount),
-        formatReleaseFacts(release),
-        formatFact(
-          'Link',
-          joinLines(...listReleaseUrls(sources, release.id, platforms)),
-        ),
-        formatFact('Tracks', formatRecordings(release.recordings)),
+      ),
+      formatReleaseDetails(
+        release,
+        listReleaseUrls(sources, release.id, platforms),
       ),
     ),
   };
@@ -52,7 +51,17 @@ export function draftWrongDetails(
 function formatCorrection({ field, before, after }: FieldChange): string {
   return joinLines(
     CORRECTION_LABELS[field],
-    formatFact('Shown now', after),
-    formatFact('Should be', before),
+    formatFact('Shown now', formatCorrectionValue(field, after)),
+    formatFact('Should be', formatCorrectionValue(field, before)),
   );
+}
+
+// A date from a check is written like the letter's other dates. Typed text stays as it is.
+function formatCorrectionValue(
+  field: FieldChange['field'],
+  value: string,
+): string {
+  return field === 'date' && moment(value, 'YYYY-MM-DD', true).isValid()
+    ? formatReleaseDate(value)
+    : value;
 }

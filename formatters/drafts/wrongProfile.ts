@@ -1,5 +1,6 @@
 import type { Release } from '../../model/release';
 import type { ReportFacts, ReportScope, ReportText } from '../../model/report';
+import { isForDistributor } from '../../model/drafts/reportDestination';
 import {
   listReleaseUrls,
   type ReportSources,
@@ -9,15 +10,17 @@ import {
   formatFact,
   formatLetter,
   formatRecordings,
-  formatReleaseFacts,
+  formatReleaseDetails,
   joinLines,
 } from './parts';
 
 export function draftForeignRelease(
-  { platforms }: ReportScope,
+  scope: ReportScope,
   facts: ReportFacts,
-  { artist }: ReportSources,
+  sources: ReportSources,
 ): ReportText {
+  const { platforms } = scope;
+  const { artist } = sources;
   return {
     subject: `Wrong release on the ${artist.name} profile (${formatPlatformSummary(platforms)})`,
     body: formatLetter(
@@ -26,6 +29,8 @@ export function draftForeignRelease(
       "Please have it moved off my profile and onto the right artist's. This is a request to correct the artist mapping, not a copyright claim.",
       joinLines(
         formatFact('Artist', artist.name),
+        isForDistributor(scope, sources) &&
+          formatFact('Account', facts.distributorAccount),
         formatFact('My profile', facts.profileUrl),
       ),
       joinLines(
@@ -40,10 +45,11 @@ export function draftForeignRelease(
 
 export function draftMisfiledRelease(
   release: Release,
-  { platforms }: ReportScope,
+  scope: ReportScope,
   facts: ReportFacts,
   sources: ReportSources,
 ): ReportText {
+  const { platforms } = scope;
   const { artist } = sources;
   return {
     subject: `${release.title} is on the wrong artist profile on ${formatPlatformSummary(platforms)} (UPC ${release.upc})`,
@@ -53,16 +59,14 @@ export function draftMisfiledRelease(
       'Please have it moved to my profile without taking it down.',
       joinLines(
         formatFact('Artist', artist.name),
+        isForDistributor(scope, sources) &&
+          formatFact('Account', facts.distributorAccount),
         formatFact('Correct profile', facts.profileUrl),
         formatFact('Wrong profile', facts.wrongProfileUrl),
       ),
-      joinLines(
-        formatReleaseFacts(release),
-        formatFact(
-          'Link',
-          joinLines(...listReleaseUrls(sources, release.id, platforms)),
-        ),
-        formatFact('Tracks', formatRecordings(release.recordings)),
+      formatReleaseDetails(
+        release,
+        listReleaseUrls(sources, release.id, platforms),
       ),
     ),
   };

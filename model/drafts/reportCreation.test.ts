@@ -24,14 +24,26 @@ it.each([
   expect(getAlertOrigin([buildAlert({ type })])?.kind).toBe(expectedKind);
 });
 
-it('omits the alerts whose cause has ended', () => {
+it('omits the closed alerts of an open group', () => {
+  const closedAlert = buildAlert({ platform: 'tidal', state: 'resolved' });
+
+  expect(getAlertOrigin([closedAlert, buildAlert()])?.platforms).toEqual([
+    'deezer',
+  ]);
+});
+
+it('omits the alerts of a closed group whose cause has ended', () => {
   const endedAlert = buildAlert({
+    state: 'resolved',
     releaseId: 'release-2',
     platform: 'tidal',
     causeEndedAt: '2027-01-08T14:00:00Z',
   });
 
-  const origin = getAlertOrigin([endedAlert, buildAlert()]);
+  const origin = getAlertOrigin([
+    endedAlert,
+    buildAlert({ state: 'dismissed' }),
+  ]);
 
   expect(origin).toMatchObject({
     releaseIds: ['release-1'],

@@ -55,9 +55,16 @@ export function reopenReport(report: Report, catalog: ReportCatalog): Report {
       };
 }
 
-/** Covers the alerts of one group whose cause has not ended. Undefined when none calls for a report. */
+/**
+ * Covers a group's open alerts or, once it is closed, those whose cause has not ended.
+ * Undefined when none calls for a report.
+ */
 export function getAlertOrigin(alerts: Alert[]): ReportOrigin | undefined {
-  const currentAlerts = alerts.filter(alert => !alert.causeEndedAt);
+  const openAlerts = alerts.filter(alert => alert.state === 'open');
+  const currentAlerts =
+    openAlerts.length > 0
+      ? openAlerts
+      : alerts.filter(alert => !alert.causeEndedAt);
   const [firstAlert] = currentAlerts;
   const kind = firstAlert && REPORT_KINDS_BY_ALERT_TYPE[firstAlert.type];
   if (!kind) {

@@ -21,6 +21,13 @@ export function getDestination(
   );
 }
 
+export function isForDistributor(
+  scope: ReportScope,
+  catalog: ReportCatalog,
+): boolean {
+  return findPlatformDestination(scope, catalog) === undefined;
+}
+
 /** Without a published address the recipient stays empty. */
 export function getDefaultDelivery({
   email,

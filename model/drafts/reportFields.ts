@@ -4,6 +4,8 @@ import {
   type ReportKind,
   type ReportScope,
 } from '../report';
+import { isForDistributor } from './reportDestination';
+import type { ReportCatalog } from './reportSources';
 
 type FactKey<Value> = {
   [Key in keyof ReportFacts]-?: Required<ReportFacts>[Key] extends Value
@@ -57,7 +59,7 @@ export const GOOD_FAITH_STATEMENT =
 
 /** 17 U.S.C. 512(c)(3)(A)(vi) and Article 16(2)(d) of Regulation (EU) 2022/2065. */
 export const ACCURACY_STATEMENT =
-  'The information in this notice is accurate, and I believe in good faith that it is complete. Under penalty of perjury, I am the owner of an exclusive right that is allegedly infringed, or am authorized to act on the owner’s behalf.';
+  "The information in this notice is accurate, and I believe in good faith that it is complete. Under penalty of perjury, I am the owner of an exclusive right that is allegedly infringed, or am authorized to act on the owner's behalf.";
 
 const LINKS = { type: 'links', maxLength: 2000 } as const;
 
@@ -67,6 +69,11 @@ const DISTRIBUTOR_ACCOUNT: FactField = {
   maxLength: 320,
   label: 'Your distributor account',
   hint: 'The email or account number they know you by.',
+};
+
+const ACCOUNT_SECTION: FactSection = {
+  title: 'From you',
+  fields: [DISTRIBUTOR_ACCOUNT],
 };
 
 const OWN_PROFILE: FactField = {
@@ -223,12 +230,18 @@ const SECTIONS_BY_KIND: Record<ReportKind, FactSection[]> = {
         },
       ],
     },
-    { title: 'From you', fields: [DISTRIBUTOR_ACCOUNT] },
+    ACCOUNT_SECTION,
   ],
 };
 
-export function listFactSections(scope: ReportScope): FactSection[] {
-  return isAboutForeignRelease(scope)
+export function listFactSections(
+  scope: ReportScope,
+  catalog: ReportCatalog,
+): FactSection[] {
+  const sections = isAboutForeignRelease(scope)
     ? FOREIGN_RELEASE_SECTIONS
     : SECTIONS_BY_KIND[scope.kind];
+  return scope.kind === 'wrong_profile' && isForDistributor(scope, catalog)
+    ? [...sections, ACCOUNT_SECTION]
+    : sections;
 }

@@ -1,6 +1,14 @@
-import { buildReport, COPY_FACTS } from '../../test/fixtures/reports';
+import { buildRelease } from '../../test/fixtures/releases';
+import {
+  buildReport,
+  buildReportSources,
+  COPY_FACTS,
+} from '../../test/fixtures/reports';
 import type { Report } from '../report';
 import { validateStep } from './reportValidation';
+
+const ORIGINAL_URL = 'https://music.example.test/deezer/release-1';
+const sources = buildReportSources({ releaseDetails: [buildRelease()] });
 
 function buildCopyNotice(contentUrl: string): Partial<Report> {
   return { kind: 'copy', step: 2, facts: { ...COPY_FACTS, contentUrl } };
@@ -33,6 +41,17 @@ it.each<[string, Partial<Report>, string[]]>([
     buildCopyNotice('Night Ferry'),
     ['contentUrl'],
   ],
+  ['the original as the copy', buildCopyNotice(ORIGINAL_URL), ['contentUrl']],
+  [
+    "the original's share link as the copy",
+    buildCopyNotice(`${ORIGINAL_URL}?si=1`),
+    ['contentUrl'],
+  ],
+  [
+    "a copy whose ID starts with the original's",
+    buildCopyNotice(`${ORIGINAL_URL}0`),
+    [],
+  ],
   ['no correction', { kind: 'wrong_details', step: 2 }, ['corrections']],
   [
     'a correction without its value',
@@ -53,7 +72,5 @@ it.each<[string, Partial<Report>, string[]]>([
 ])('validates %s', (_, overrides, expectedFields) => {
   const report = buildReport(overrides);
 
-  expect(Object.keys(validateStep(report, report.facts))).toEqual(
-    expectedFields,
-  );
+  expect(Object.keys(validateStep(report, sources))).toEqual(expectedFields);
 });

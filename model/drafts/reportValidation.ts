@@ -1,6 +1,8 @@
 import { isEmailAddress } from '../email';
 import { REPORT_STEPS, type Report, type ReportFacts } from '../report';
+import { resolveFacts } from './reportFacts';
 import { listFactSections, type FactField } from './reportFields';
+import { listReleaseUrls, type ReportSources } from './reportSources';
 
 /** A host and a path, with or without a scheme, anywhere in pasted share text. */
 const LINK_PATTERN = /\w\.[a-z]{2,}\/\S/i;
@@ -10,12 +12,18 @@ export type ReportErrors = Partial<
 >;
 
 /** Returns a message for each field of the report's current step that blocks the next one. */
-export function validateStep(report: Report, facts: ReportFacts): ReportErrors {
+export function validateStep(
+  report: Report,
+  sources: ReportSources,
+): ReportErrors {
   switch (report.step) {
     case REPORT_STEPS.scope:
       return validateScope(report);
     case REPORT_STEPS.facts:
-      return validateFacts(report, facts);
+      return {
+        ...validateFacts(report, sources),
+        ...validateCopyLinks(report, sources),
+      };
     default:
       return validateMessage(report);
   }
@@ -32,8 +40,9 @@ function validateScope({ kind, releaseIds, platforms }: Report): ReportErrors {
   return errors;
 }
 
-function validateFacts(report: Report, facts: ReportFacts): ReportErrors {
-  const entries = listFactSections(report)
+function validateFacts(report: Report, sources: ReportSources): ReportErrors {
+  const facts = resolveFacts(report, sources);
+  const entries = listFactSections(report, sources)
     .flatMap(section => section.fields)
     .map(field => [field.key, validateFact(field, facts)]);
   return Object.fromEntries(entries.filter(([, error]) => error));
@@ -61,6 +70,30 @@ function validateFact(
   return field.type === 'links' && !LINK_PATTERN.test(text)
     ? "That isn't a full link. Copy it from the platform's Share menu."
     : undefined;
+}
+
+/** A notice that names the original would have the artist's own release removed. */
+function validateCopyLinks(
+  { kind, releaseIds, platforms, facts }: Report,
+  sources: ReportSources,
+): ReportErrors {
+  const originalUrls = releaseIds.flatMap(id =>
+    listReleaseUrls(sources, id, platforms),
+  );
+  // A Share menu appends tracking parameters to the URL.
+  const namesOriginal = facts.contentUrl
+    ?.split(/\s+/)
+    .some(link =>
+      originalUrls.some(
+        url =>
+          link === url ||
+          link.startsWith(`${url}?`) ||
+          link.startsWith(`${url}&`),
+      ),
+    );
+  return kind === 'copy' && namesOriginal
+    ? { contentUrl: "That's your own release. Paste the link to the copy." }
+    : {};
 }
 
 function validateMessage({
