@@ -93,7 +93,7 @@ export function formatRemainingCoverage(
     : formatLiveCount(release);
 }
 
-export function describeClosedGroup({ state, firstAlert }: AlertGroup): {
+export function describeClosedGroup({ type, state, firstAlert }: AlertGroup): {
   title: string;
   detail: string;
 } {
@@ -107,6 +107,9 @@ export function describeClosedGroup({ state, firstAlert }: AlertGroup): {
   const action = state === 'dismissed' ? 'Dismissed' : 'Marked resolved';
   return {
     title: closedAt ? `${action} ${formatDayAndTime(closedAt)}` : action,
-    detail: 'It stays closed unless something changes.',
+    detail:
+      type === 'takedown'
+        ? "Closing the alert doesn't bring your music back."
+        : 'It stays closed unless something changes.',
   };
 }

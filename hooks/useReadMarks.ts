@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useSession } from '../contexts/SessionContext';
 import type { AlertFilter, AlertGroup } from '../model/alert';
 import { createGroupReadMark, createListReadMarks } from '../model/readMarks';
@@ -6,13 +8,14 @@ import { createGroupReadMark, createListReadMarks } from '../model/readMarks';
 /** Marks a displayed group as read, and again when a newer alert joins it. */
 export function useMarkGroupRead(group: AlertGroup): void {
   const { writeQueue } = useSession();
+  const isFocused = useIsFocused();
   const markRead = useEffectEvent(() => {
-    if (!group.readAt) {
+    if (isFocused && !group.readAt) {
       writeQueue.enqueue(createGroupReadMark(group, new Date().toISOString()));
     }
   });
   // `readAt` is no dependency, because a rejected mark would then be enqueued endlessly.
-  useEffect(() => markRead(), [group.id, group.detectedAt]);
+  useEffect(() => markRead(), [group.id, group.detectedAt, isFocused]);
 }
 
 /** Returns a function that marks the groups listed under `filter` as read. */
@@ -20,8 +23,10 @@ export function useMarkListRead(
   filter: AlertFilter,
 ): (groups: readonly AlertGroup[]) => void {
   const { writeQueue } = useSession();
-  return groups =>
+  return groups => {
     createListReadMarks(groups, filter, new Date().toISOString()).forEach(
       write => writeQueue.enqueue(write),
     );
+    AccessibilityInfo.announceForAccessibility('Marked as read');
+  };
 }

@@ -28,6 +28,17 @@ describe('opening an alert', () => {
     expect(api.getRequests('patch', GROUP_ROUTE)).toEqual([]);
   });
 
+  it('leaves a newer alert unread while another screen covers the group', async () => {
+    const { services, api, user } = await renderAlert(READ_TAKEDOWN);
+    await user.press(screen.getByLabelText('Start move'));
+    api.respond('get', GROUP_ROUTE, buildAlertGroup({ detectedAt: NOW }));
+
+    services.eventSocket.sendEvent({ topic: 'alerts' });
+    await advanceTime();
+
+    expect(api.getRequests('patch', GROUP_ROUTE)).toEqual([]);
+  });
+
   it('sends a read mark made offline after reconnecting', async () => {
     const services = createFakeServices();
     services.api.respond(

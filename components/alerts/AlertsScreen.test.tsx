@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import type { AlertGroup } from '../../model/alert';
 import {
   createFakeServices,
@@ -7,6 +8,7 @@ import {
 import { buildAlert, buildAlertGroup } from '../../test/fixtures/alerts';
 import { buildPage } from '../../test/fixtures/page';
 import { NOW } from '../../test/fixtures/time';
+import { buildArtist, buildWorkspace } from '../../test/fixtures/workspace';
 import { advanceTime, renderApp, setHasNetwork } from '../../test/renderApp';
 import * as alertArtwork from './AlertArtwork';
 
@@ -32,10 +34,9 @@ beforeEach(() => {
   services.api.respond('post', '/read-marks');
 });
 
-async function renderAlerts(groups: AlertGroup[]) {
+function renderAlerts(groups: AlertGroup[]) {
   services.api.respond('get', '/alert-groups', buildPage(groups));
-  const user = await renderApp(services, 'alerts');
-  return user;
+  return renderApp(services, 'alerts');
 }
 
 it('lists unread alerts first, newest first', async () => {
@@ -119,6 +120,15 @@ it('re-renders only the row of a changed alert, also when it moves', async () =>
   ]);
 });
 
+it('gives no all-clear for an empty list while monitoring is off', async () => {
+  const artists = [buildArtist({ monitoringOn: false, status: 'grey' })];
+  services.api.respond('get', '/workspace', buildWorkspace({ artists }));
+
+  await renderAlerts([]);
+
+  expect(screen.getByText("Checks aren't running")).toBeOnTheScreen();
+});
+
 it('says that the alerts could not be loaded', async () => {
   services.api.respondWithError('get', '/alert-groups');
 
@@ -169,6 +179,14 @@ describe('Mark all read', () => {
     await markAllReadOffline();
 
     expect(screen.getAllByLabelText(/, read$/)).toHaveLength(2);
+  });
+
+  it('announces the result to screen readers', async () => {
+    await markAllReadOffline();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Marked as read',
+    );
   });
 
   it('sends the newest detection time that the user saw after reconnecting', async () => {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWorkspace } from '../../contexts/WorkspaceContext';
 import {
   includesAllOpenAlerts,
   type AlertFilter,
@@ -6,7 +7,7 @@ import {
 } from '../../model/alert';
 import { EmptyState } from '../common/EmptyState';
 
-const WATCH_MESSAGE =
+const ALERT_TYPES_MESSAGE =
   "Takedowns, other people's tracks on your profile and changed details show up here.";
 
 export interface NoAlertsProps {
@@ -15,6 +16,9 @@ export interface NoAlertsProps {
 }
 
 export function NoAlerts({ filter, onSelect }: NoAlertsProps): ReactElement {
+  const artist = useWorkspace().artists.find(
+    ({ id }) => id === filter.artistId,
+  );
   const showAllAlerts = (): void => onSelect({ state: 'all', type: 'all' });
 
   if (!includesAllOpenAlerts(filter)) {
@@ -27,21 +31,29 @@ export function NoAlerts({ filter, onSelect }: NoAlertsProps): ReactElement {
       />
     );
   }
-  if (filter.state === 'open') {
+
+  const isOpenFilter = filter.state === 'open';
+  const action = isOpenFilter
+    ? { label: 'See past alerts', onPress: showAllAlerts }
+    : undefined;
+  // Without checks, an empty list does not show that the releases are live.
+  if (artist?.status === 'grey') {
     return (
       <EmptyState
-        icon="bell-check-outline"
-        title="No open alerts"
-        message={WATCH_MESSAGE}
-        action={{ label: 'See past alerts', onPress: showAllAlerts }}
+        icon="bell-off-outline"
+        iconColor="neutral"
+        title="Checks aren't running"
+        message="We won't notice a takedown or any other problem until monitoring is back on."
+        action={action}
       />
     );
   }
   return (
     <EmptyState
-      icon="bell-outline"
-      title="No alerts so far"
-      message={WATCH_MESSAGE}
+      icon="bell-check-outline"
+      title={isOpenFilter ? 'No open alerts' : 'No alerts so far'}
+      message={ALERT_TYPES_MESSAGE}
+      action={action}
     />
   );
 }
