@@ -11,6 +11,11 @@ import { WriteError } from '../common/ResultMessage';
 import { Section } from '../common/Section';
 import { ToggleRow } from '../fields/ToggleRow';
 
+const PUSH_ONLY_NOTE =
+  'Your phone decides when push alerts arrive while the app is closed. Email is the surest way to hear of a takedown.';
+const NO_NOTIFICATIONS_NOTE =
+  "With both off, you won't hear of a takedown until you open the app.";
+
 export function NotificationSettings(): ReactElement {
   const { linkOpener } = useServices();
   const { prefs } = useWorkspace();
@@ -47,7 +52,7 @@ export function NotificationSettings(): ReactElement {
       </ListPanel>
       <WriteError action="turn on push alerts" error={push.error} />
       {!prefs.emailAlerts && (
-        <Footnote text="Your phone decides when push alerts arrive while the app is closed. Email is the surest way to hear of a takedown." />
+        <Footnote text={push.isOn ? PUSH_ONLY_NOTE : NO_NOTIFICATIONS_NOTE} />
       )}
     </Section>
   );

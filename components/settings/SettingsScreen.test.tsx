@@ -120,6 +120,14 @@ describe('notification settings', () => {
     ]);
   });
 
+  it('warns when both email and push are off', async () => {
+    await renderWithDeniedPermission();
+
+    await pressSwitch('Email alerts');
+
+    expect(screen.getByText(/^With both off/)).toBeOnTheScreen();
+  });
+
   it('registers the device when push is turned on', async () => {
     const { api } = await renderSettings();
 
