@@ -4,6 +4,7 @@
 package transport
 
 import (
+	"bytes"
 	"cmp"
 	"context"
 	"encoding/json"
@@ -11,6 +12,7 @@ import (
 	"fmt"
 	"net/http"
 	"net/url"
+	"strings"
 	"time"
 
 	"github.com/redis/go-redis/v9"
@@ -145,8 +147,17 @@ func (client *Client) fetchJSON(ctx context.Context, request request, result any
 		client.pauseAfter(ctx, err)
 		return fmt.Errorf("%s %s: %w", request.method, request.url.Path, err)
 	}
-	if err := json.Unmarshal(body, result); err != nil {
+	if err := json.Unmarshal(removeNULs(body), result); err != nil {
 		return NewError(model.ReasonInvalidResponse, "%s %s: decode body: %v", request.method, request.url.Path, err)
 	}
 	return nil
+}
+
+// removeNULs drops U+0000 from the strings in a JSON text, because PostgreSQL cannot store it.
+func removeNULs(body []byte) []byte {
+	const escapedNUL, escapedBackslash = `\u0000`, `\\`
+	if !bytes.Contains(body, []byte(escapedNUL)) {
+		return body
+	}
+	return []byte(strings.NewReplacer(escapedBackslash, escapedBackslash, escapedNUL, "").Replace(string(body)))
 }

@@ -176,3 +176,12 @@ func TestPostJSON_SendsTheBodyAgainOnARetry(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, "query", actual)
 }
+
+func TestGetJSON_RemovesNULFromStrings(t *testing.T) {
+	client := newClient(t, startServer(t, respondWith(200, `"Gl\u0000ass \\u0000"`)), transport.API{}, newLocalOptions())
+	var actual string
+
+	require.NoError(t, client.GetJSON(t.Context(), "/albums", nil, &actual))
+
+	assert.Equal(t, `Glass \u0000`, actual)
+}
