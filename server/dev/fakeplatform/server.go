@@ -32,9 +32,13 @@ const (
 	FaultEmptyObject Fault = "empty_object"
 	// FaultLaterPage serves the first page of every list and fails on the others.
 	FaultLaterPage Fault = "later_page"
+	// FaultEmptyLaterPage serves the first page of every list and FaultEmptyObject for the others.
+	FaultEmptyLaterPage Fault = "empty_later_page"
 )
 
 const maintenancePage = "<!DOCTYPE html><html><body><h1>Down for maintenance</h1></body></html>"
+
+var laterPageFaults = map[Fault]Fault{FaultLaterPage: FaultServerError, FaultEmptyLaterPage: FaultEmptyObject}
 
 // server adds request counting, latency and faults to one platform's API.
 type server struct {
@@ -73,11 +77,11 @@ func (server *server) serveCatalog(writer http.ResponseWriter, request *http.Req
 	time.Sleep(time.Duration(server.latencyNanoseconds.Load()))
 
 	fault, _ := server.fault.Load().(Fault)
-	if fault == FaultLaterPage && server.api.IsLaterPage(request) {
-		fault = FaultServerError
+	if pageFault, isPageFault := laterPageFaults[fault]; isPageFault && server.api.IsLaterPage(request) {
+		fault = pageFault
 	}
 	switch fault {
-	case FaultNone, FaultLaterPage:
+	case FaultNone, FaultLaterPage, FaultEmptyLaterPage:
 		server.api.Catalog.ServeHTTP(writer, request)
 	case FaultUnauthorized:
 		server.api.Unauthorized.ServeHTTP(writer, request)

@@ -58,3 +58,12 @@ func TestAddOmittedTracks_NamesNoTrackWhenTheListIsEmpty(t *testing.T) {
 
 	assert.Empty(t, album.Tracks)
 }
+
+func TestAddOmittedTracks_NamesNoTrackWhenTheTrackCountChanged(t *testing.T) {
+	previous := model.Edition{TrackCount: 2, Tracks: []model.EditionTrack{{ID: "1"}, {ID: "2"}}}
+	album := Album{Edition: model.Edition{TrackCount: 3, Tracks: []model.EditionTrack{{ID: "1"}}}}
+
+	album.addOmittedTracks(previous)
+
+	assert.Equal(t, []model.EditionTrack{{ID: "1"}}, album.Tracks)
+}

@@ -109,3 +109,12 @@ func TestObserve_ProfileAlbumWithTheTitleAndNoUPCIsInconclusive(t *testing.T) {
 
 	platformtest.RequireInconclusive(t, fixture.LookUp(request))
 }
+
+func TestObserve_FailedRequestForProfileAlbumIsInconclusive(t *testing.T) {
+	fixture := platformtest.NewFixture(t, model.PlatformSpotify)
+	request := fixture.NewRequest(fixture.PublishRelease(1))
+	fixture.Stub("/v1/search", `{"albums":{"items":[]}}`)
+	fixture.StubStatus("/v1/albums", http.StatusServiceUnavailable, "")
+
+	platformtest.RequireInconclusive(t, fixture.LookUp(request))
+}

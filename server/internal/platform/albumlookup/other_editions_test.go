@@ -81,3 +81,22 @@ func TestObserve_UnverifiableNewVersionLeavesEditionSearchIncomplete(t *testing.
 
 	assert.False(t, fixture.LookUp(request).IsEditionSearchComplete)
 }
+
+func TestObserve_FailedProfileListLeavesEditionSearchIncomplete(t *testing.T) {
+	fixture := platformtest.NewFixture(t, model.PlatformSpotify)
+	request := fixture.NewMoveRequest(fixture.PublishRelease(1))
+	fixture.StubStatus(getProfileAlbumsPath(fixture), http.StatusServiceUnavailable, "")
+
+	assert.False(t, fixture.LookUp(request).IsEditionSearchComplete)
+}
+
+func TestObserve_UnplayableAlbumIsNoOtherEdition(t *testing.T) {
+	fixture := platformtest.NewFixture(t, model.PlatformTidal)
+	release := fixture.PublishRelease(1)
+	request := fixture.NewMoveRequest(release)
+	blockedCopy := lo.Must(fixture.Catalog.GetPublishedAlbum(release.UPC))
+	blockedCopy.BlockedCountries = []string{"US"}
+	fixture.Catalog.AddAlbum(blockedCopy)
+
+	assert.Empty(t, fixture.LookUp(request).OtherEditions)
+}

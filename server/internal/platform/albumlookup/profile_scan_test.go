@@ -1,11 +1,13 @@
 package albumlookup_test
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"stillspin.app/server/dev/fakeplatform"
 	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/platform/platformtest"
 )
@@ -87,4 +89,35 @@ func TestObserve_ListEntryWithoutIDFailsScan(t *testing.T) {
 	fixture.Stub("/v2/artists/"+fixture.ProfileID()+"/relationships/albums", `{"data":[null]}`)
 
 	assert.NotNil(t, fixture.Scan(fixture.NewRequest()).Failure)
+}
+
+func TestObserve_EmptyListBesideMisfiledReleaseCompletesScan(t *testing.T) {
+	fixture := platformtest.NewFixture(t, model.PlatformSpotify)
+	release := fixture.PublishRelease(1)
+	request := fixture.NewRepeatRequest(release)
+	fixture.Apply(fakeplatform.ScenarioNamesakeProfile, release)
+
+	assert.Nil(t, fixture.Scan(request).Failure)
+}
+
+func TestObserve_FailedRequestForListedAlbumFailsScan(t *testing.T) {
+	for _, path := range []string{"/v1/albums", "/v1/tracks"} {
+		t.Run(path, func(t *testing.T) {
+			fixture := platformtest.NewFixture(t, model.PlatformSpotify)
+			fixture.PublishRelease(1)
+			fixture.StubStatus(path, http.StatusServiceUnavailable, "")
+
+			assert.NotNil(t, fixture.Scan(fixture.NewRequest()).Failure)
+		})
+	}
+}
+
+func TestObserve_ScanPrefersAlbumThatThisCheckRead(t *testing.T) {
+	fixture := platformtest.NewFixture(t, model.PlatformSpotify)
+	release := fixture.PublishRelease(1)
+	request := fixture.NewRepeatRequest(release)
+	request.ScannedEditions = platformtest.IndexEditions(fixture.Scan(request))
+	fixture.Apply(fakeplatform.ScenarioTitleChange, release)
+
+	assert.Equal(t, []string{"Release 1 (Remastered)"}, platformtest.ListTitles(fixture.Scan(request).Editions))
 }

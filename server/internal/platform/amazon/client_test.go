@@ -27,6 +27,13 @@ func newStoredRequest(fixture *platformtest.Fixture) platform.Request {
 	return request
 }
 
+// newPartialAlbumFixture serves a stored album that embeds one of its two tracks.
+func newPartialAlbumFixture(t *testing.T) *platformtest.Fixture {
+	fixture := platformtest.NewFixture(t, platformCode)
+	fixture.Stub(storedAlbumPath, `{"data":{"album":{"id":"B0064UPU4G","title":"Glass","trackCount":2,"availableMarkets":[{"id":"US"}],"tracks":[{"id":"B1"}]}}}`)
+	return fixture
+}
+
 func TestObserve_OnlyANotFoundCodeIsAMiss(t *testing.T) {
 	cases := []struct {
 		name     string
@@ -130,4 +137,27 @@ func TestObserve_OneSearchResultWithoutDetailsIsInconclusive(t *testing.T) {
 	fixture.Stub("/v1/tracks", `{"data":{"tracks":[{"id":"B1","album":{"id":"B3"}},null]}}`)
 
 	platformtest.RequireInconclusive(t, fixture.LookUp(newStoredRequest(fixture)))
+}
+
+func TestObserve_SearchesForTracksThatTheAlbumDoesNotEmbed(t *testing.T) {
+	fixture := newPartialAlbumFixture(t)
+	fixture.Stub(searchPath, `{"data":{"searchTracks":{"edges":[{"node":{"id":"B2"}}]}}}`)
+
+	assert.Len(t, platformtest.RequireFound(t, fixture.LookUp(newStoredRequest(fixture))).Tracks, 2)
+}
+
+func TestObserve_FailedTrackSearchIsInconclusive(t *testing.T) {
+	fixture := newPartialAlbumFixture(t)
+	fixture.StubStatus(searchPath, http.StatusServiceUnavailable, "")
+
+	platformtest.RequireInconclusive(t, fixture.LookUp(newStoredRequest(fixture)))
+}
+
+func TestObserve_AlbumWithoutISRCsDoesNotReplaceARemovedAlbum(t *testing.T) {
+	fixture := platformtest.NewFixture(t, platformCode)
+	sameTitle := fakeplatform.GenerateRelease(platformtest.ArtistName, 77, 1)
+	sameTitle.Tracks[0].ISRC = ""
+	fixture.Platforms.Publish(sameTitle)
+
+	platformtest.RequireAbsent(t, fixture.LookUp(newStoredRequest(fixture)))
 }

@@ -12,9 +12,21 @@ import (
 )
 
 const (
-	albumsPath   = "/v1/catalog/us/albums"
-	notFoundBody = `{"errors":[{"status":"404","code":"40400"}]}`
+	albumsPath     = "/v1/catalog/us/albums"
+	liveAttributes = `"name":"Tide","playParams":{}`
+	notFoundBody   = `{"errors":[{"status":"404","code":"40400"}]}`
 )
+
+// lookUpAlbum serves the album with ID 1, further attributes, a song without playParams and a video.
+func lookUpAlbum(t *testing.T, attributes string) model.Lookup {
+	fixture := platformtest.NewFixture(t, platformCode)
+	fixture.Stub(albumsPath, `{"data": [{
+		"id": "1",
+		"attributes": {"upc": "198710000011", "trackCount": 2, `+attributes+`},
+		"relationships": {"tracks": {"data": [{"id": "2", "type": "songs"}, {"id": "3", "type": "music-videos"}]}}
+	}]}`)
+	return fixture.LookUpUPC("US", "198710000011")
+}
 
 func TestObserve_ConvertsTitleSuffixToType(t *testing.T) {
 	for trackCount, expected := range map[int]model.ReleaseType{2: model.ReleaseSingle, 5: model.ReleaseEP, 9: model.ReleaseAlbum} {
@@ -81,4 +93,24 @@ func TestObserve_GatewayNotFoundIsNoEmptyList(t *testing.T) {
 	fixture.StubStatus("/v1/catalog/us/artists/"+fixture.ProfileID()+"/albums", http.StatusNotFound, `{"message":"Not Found"}`)
 
 	assert.NotNil(t, fixture.Scan(fixture.NewRequest()).Failure)
+}
+
+func TestObserve_SongsWithoutAnyPlayParamsAreNoMiss(t *testing.T) {
+	edition := platformtest.RequireFound(t, lookUpAlbum(t, liveAttributes))
+
+	assert.Equal(t, []model.Playability{model.PlayabilityUnknown}, platformtest.ListPlayabilities(edition))
+}
+
+func TestObserve_TrackCountExcludesVideos(t *testing.T) {
+	assert.Equal(t, 1, platformtest.RequireFound(t, lookUpAlbum(t, liveAttributes)).TrackCount)
+}
+
+func TestObserve_AliasResolvesToCanonicalID(t *testing.T) {
+	lookup := lookUpAlbum(t, liveAttributes+`,"url":"https://music.apple.com/us/album/tide/9?l=en"`)
+
+	assert.Equal(t, "9", platformtest.RequireFound(t, lookup).ID)
+}
+
+func TestObserve_AlbumWithoutNameIsInconclusive(t *testing.T) {
+	platformtest.RequireInconclusive(t, lookUpAlbum(t, `"name":null`))
 }

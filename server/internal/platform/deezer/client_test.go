@@ -2,6 +2,7 @@ package deezer_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/samber/lo"
@@ -14,14 +15,14 @@ import (
 )
 
 const (
-	alternativeTrackMembers = `"readable":false,"available_countries":[],"alternative":{"id":8,"readable":true}`
-	substitutedAlbum        = `{"id":9,"title":"Release 1","upc":"111111111117","available":true,"tracks":{"data":[{"id":8,"readable":true}]}}`
+	trackWithAlternative = `{"id":TRACK_ID,"readable":false,"available_countries":[],"alternative":{"id":8,"readable":true}}`
+	substitutedAlbum     = `{"id":9,"title":"Release 1","upc":"111111111117","available":true,"tracks":{"data":[{"id":8,"readable":true}]}}`
 )
 
-// stubLastTrack answers the request for the release's last track with further JSON members.
-func stubLastTrack(fixture *platformtest.Fixture, release fakeplatform.Release, members string) {
+// stubLastTrack answers the request for the release's last track with body, in which TRACK_ID stands for its ID.
+func stubLastTrack(fixture *platformtest.Fixture, release fakeplatform.Release, body string) {
 	trackID := lo.LastOrEmpty(fixture.Catalog.FindAlbumsByUPC(release.UPC)[0].Tracks).ID
-	fixture.Stub("/track/"+trackID, `{"id":`+trackID+`,`+members+`}`)
+	fixture.Stub("/track/"+trackID, strings.Replace(body, "TRACK_ID", trackID, 1))
 }
 
 func TestCapabilities_DateIsNotOriginal(t *testing.T) {
@@ -82,7 +83,7 @@ func TestObserve_WrongEgressCountryIsUnverifiable(t *testing.T) {
 	fixture := platformtest.NewFixture(t, platformCode)
 	release := fixture.PublishRelease(1)
 	fixture.Apply(fakeplatform.ScenarioMarketBlock, release)
-	stubLastTrack(fixture, release, `"readable":false,"available_countries":["US"]`)
+	stubLastTrack(fixture, release, `{"id":TRACK_ID,"readable":false,"available_countries":["US"]}`)
 
 	failure := platformtest.RequireInconclusive(t, fixture.LookUpUPC("US", release.UPC))
 
@@ -109,19 +110,11 @@ func TestObserve_CompilationUnderOneContributorCreditsEachTrack(t *testing.T) {
 	assert.Equal(t, []string{fixture.ProfileID()}, edition.Tracks[0].ProfileIDs)
 }
 
-func TestObserve_ReadableTrackWithoutCountriesIsInconclusive(t *testing.T) {
-	fixture := platformtest.NewFixture(t, platformCode)
-	release := fixture.PublishRelease(1)
-	stubLastTrack(fixture, release, `"readable":true,"available_countries":[]`)
-
-	platformtest.RequireInconclusive(t, fixture.LookUpUPC("DE", release.UPC))
-}
-
 func TestObserve_TrackWithAlternativeIsNoMiss(t *testing.T) {
 	fixture := platformtest.NewFixture(t, platformCode)
 	release := fixture.PublishRelease(2)
 	fixture.Apply(fakeplatform.ScenarioTrackUnplayable, release)
-	stubLastTrack(fixture, release, alternativeTrackMembers)
+	stubLastTrack(fixture, release, trackWithAlternative)
 
 	edition := platformtest.RequireFound(t, fixture.LookUpUPC("US", release.UPC))
 
@@ -132,7 +125,7 @@ func TestObserve_AlternativeDoesNotHideTakedownOfSingle(t *testing.T) {
 	fixture := platformtest.NewFixture(t, platformCode)
 	release := fixture.PublishRelease(1)
 	fixture.Apply(fakeplatform.ScenarioTrackUnplayable, release)
-	stubLastTrack(fixture, release, alternativeTrackMembers)
+	stubLastTrack(fixture, release, trackWithAlternative)
 
 	platformtest.RequireAbsent(t, fixture.LookUpUPC("US", release.UPC))
 }
@@ -143,4 +136,37 @@ func TestObserve_EditionSubstitutedOnProfileFailsScan(t *testing.T) {
 	fixture.Stub("/album/"+fixture.Catalog.FindAlbumsByUPC(fixture.PublishRelease(1).UPC)[0].ID, substitutedAlbum)
 
 	assert.NotNil(t, fixture.Scan(request).Failure)
+}
+
+func TestObserve_UnknownErrorCodeIsInconclusive(t *testing.T) {
+	fixture := platformtest.NewFixture(t, platformCode)
+	fixture.Stub("/album/upc:198710000011", `{"error":{"code":500}}`)
+
+	platformtest.RequireInconclusive(t, fixture.LookUpUPC("US", "198710000011"))
+}
+
+func TestObserve_UnreliableCountryListIsInconclusive(t *testing.T) {
+	cases := map[string]string{
+		"no list":                      `{"id":TRACK_ID,"readable":false}`,
+		"empty list on readable track": `{"id":TRACK_ID,"readable":true,"available_countries":[]}`,
+		"list of another track":        `{"id":1,"available_countries":["US"]}`,
+	}
+	for name, body := range cases {
+		t.Run(name, func(t *testing.T) {
+			fixture := platformtest.NewFixture(t, platformCode)
+			release := fixture.PublishRelease(1)
+			stubLastTrack(fixture, release, body)
+
+			platformtest.RequireInconclusive(t, fixture.LookUpUPC("DE", release.UPC))
+		})
+	}
+}
+
+func TestObserve_FailedTrackRequestIsInconclusive(t *testing.T) {
+	fixture := platformtest.NewFixture(t, platformCode)
+	release := fixture.PublishRelease(1)
+	fixture.Apply(fakeplatform.ScenarioMarketBlock, release)
+	stubLastTrack(fixture, release, `{"error":{"code":700}}`)
+
+	platformtest.RequireInconclusive(t, fixture.LookUpUPC("US", release.UPC))
 }

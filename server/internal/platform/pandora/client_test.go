@@ -30,6 +30,7 @@ func TestObserve_MissNeedsANullEntityAndAnEmptySearch(t *testing.T) {
 		{"entity with an error", `{"data":{"entity":null},"errors":[{"path":["entity"]}]}`, emptySearch, model.OutcomeInconclusive},
 		{"no entity member", `{"data":{}}`, emptySearch, model.OutcomeInconclusive},
 		{"empty entity", `{"data":{"entity":{}}}`, emptySearch, model.OutcomeInconclusive},
+		{"search result without a name", `{"data":{"entity":null}}`, formatSearch("", `{"id":"AL:1"}`), model.OutcomeInconclusive},
 		{"null search", `{"data":{"entity":null}}`, `{"data":{"search":null}}`, model.OutcomeInconclusive},
 	}
 	for _, testCase := range cases {
@@ -119,4 +120,21 @@ func TestObserve_SearchResultWithoutTrackCountIsInconclusive(t *testing.T) {
 	search := formatSearch("", `{"id":"AL:1","name":"Glass","trackCount":null,"artist":{"id":"AR:1","name":"Marlowe Vane"}}`)
 
 	platformtest.RequireInconclusive(t, lookUp(t, newRequest(""), stub{"search(", search}))
+}
+
+func TestObserve_BatchEntityWithAnErrorIsInconclusive(t *testing.T) {
+	batch := `{"data":{"entities":[{"id":"` + storedAlbumID + `","name":"Glass"}]},"errors":[{"path":["entities",0,"artist"]}]}`
+
+	lookup := lookUp(t, newRequest(storedAlbumID), stub{"entities(", batch}, stub{"entity(", `{"errors":[{}]}`})
+
+	platformtest.RequireInconclusive(t, lookup)
+}
+
+func TestObserve_SearchContinuesPastAPageOfOtherArtists(t *testing.T) {
+	firstPage := formatSearch("next", formatAlbum("AL:1", "Glass", "AR:2", "Juno Park"))
+	secondPage := formatSearch("", formatAlbum("AL:2", "Glass", "AR:1", "Marlowe Vane"))
+
+	lookup := lookUp(t, newRequest(""), stub{`cursor: "next"`, secondPage}, stub{"search(", firstPage})
+
+	assert.Equal(t, "AL:2", platformtest.RequireFound(t, lookup).ID)
 }

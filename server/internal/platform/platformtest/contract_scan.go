@@ -82,12 +82,17 @@ func (contract contract) testProfilePages(t *testing.T) {
 func (contract contract) testLaterPageScan(t *testing.T) {
 	fixture := NewFixture(t, contract.code)
 	fixture.PublishReleases(contract.ProfilePageSize+1, 1)
-	fixture.Platforms.SetFault(contract.code, fakeplatform.FaultLaterPage)
+	reasonsByFault := map[fakeplatform.Fault]model.UnknownReason{
+		fakeplatform.FaultLaterPage:      model.ReasonUnavailable,
+		fakeplatform.FaultEmptyLaterPage: model.ReasonInvalidResponse,
+	}
+	for fault, expected := range reasonsByFault {
+		fixture.Platforms.SetFault(contract.code, fault)
 
-	scan := fixture.Scan(fixture.NewRequest())
+		scan := fixture.Scan(fixture.NewRequest())
 
-	require.NotNil(t, scan.Failure)
-	assert.Equal(t, model.ReasonUnavailable, scan.Failure.Reason)
+		assert.Equal(t, expected, lo.FromPtr(scan.Failure).Reason, fault)
+	}
 }
 
 func (contract contract) testLaterPageLookups(t *testing.T) {

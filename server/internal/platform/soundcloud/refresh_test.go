@@ -104,3 +104,25 @@ func TestObserve_ReadsReleaseDateAtItsPrecision(t *testing.T) {
 		})
 	}
 }
+
+func TestObserve_KeepsRequestingATrackAfterSeparate404s(t *testing.T) {
+	fixture := newUploadsFixture(t)
+	for _, status := range []int{http.StatusNotFound, http.StatusOK, http.StatusNotFound} {
+		fixture.StubStatus(storedTrackPath, status, formatTrack(1, glass))
+		fixture.LookUp(newStoredSingleRequest(storedURN))
+	}
+	fixture.Stub(storedTrackPath, formatTrack(1, glass))
+
+	platformtest.RequireFound(t, fixture.LookUp(newStoredSingleRequest(storedURN)))
+}
+
+func TestObserve_FollowsNewUploadOfRemovedTrack(t *testing.T) {
+	fixture := newUploadsFixture(t, formatTrack(2, tide), formatTrack(1, glass))
+	request := newRequest(albumQuery)
+	request.Releases[0].StoredEdition = new(platformtest.RequireFound(t, fixture.LookUp(request)))
+	fixture.Stub(tracksPath, formatPage(formatTrack(3, tide), formatTrack(1, glass)))
+
+	edition := platformtest.RequireFound(t, fixture.LookUp(request))
+
+	assert.Equal(t, []model.Playability{model.Playable, model.Playable}, platformtest.ListPlayabilities(edition))
+}

@@ -47,14 +47,16 @@ func TestObserve_ConcludesFromAlbumResponse(t *testing.T) {
 		body     string
 		expected model.Outcome
 	}{
-		"all tracks relinked":         {formatAlbum("Tide", relinkedTrack), model.OutcomeAbsent},
-		"relinked or unplayable only": {formatAlbum("Tide", unplayableTrack+","+relinkedTrack), model.OutcomeAbsent},
-		"empty name":                  {formatAlbum("", playableTrack), model.OutcomeAbsent},
-		"another UPC":                 {`{"id":"a1","name":"Tide","external_ids":{"upc":"111"},"tracks":{"items":[` + playableTrack + `]}}`, model.OutcomeAbsent},
-		"no UPC":                      {`{"id":"a1","name":"Tide","tracks":{"items":[` + playableTrack + `]}}`, model.OutcomeInconclusive},
-		"no is_playable":              {formatAlbum("Tide", `{"id":"own","name":"Tide"}`), model.OutcomeInconclusive},
-		"no tracks":                   {formatAlbum("Tide", ""), model.OutcomeInconclusive},
-		"empty object":                {`{}`, model.OutcomeInconclusive},
+		"all tracks relinked":           {formatAlbum("Tide", relinkedTrack), model.OutcomeAbsent},
+		"relinked or unplayable only":   {formatAlbum("Tide", unplayableTrack+","+relinkedTrack), model.OutcomeAbsent},
+		"empty name":                    {formatAlbum("", playableTrack), model.OutcomeAbsent},
+		"another UPC":                   {`{"id":"a1","name":"Tide","external_ids":{"upc":"111"},"tracks":{"items":[` + playableTrack + `]}}`, model.OutcomeAbsent},
+		"no UPC":                        {`{"id":"a1","name":"Tide","tracks":{"items":[` + playableTrack + `]}}`, model.OutcomeInconclusive},
+		"no is_playable":                {formatAlbum("Tide", `{"id":"own","name":"Tide"}`), model.OutcomeInconclusive},
+		"empty name and no UPC":         {`{"id":"a1","name":""}`, model.OutcomeAbsent},
+		"one track without is_playable": {formatAlbum("Tide", unplayableTrack+`,{"id":"other"}`), model.OutcomeInconclusive},
+		"no tracks":                     {formatAlbum("Tide", ""), model.OutcomeInconclusive},
+		"empty object":                  {`{}`, model.OutcomeInconclusive},
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
@@ -114,4 +116,19 @@ func TestObserve_MissingTrackPageIsInconclusive(t *testing.T) {
 	fixture.StubStatus("/v1/albums/"+albumID+"/tracks", http.StatusNotFound, `{"error":{"status":404}}`)
 
 	platformtest.RequireInconclusive(t, fixture.LookUpUPC("US", release.UPC))
+}
+
+func TestObserve_SearchContinuesPastWithdrawnAlbum(t *testing.T) {
+	fixture := newSearchFixture(t, formatAlbum("Tide", playableTrack))
+	fixture.Stub("/v1/search?q=upc:"+string(upc), `{"albums":{"items":[{"id":"withdrawn"}]}}`)
+	fixture.Stub("/v1/albums/withdrawn", formatAlbum("Tide", unplayableTrack))
+
+	platformtest.RequireFound(t, fixture.LookUpUPC("US", upc))
+}
+
+func TestObserve_ShortTrackBatchIsInconclusive(t *testing.T) {
+	fixture := newSearchFixture(t, formatAlbum("Tide", playableTrack))
+	fixture.Stub("/v1/tracks", `{"tracks":[]}`)
+
+	platformtest.RequireInconclusive(t, fixture.LookUpUPC("US", upc))
 }

@@ -128,3 +128,25 @@ func TestObserve_TrackInheritsUsageRulesOfAlbum(t *testing.T) {
 
 	assert.Equal(t, model.Playable, edition.Tracks[0].Playability)
 }
+
+func TestObserve_ConcludesFromItemsOfStreamableAlbum(t *testing.T) {
+	cases := map[string]struct {
+		relationships string
+		expected      model.Outcome
+	}{
+		"every track withheld": {`{"items":{"data":[]}}`, model.OutcomeAbsent},
+		"only a video left":    {`{"items":{"data":[{"id":"2","type":"videos"}]}}`, model.OutcomeAbsent},
+		"no item list":         {`{}`, model.OutcomeInconclusive},
+		"track not included":   {`{"items":{"data":[{"id":"1","type":"tracks"}]}}`, model.OutcomeInconclusive},
+	}
+	for name, testCase := range cases {
+		t.Run(name, func(t *testing.T) {
+			fixture := platformtest.NewFixture(t, platformCode)
+			fixture.Stub("/v2/albums", fmt.Sprintf(
+				`{"data":[{"id":"1","attributes":{"title":"Tide","barcodeId":%q,"availability":["STREAM"]},"relationships":%s}]}`,
+				upc, testCase.relationships))
+
+			assert.Equal(t, testCase.expected, fixture.LookUpUPC("US", upc).Outcome)
+		})
+	}
+}

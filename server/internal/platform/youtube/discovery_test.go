@@ -115,26 +115,6 @@ func TestObserve_TitleWithoutEditionSuffixNeedsEveryTrack(t *testing.T) {
 	}
 }
 
-func TestObserve_DoesNotScanSharedChannel(t *testing.T) {
-	fixture := platformtest.NewFixture(t, platformCode)
-	fixture.Platforms.Publish(fakeplatform.GenerateRelease("Various Artists", 1, 2))
-	request := fixture.NewRequest()
-	request.ProfileIDs = []string{fixture.Catalog.EnsureProfile("Various Artists").ID}
-
-	scan := fixture.Scan(request)
-
-	assert.Empty(t, scan.Editions)
-	assert.NotNil(t, scan.Failure)
-}
-
-func TestObserve_EmptyUploadsBesideLiveReleaseFailScan(t *testing.T) {
-	fixture := platformtest.NewFixture(t, platformCode)
-	request := fixture.NewRepeatRequest(fixture.PublishRelease(1))
-	fixture.Stub(uploadsPath, `{"items":[]}`)
-
-	assert.NotNil(t, fixture.Scan(request).Failure)
-}
-
 func TestObserve_EditionSearchThatMissesLiveNewVersionIsIncomplete(t *testing.T) {
 	fixture := platformtest.NewFixture(t, platformCode)
 	release := fixture.PublishRelease(1)
@@ -144,4 +124,13 @@ func TestObserve_EditionSearchThatMissesLiveNewVersionIsIncomplete(t *testing.T)
 	fixture.Stub(uploadsPath, `{"items":[]}`)
 
 	assert.False(t, fixture.LookUp(request).IsEditionSearchComplete)
+}
+
+func TestObserve_IgnoresSearchResultThatCreditsAnotherArtist(t *testing.T) {
+	fixture := platformtest.NewFixture(t, platformCode)
+	stubSearchResult(fixture, "Release - Topic")
+	request := newSingleRequest(fixture, "")
+	request.ArtistName = "Juno Park"
+
+	platformtest.RequireAbsent(t, fixture.LookUp(request))
 }

@@ -73,11 +73,20 @@ func TestObserve_SendsNothingOnceTheQuotaIsUsed(t *testing.T) {
 	assert.Empty(t, fixture.ListRequestPaths())
 }
 
-func TestObserve_RateLimitWithStatus403IsNoRejectedKey(t *testing.T) {
-	fixture := platformtest.NewFixture(t, platformCode)
-	fixture.StubStatus(videosPath, http.StatusForbidden, `{"error":{"errors":[{"reason":"userRateLimitExceeded"}]}}`)
+func TestObserve_ClassifiesStatus403ByItsReason(t *testing.T) {
+	cases := map[string]model.UnknownReason{
+		"quotaExceeded":         model.ReasonQuotaExhausted,
+		"userRateLimitExceeded": model.ReasonRateLimited,
+		"forbidden":             model.ReasonCredentialsRejected,
+	}
+	for reason, expected := range cases {
+		t.Run(reason, func(t *testing.T) {
+			fixture := platformtest.NewFixture(t, platformCode)
+			fixture.StubStatus(videosPath, http.StatusForbidden, `{"error":{"errors":[{"reason":"`+reason+`"}]}}`)
 
-	failure := platformtest.RequireInconclusive(t, fixture.LookUp(newSingleRequest(fixture, "video1")))
+			failure := platformtest.RequireInconclusive(t, fixture.LookUp(newSingleRequest(fixture, "video1")))
 
-	assert.Equal(t, model.ReasonRateLimited, failure.Reason)
+			assert.Equal(t, expected, failure.Reason)
+		})
+	}
 }

@@ -7,7 +7,6 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"stillspin.app/server/dev/fakeplatform"
 	"stillspin.app/server/dev/fakeplatform/catalog"
@@ -29,6 +28,7 @@ func TestObserve_AppliesRegionRestrictionAndStatus(t *testing.T) {
 		{"empty allowed list", `{"allowed":[]}`, `{}`, model.OutcomeAbsent, false},
 		{"blocked everywhere", `{"blocked":[` + allCountries + `]}`, `{}`, model.OutcomeAbsent, false},
 		{"unlisted", `{}`, `{"privacyStatus":"unlisted"}`, model.OutcomeFound, false},
+		{"private", `{}`, `{"privacyStatus":"private"}`, model.OutcomeAbsent, false},
 		{"rejected", `{}`, `{"uploadStatus":"rejected"}`, model.OutcomeAbsent, false},
 	}
 	for _, testCase := range cases {
@@ -109,16 +109,30 @@ func TestObserve_AddsTrackThatArrivesAfterTheEdition(t *testing.T) {
 	assert.Equal(t, 3, edition.TrackCount)
 }
 
-func TestObserve_ScanNamesBothVersionsOfAMoveAsTheLookupDoes(t *testing.T) {
+func TestObserve_MissingLaterUploadsPageIsInconclusive(t *testing.T) {
+	fixture := platformtest.NewFixture(t, platformCode)
+	fixture.Stub(uploadsPath, `{"items":[],"nextPageToken":"2"}`)
+	fixture.StubStatus(uploadsPath+"?pageToken=2", http.StatusNotFound, playlistNotFoundBody)
+
+	platformtest.RequireInconclusive(t, fixture.LookUp(newSingleRequest(fixture, "video1")))
+}
+
+func TestObserve_OmittedVideoIsInconclusiveWhileSearchFails(t *testing.T) {
+	fixture := platformtest.NewFixture(t, platformCode)
+	fixture.StubStatus(uploadsPath, http.StatusNotFound, playlistNotFoundBody)
+	fixture.StubStatus(searchPath, http.StatusServiceUnavailable, "")
+
+	platformtest.RequireInconclusive(t, fixture.LookUp(newSingleRequest(fixture, "video1")))
+}
+
+func TestObserve_TrackOfAnotherDistributorIsNoReplacement(t *testing.T) {
 	fixture := platformtest.NewFixture(t, platformCode)
 	release := fixture.PublishRelease(2)
-	request := fixture.NewMoveRequest(release)
-	request.ScanProfile = true
-	fixture.Catalog.AddAlbum(fixture.Catalog.FindAlbumsByUPC(release.UPC)[0])
+	request := fixture.NewRepeatRequest(release)
+	fixture.Apply(fakeplatform.ScenarioTrackUnplayable, release)
+	fixture.Apply(fakeplatform.ScenarioMoveMatch, release)
 
-	observation := fixture.Observe(request)
+	edition := platformtest.RequireFound(t, fixture.LookUp(request))
 
-	lookup := observation.Lookups[string(release.UPC)]
-	require.Len(t, lookup.OtherEditions, 1)
-	assert.Equal(t, []model.Edition{*lookup.Edition, lookup.OtherEditions[0]}, observation.ProfileScan.Editions)
+	assert.Equal(t, []model.Playability{model.Playable, model.Unplayable}, platformtest.ListPlayabilities(edition))
 }
