@@ -8,11 +8,8 @@ import (
 	"stillspin.app/server/internal/model"
 )
 
-// The alert counts are columns of artists, which RefreshAlertGroups maintains.
+// RefreshAlertGroups and refreshCatalogSummaries maintain the other counts as columns of artists.
 const artistSummaryColumns = `artists.*,
-(SELECT count(*) FROM releases WHERE artist_id = artists.id) AS release_count,
-(SELECT cover_key FROM releases WHERE artist_id = artists.id AND cover_key <> ''
- ORDER BY original_date DESC, id DESC LIMIT 1) AS cover_key,
 (SELECT min(started_at) FROM checks
  WHERE artist_id = artists.id AND release_id IS NULL AND finished_at IS NULL) AS checking_since,
 (SELECT count(*) FROM reports WHERE artist_id = artists.id AND state <> 'closed') AS open_report_count,
@@ -30,29 +27,6 @@ LEFT JOIN (
 ) AS alert_counts USING (platform)
 WHERE artist_id = @ID AND platform IN @MonitoredPlatforms
 ORDER BY platform`
-
-const getRosterTotalsSQL = `
-SELECT count(*) AS artist_count, min(name) AS artist_name,
-       sum((SELECT count(*) FROM releases WHERE artist_id = artists.id))::bigint AS release_count,
-       (array_remove(array_agg(distributor_id ORDER BY ` + artistOrder + `), NULL))[1] AS distributor_id
-FROM artists WHERE account_id = ?`
-
-// RosterTotals sums up an account's artists.
-type RosterTotals struct {
-	ArtistCount  int
-	ReleaseCount int
-	// ArtistName is that of any one artist.
-	ArtistName string
-	// DistributorID is that of the first artist that has one.
-	DistributorID *string
-}
-
-// GetRosterTotals returns the zero value for an account without artists.
-func (s *Store) GetRosterTotals(ctx context.Context, accountID string) (RosterTotals, error) {
-	var totals RosterTotals
-	err := s.db.WithContext(ctx).Raw(getRosterTotalsSQL, accountID).Find(&totals).Error
-	return totals, wrapError(err, "get roster totals of account %s", accountID)
-}
 
 // ListArtistSummaries returns the account's artists by name, with their counts.
 func (s *Store) ListArtistSummaries(ctx context.Context, accountID string) ([]model.ArtistSummary, error) {

@@ -32,7 +32,10 @@ func (s *Store) UpdateReleaseDetails(ctx context.Context, release model.Release)
 	if err := db.Where("release_id = ?", release.ID).Delete(&model.Track{}).Error; err != nil {
 		return wrapError(err, "delete tracks of release %s", release.ID)
 	}
-	return wrapError(db.Create(release.Tracks).Error, "create tracks of release %s", release.ID)
+	if err := db.Create(release.Tracks).Error; err != nil {
+		return wrapError(err, "create tracks of release %s", release.ID)
+	}
+	return s.refreshCatalogSummaries(ctx, release.ArtistID)
 }
 
 // ReplaceListings inserts listings in place of the release's listings on the same
@@ -54,7 +57,10 @@ func (s *Store) DeleteRelease(ctx context.Context, release model.Release) error 
 	err := s.db.WithContext(ctx).
 		Where("artist_id = ? AND NOT EXISTS (SELECT FROM alerts WHERE group_id = alert_groups.id)", release.ArtistID).
 		Delete(&model.AlertGroup{}).Error
-	return wrapError(err, "delete alert groups of release %s", release.ID)
+	if err != nil {
+		return wrapError(err, "delete alert groups of release %s", release.ID)
+	}
+	return s.refreshCatalogSummaries(ctx, release.ArtistID)
 }
 
 // DeleteArtist deletes an artist with the rows that depend on it.

@@ -3,10 +3,20 @@ package store
 import (
 	"context"
 
+	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"stillspin.app/server/internal/model"
 )
+
+const refreshCatalogSummariesSQL = `
+UPDATE artists SET
+    release_count = (SELECT count(*) FROM releases WHERE artist_id = artists.id),
+    cover_key = coalesce((
+        SELECT cover_key FROM releases WHERE artist_id = artists.id AND cover_key <> ''
+        ORDER BY original_date DESC, id DESC LIMIT 1
+    ), '')
+WHERE id = ANY(?)`
 
 // CreateReleases inserts releases with their tracks and an unchecked listing on
 // every platform. It returns ErrDuplicate when the artist already has one of the UPCs.
@@ -17,7 +27,18 @@ func (s *Store) CreateReleases(ctx context.Context, releases []model.Release) er
 			release.Listings = append(release.Listings, model.NewListing(*release, platform))
 		}
 	}
-	return wrapError(s.db.WithContext(ctx).Create(releases).Error, "create %d releases", len(releases))
+	if err := s.db.WithContext(ctx).Create(releases).Error; err != nil {
+		return wrapError(err, "create %d releases", len(releases))
+	}
+	artistIDs := lo.UniqMap(releases, func(release model.Release, _ int) string { return release.ArtistID })
+	return s.refreshCatalogSummaries(ctx, artistIDs...)
+}
+
+// refreshCatalogSummaries follows each write that adds or removes a release, or changes
+// its date or cover. The caller holds the artists' locks.
+func (s *Store) refreshCatalogSummaries(ctx context.Context, artistIDs ...string) error {
+	err := s.db.WithContext(ctx).Exec(refreshCatalogSummariesSQL, formatIDArray(artistIDs)).Error
+	return wrapError(err, "refresh catalog summaries of %d artists", len(artistIDs))
 }
 
 // GetRelease returns one of the account's releases with its tracks and all its listings.
