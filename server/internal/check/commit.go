@@ -110,8 +110,11 @@ func summarizeResult(result jobResult, observation model.Observation, now time.T
 		FoundCount:        counts[model.OutcomeFound],
 		AbsentCount:       counts[model.OutcomeAbsent],
 		InconclusiveCount: counts[model.OutcomeInconclusive],
-		UnknownReason:     lo.Ternary(result.isDeferred, model.ReasonDeferred, findMainFailure(observation).Reason),
+		UnknownReason:     findMainFailure(observation).Reason,
 		FinishedAt:        &now,
+	}
+	if result.isDeferred {
+		part.UnknownReason = model.ReasonDeferred
 	}
 	if part.InconclusiveCount > 0 && !part.HasAnswer() {
 		part.State = model.CheckFailed

@@ -11,6 +11,9 @@ import (
 	"stillspin.app/server/internal/platform"
 )
 
+// maxAttemptCount stops a job whose result cannot be committed from using up the platform's quota.
+const maxAttemptCount = 5
+
 // Lookups that an observation's timeout cuts off are inconclusive, and the others count.
 var observationTimeouts = map[model.CheckRequester]time.Duration{
 	model.RequestedByUser:     2 * time.Minute,
@@ -82,7 +85,7 @@ func (s *Service) observe(ctx context.Context, check model.Check, job job) (jobR
 	}
 	if request := buildRequest(state, check); len(request.Releases) > 0 {
 		result.request = request
-		result.observation = s.callPlatform(ctx, job.Platform, request, observationTimeouts[check.RequestedBy])
+		result.observation = s.callPlatform(ctx, job, request, observationTimeouts[check.RequestedBy])
 	}
 	return result, nil
 }
@@ -100,24 +103,27 @@ func (s *Service) loadCheckedArtist(ctx context.Context, check model.Check, code
 	return artist, isScheduled, err
 }
 
-func (s *Service) callPlatform(ctx context.Context, code model.PlatformCode, request platform.Request, timeout time.Duration) model.Observation {
-	client, isConfigured := s.clients[code]
+func (s *Service) callPlatform(ctx context.Context, job job, request platform.Request, timeout time.Duration) model.Observation {
+	client, isConfigured := s.clients[job.Platform]
 	if !isConfigured {
-		return newUnconfiguredObservation(request)
+		return newInconclusiveObservation(request, model.ReasonNotConfigured)
+	}
+	if job.EarlierAttemptCount >= maxAttemptCount {
+		return newInconclusiveObservation(request, model.ReasonUnavailable)
 	}
 	observationCtx, cancel := context.WithTimeout(ctx, timeout)
 	defer cancel()
 	observation := client.Observe(observationCtx, request)
 
-	s.metrics.countLookups(code, observation)
+	s.metrics.countLookups(job.Platform, observation)
 	if failure := findMainFailure(observation); failure.Reason != "" && failure.Reason != model.ReasonProfileRequired {
-		s.log.WarnContext(ctx, "lookups were inconclusive", "platform", code, "reason", failure.Reason, "detail", failure.Detail)
+		s.log.WarnContext(ctx, "lookups were inconclusive", "platform", job.Platform, "reason", failure.Reason, "detail", failure.Detail)
 	}
 	return observation
 }
 
-func newUnconfiguredObservation(request platform.Request) model.Observation {
-	lookup := model.Lookup{Outcome: model.OutcomeInconclusive, Failure: &model.Failure{Reason: model.ReasonNotConfigured}}
+func newInconclusiveObservation(request platform.Request, reason model.UnknownReason) model.Observation {
+	lookup := model.Lookup{Outcome: model.OutcomeInconclusive, Failure: &model.Failure{Reason: reason}}
 	return model.Observation{
 		Lookups: lo.SliceToMap(request.Releases, func(query platform.ReleaseQuery) (string, model.Lookup) { return query.ReleaseID, lookup }),
 	}

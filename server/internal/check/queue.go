@@ -1,6 +1,7 @@
 package check
 
 import (
+	"cmp"
 	"context"
 	"encoding/json"
 	"errors"
@@ -19,8 +20,8 @@ const (
 	jobTaskType = "check:platform"
 	userQueue   = "check:user"
 
-	userPollInterval      = 40 * time.Millisecond
-	scheduledPollInterval = 500 * time.Millisecond
+	defaultUserPollInterval      = 40 * time.Millisecond
+	defaultScheduledPollInterval = 500 * time.Millisecond
 	// shutdownTimeout is how long running jobs get to finish before they return to their queue.
 	shutdownTimeout = 3 * time.Second
 	// maxTaskRetryCount only covers a worker that dies between taking a task and recording its attempt.
@@ -31,6 +32,8 @@ const (
 type job struct {
 	CheckID  string             `json:"checkId"`
 	Platform model.PlatformCode `json:"platform"`
+	// EarlierAttemptCount counts the attempts that started and did not commit.
+	EarlierAttemptCount int `json:"earlierAttemptCount"`
 	// ignoresQuota stops a full check from deferring the platform.
 	ignoresQuota bool
 }
@@ -63,7 +66,8 @@ func (s *Service) enqueueCheck(ctx context.Context, check model.Check) {
 
 func (s *Service) enqueueJobs(ctx context.Context, check model.Check) error {
 	for _, part := range check.Platforms {
-		task := asynq.NewTask(jobTaskType, lo.Must(json.Marshal(job{CheckID: check.ID, Platform: part.Platform})))
+		payload := job{CheckID: check.ID, Platform: part.Platform, EarlierAttemptCount: part.AttemptCount}
+		task := asynq.NewTask(jobTaskType, lo.Must(json.Marshal(payload)))
 		// The task of a dead worker keeps its ID for minutes, so each attempt has its own.
 		taskID := fmt.Sprintf("%s:%s:%d", check.ID, part.Platform, part.AttemptCount)
 		_, err := s.queue.EnqueueContext(ctx, task, asynq.Queue(getQueue(check, part.Platform)), asynq.TaskID(taskID), asynq.MaxRetry(maxTaskRetryCount))
@@ -76,6 +80,8 @@ func (s *Service) enqueueJobs(ctx context.Context, check model.Check) error {
 
 // RunWorkers runs queued jobs until ctx ends. Each platform has its own workers, and so has "Check now".
 func (s *Service) RunWorkers(ctx context.Context) error {
+	userPollInterval := cmp.Or(s.config.UserPollInterval, defaultUserPollInterval)
+	scheduledPollInterval := cmp.Or(s.config.ScheduledPollInterval, defaultScheduledPollInterval)
 	servers := []*asynq.Server{s.newServer(s.config.UserWorkerCount, userPollInterval, map[string]int{userQueue: 1})}
 	for _, code := range model.AllPlatforms {
 		priorities := map[string]int{getConfirmationQueue(code): 2, getScheduledQueue(code): 1}

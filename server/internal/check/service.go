@@ -28,6 +28,9 @@ type Config struct {
 	PlatformWorkerCount int `env:"PLATFORM_WORKER_COUNT" envDefault:"4"`
 	// UserWorkerCount is the number of workers reserved for "Check now", which takes one per platform.
 	UserWorkerCount int `env:"USER_WORKER_COUNT" envDefault:"64"`
+	// The poll intervals are how often idle workers ask Redis for a job. Zero selects the default.
+	UserPollInterval      time.Duration
+	ScheduledPollInterval time.Duration
 }
 
 // Dependencies are all required. A platform without an entry in Clients shows as not configured.

@@ -31,6 +31,18 @@ UPDATE check_platforms SET lease_expires_at = ? FROM expired
 WHERE check_platforms.check_id = expired.check_id AND check_platforms.platform = expired.platform
 RETURNING check_platforms.*`
 
+const failUnfinishedCheckPlatformsSQL = `
+WITH failed AS (
+    UPDATE check_platforms SET state = 'failed', unknown_reason = 'timeout', finished_at = ?
+    WHERE check_id = ? AND finished_at IS NULL
+    RETURNING check_id, platform
+)
+UPDATE listings SET unknown_reason = 'timeout'
+FROM failed JOIN checks ON checks.id = failed.check_id
+WHERE checks.release_id IS NULL AND NOT checks.is_confirmation
+  AND listings.artist_id = checks.artist_id AND listings.platform = failed.platform
+  AND listings.unknown_reason = '' AND listings.observed_at < checks.started_at`
+
 // QueueDepth is the work that waits for a worker on one platform.
 type QueueDepth struct {
 	Platform    model.PlatformCode
@@ -79,9 +91,9 @@ func (s *Store) FinishCheckPlatform(ctx context.Context, part model.CheckPlatfor
 }
 
 // FailUnfinishedCheckPlatforms records a timeout for each platform of a check that has no outcome.
+// A full check also records it on the listings that it left unchecked, so that they claim no all-clear.
 func (s *Store) FailUnfinishedCheckPlatforms(ctx context.Context, checkID string, now time.Time) error {
-	err := s.selectUnfinishedCheckPlatforms(ctx, checkID).
-		Updates(map[string]any{"state": model.CheckFailed, "unknown_reason": model.ReasonTimeout, "finished_at": now}).Error
+	err := s.db.WithContext(ctx).Exec(failUnfinishedCheckPlatformsSQL, now, checkID).Error
 	return wrapError(err, "fail unfinished platforms of check %s", checkID)
 }
 
