@@ -22,7 +22,7 @@ export async function listReports(
   return items;
 }
 
-export async function startReport(page: Page, kind: string): Promise<void> {
+async function startReport(page: Page, kind: string): Promise<void> {
   await getButton(page, 'Start report').click();
   await getButton(page, new RegExp(`^${kind},`)).click();
 }
