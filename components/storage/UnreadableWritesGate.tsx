@@ -5,9 +5,11 @@ import {
   type ReactNode,
 } from 'react';
 import { ScrollView } from 'react-native';
+import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { CenteredRow, Column, listContentStyle } from '../../theme/layout';
+import { spacing } from '../../theme/metrics';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { EmptyState } from '../common/EmptyState';
 import { ResultMessage } from '../common/ResultMessage';
@@ -49,7 +51,7 @@ function UnreadableWritesScreen(): ReactElement {
           message="This phone may hold drafts that haven't synced yet. Nothing was erased, and your checks aren't affected."
           action={{ label: 'Try again', variant: 'filled', onPress: retryRead }}
         />
-        <Column $gap="md">
+        <Footer $gap="md">
           {hasRetryFailed && (
             <ResultMessage
               tone="danger"
@@ -62,7 +64,7 @@ function UnreadableWritesScreen(): ReactElement {
               onPress={() => setIsWarningVisible(true)}
             />
           </CenteredRow>
-        </Column>
+        </Footer>
       </ScrollView>
       <ConfirmSheet
         isVisible={isWarningVisible}
@@ -76,3 +78,7 @@ function UnreadableWritesScreen(): ReactElement {
     </ScreenContainer>
   );
 }
+
+const Footer = styled(Column)`
+  padding: 0 ${spacing.xl}px;
+`;
