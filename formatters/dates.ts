@@ -1,4 +1,5 @@
 import moment, { type MomentInput } from 'moment';
+import { preventLineBreaks } from './text';
 
 /** "14:05" */
 export function formatClockTime(time: MomentInput): string {
@@ -7,9 +8,8 @@ export function formatClockTime(time: MomentInput): string {
 
 /** "6 Jan", with the year when it is not the current one. */
 export function formatDay(time: MomentInput): string {
-  return moment(time).format(
-    moment().isSame(time, 'year') ? 'D MMM' : 'D MMM YYYY',
-  );
+  const format = moment().isSame(time, 'year') ? 'D MMM' : 'D MMM YYYY';
+  return preventLineBreaks(moment(time).format(format));
 }
 
 /** "14:05" for today, otherwise "14:05 on 6 Jan". */
@@ -24,9 +24,9 @@ export function formatTime(time: MomentInput): string {
 export function formatDayAndTime(time: MomentInput): string {
   const otherDayFormat = `[${formatDay(time)}], HH:mm`;
   return moment(time).calendar({
-    sameDay: '[today] HH:mm',
-    lastDay: '[yesterday] HH:mm',
-    nextDay: '[tomorrow] HH:mm',
+    sameDay: preventLineBreaks('[today] HH:mm'),
+    lastDay: preventLineBreaks('[yesterday] HH:mm'),
+    nextDay: preventLineBreaks('[tomorrow] HH:mm'),
     lastWeek: otherDayFormat,
     nextWeek: otherDayFormat,
     sameElse: otherDayFormat,

@@ -5,8 +5,8 @@ const lastSeenAt = '2027-01-08T12:05:00Z';
 
 describe('formatListingNotes', () => {
   it.each<[string[], Omit<PartialListing, 'platform'>]>([
-    [['Seen today 12:05'], { state: 'live', lastSeenAt }],
-    [['Last seen today 12:05'], { state: 'missing', lastSeenAt }],
+    [['Seen today\u00a012:05'], { state: 'live', lastSeenAt }],
+    [['Last seen today\u00a012:05'], { state: 'missing', lastSeenAt }],
     [['Never seen here'], { state: 'missing', hasBeenLive: false }],
     [[], { state: 'missing' }],
     [['Blocked in Germany'], { state: 'missing', isBlockedInMarket: true }],
@@ -26,7 +26,7 @@ describe('formatListingNotes', () => {
       { state: 'unknown', unknownReason: 'not_configured' },
     ],
     [
-      ['Last seen today 12:05', "Couldn't check. It didn't answer"],
+      ['Last seen today\u00a012:05', "Couldn't check. It didn't answer"],
       { state: 'live', unknownReason: 'unavailable', lastSeenAt },
     ],
   ])('returns %j', (expected, listing) => {

@@ -1,3 +1,5 @@
+export const NO_BREAK_SPACE = '\u00a0';
+
 /** "1 release", "2 releases" */
 export function formatCount(
   count: number,
@@ -16,4 +18,8 @@ export function formatList(items: readonly string[]): string {
 
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, NO_BREAK_SPACE);
 }

@@ -1,19 +1,22 @@
 import styled from 'styled-components/native';
+import { BidirectionalText } from './BidirectionalText';
+import { MAX_HEADER_FONT_SCALE } from './metrics';
 import type { ColorName } from './palettes';
+
+export const BODY_LINE_HEIGHT = 22;
+export const CAPTION_LINE_HEIGHT = 19;
 
 interface TextOptions {
   $color?: ColorName;
   $isCentered?: boolean;
 }
 
-// Without an explicit alignment, Android moves right-to-left titles to the far edge of a row.
-// Without an explicit direction, a sentence that starts with such a title is reordered.
-export const Body = styled.Text<TextOptions>`
+// Without an explicit alignment, a right-to-left title moves to the far edge of its row.
+export const Body = styled(BidirectionalText)<TextOptions>`
   color: ${({ theme, $color = 'textPrimary' }) => theme.colors[$color]};
   text-align: ${({ $isCentered }) => ($isCentered ? 'center' : 'left')};
-  writing-direction: ltr;
   font-size: 16px;
-  line-height: 22px;
+  line-height: ${BODY_LINE_HEIGHT}px;
   font-variant: tabular-nums;
   flex-shrink: 1;
 `;
@@ -22,7 +25,10 @@ export const BodyStrong = styled(Body)`
   font-weight: 500;
 `;
 
-export const Heading = styled(Body).attrs({ role: 'heading' })`
+export const Heading = styled(Body).attrs({
+  role: 'heading',
+  maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE,
+})`
   font-size: 30px;
   line-height: 36px;
   font-weight: 300;
@@ -42,7 +48,7 @@ export const RowTitle = styled(Body)`
 export const Caption = styled(Body)`
   color: ${({ theme, $color = 'textSecondary' }) => theme.colors[$color]};
   font-size: 14px;
-  line-height: 19px;
+  line-height: ${CAPTION_LINE_HEIGHT}px;
 `;
 
 export const CaptionStrong = styled(Caption)`
