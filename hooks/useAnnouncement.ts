@@ -5,7 +5,10 @@ import { AccessibilityInfo } from 'react-native';
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      // Without `queue`, VoiceOver speaks only the last of two messages that appear together.
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+        queue: true,
+      });
     }
   }, [message]);
 }

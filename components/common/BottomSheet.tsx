@@ -42,6 +42,8 @@ export function BottomSheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      // The default is portrait, even on an iPad in landscape.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
       <Scrim style={[StyleSheet.absoluteFill, { opacity: progress }]}>

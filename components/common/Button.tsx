@@ -1,12 +1,15 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
-import { Fill, Row } from '../../theme/layout';
+import { WrappingRow } from '../../theme/layout';
 import { radius, spacing } from '../../theme/metrics';
 import type { ColorName } from '../../theme/palettes';
 import { BodyStrong } from '../../theme/typography';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { WrappingCell } from './WrappingCell';
+
+const MIN_BUTTON_WIDTH = 112;
 
 interface ButtonColors {
   label: ColorName;
@@ -48,8 +51,9 @@ export function Button({
   isBusy,
 }: ButtonProps): ReactElement {
   const theme = useTheme();
+  const isDimmed = Boolean(isDisabled && !isBusy);
   const colors: ButtonColors =
-    variant === 'filled' && isDisabled && !isBusy
+    variant === 'filled' && isDimmed
       ? DISABLED_FILLED_COLORS
       : COLORS_BY_VARIANT[variant];
   return (
@@ -58,6 +62,7 @@ export function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      isDimmed={isDimmed}
       onPress={() => onPress()}
     >
       {isBusy && (
@@ -71,11 +76,17 @@ export function Button({
   );
 }
 
-/** Gives its buttons equal widths and heights. */
+/** Gives its buttons equal widths and heights, and stacks them when their text is large. */
 export function ButtonRow({ children }: PropsWithChildren): ReactElement {
   return (
     <StretchedRow $gap="sm">
-      {Children.map(children, button => button && <Cell>{button}</Cell>)}
+      {Children.map(
+        children,
+        button =>
+          button && (
+            <WrappingCell minWidth={MIN_BUTTON_WIDTH}>{button}</WrappingCell>
+          ),
+      )}
     </StretchedRow>
   );
 }
@@ -92,10 +103,6 @@ const Frame = styled(Touchable)<{ $colors: ButtonColors }>`
   background-color: ${({ theme, $colors }) => ($colors.fill ? theme.colors[$colors.fill] : 'transparent')};
 `;
 
-const StretchedRow = styled(Row)`
+const StretchedRow = styled(WrappingRow)`
   align-items: stretch;
-`;
-
-const Cell = styled(Fill)`
-  flex-direction: row;
 `;

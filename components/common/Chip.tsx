@@ -30,7 +30,7 @@ export function Chip({
   const color = isSelected ? 'link' : 'textPrimary';
   const Label = isSelected ? CaptionStrong : Caption;
   return (
-    <Touchable
+    <Target
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={role === 'radio' ? isSelected : undefined}
@@ -45,9 +45,13 @@ export function Chip({
         <Label $color={color}>{label}</Label>
         {trailingIcon && <Icon name={trailingIcon} color={color} size={18} />}
       </Outline>
-    </Touchable>
+    </Target>
   );
 }
+
+const Target = styled(Touchable)`
+  max-width: 100%;
+`;
 
 const Outline = styled(Row)<{ $isSelected: boolean; $borderWidth: number }>`
   min-height: 36px;

@@ -3,11 +3,20 @@ import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { FIELD_LABELS, formatFieldValue } from '../../formatters/fieldChanges';
 import type { FieldChange } from '../../model/alert';
-import { Fill, Panel, WrappingRow } from '../../theme/layout';
-import { Body, BodyStrong, Caption } from '../../theme/typography';
+import { Fill, Panel, Row, WrappingRow } from '../../theme/layout';
+import { spacing } from '../../theme/metrics';
+import {
+  Body,
+  BODY_LINE_HEIGHT,
+  BodyStrong,
+  Caption,
+  CAPTION_LINE_HEIGHT,
+} from '../../theme/typography';
 import { Icon } from './Icon';
+import { WrappingCell } from './WrappingCell';
 
 const MIN_COLUMN_WIDTH = 100;
+const ICON_SIZE = 16;
 
 // At the body size, two ISRCs do not fit side by side on a small phone.
 const Value = styled(Body)<{ $field: FieldChange['field'] }>`
@@ -52,30 +61,37 @@ export function FieldDiff({ change, variant }: FieldDiffProps): ReactElement {
   const { beforeLabel, afterLabel, icon, afterColor, BeforeValue } =
     VARIANTS[variant];
   const { fontScale } = useWindowDimensions();
-  const minWidth = MIN_COLUMN_WIDTH * fontScale;
   return (
     <Panel $gap="xs" accessible>
       <BodyStrong>{FIELD_LABELS[change.field]}</BodyStrong>
       <WrappingRow $gap="sm">
-        <ValueColumn $minWidth={minWidth}>
-          <Caption>{beforeLabel}</Caption>
-          <BeforeValue $field={change.field}>
-            {formatFieldValue(change.field, change.before)}
-          </BeforeValue>
-        </ValueColumn>
-        <Icon name={icon} size={16} />
-        <ValueColumn $minWidth={minWidth}>
-          <Caption>{afterLabel}</Caption>
-          <Value $field={change.field} $color={afterColor}>
-            {formatFieldValue(change.field, change.after)}
-          </Value>
-        </ValueColumn>
+        <WrappingCell minWidth={MIN_COLUMN_WIDTH}>
+          <Fill>
+            <Caption>{beforeLabel}</Caption>
+            <BeforeValue $field={change.field}>
+              {formatFieldValue(change.field, change.before)}
+            </BeforeValue>
+          </Fill>
+        </WrappingCell>
+        <WrappingCell minWidth={MIN_COLUMN_WIDTH + ICON_SIZE + spacing.sm}>
+          <IconCell $fontScale={fontScale}>
+            <Icon name={icon} size={ICON_SIZE} />
+          </IconCell>
+          <Fill>
+            <Caption>{afterLabel}</Caption>
+            <Value $field={change.field} $color={afterColor}>
+              {formatFieldValue(change.field, change.after)}
+            </Value>
+          </Fill>
+        </WrappingCell>
       </WrappingRow>
     </Panel>
   );
 }
 
-const ValueColumn = styled(Fill)<{ $minWidth: number }>`
-  min-width: ${({ $minWidth }) => $minWidth}px;
-  align-self: flex-start;
+// Skips the caption's line and spans the value's first line.
+const IconCell = styled(Row)<{ $fontScale: number }>`
+  margin-right: ${spacing.sm}px;
+  margin-top: ${({ $fontScale }) => CAPTION_LINE_HEIGHT * $fontScale}px;
+  height: ${({ $fontScale }) => BODY_LINE_HEIGHT * $fontScale}px;
 `;

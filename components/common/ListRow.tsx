@@ -14,6 +14,7 @@ const MAX_INLINE_VALUE_FONT_SCALE = 1.4;
 export interface ListRowProps {
   title: string;
   titleColor?: ColorName;
+  titleLineCount?: number;
   isTitleStrong?: boolean;
   subtitle?: string;
   subtitleColor?: ColorName;
@@ -26,6 +27,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   titleColor,
+  titleLineCount,
   isTitleStrong,
   subtitle,
   subtitleColor,
@@ -40,7 +42,9 @@ export function ListRow({
     <Layout $gap="md">
       {leading}
       <Fill>
-        <TitleText $color={titleColor}>{title}</TitleText>
+        <TitleText $color={titleColor} numberOfLines={titleLineCount}>
+          {title}
+        </TitleText>
         {subtitle ? <Caption $color={subtitleColor}>{subtitle}</Caption> : null}
         {value && !isValueInline ? (
           <Body $color="textSecondary">{value}</Body>
@@ -55,7 +59,9 @@ export function ListRow({
 }
 
 export interface PressableRowProps
-  extends ListRowProps, Pick<TouchableProps, 'role' | 'aria-checked'> {
+  extends
+    ListRowProps,
+    Pick<TouchableProps, 'role' | 'aria-checked' | 'isDimmed'> {
   onPress(): void;
   isDisabled?: boolean;
 }
@@ -64,6 +70,7 @@ export interface PressableRowProps
 export function PressableRow({
   onPress,
   isDisabled,
+  isDimmed,
   role = 'button',
   'aria-checked': isChecked,
   trailing = <Icon name="chevron-right" />,
@@ -78,6 +85,7 @@ export function PressableRow({
       aria-label={label}
       aria-checked={isChecked}
       disabled={isDisabled}
+      isDimmed={isDimmed}
       onPress={() => onPress()}
     >
       <ListRow {...rowProps} trailing={trailing} />

@@ -6,6 +6,8 @@ import { Tile } from '../../theme/layout';
 import { BRAND_COLORS } from '../../theme/palettes';
 import { PLATFORM_MARK_PATHS } from '../../theme/platformMarkPaths';
 
+export const PLATFORM_TILE_SIZE = 36;
+
 interface PlatformMarkProps {
   platform: PlatformCode;
   size?: number;
@@ -33,7 +35,7 @@ export function PlatformTile({
   platform: PlatformCode;
 }): ReactElement {
   return (
-    <Tile $size={36}>
+    <Tile $size={PLATFORM_TILE_SIZE}>
       <PlatformMark platform={platform} />
     </Tile>
   );

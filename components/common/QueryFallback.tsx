@@ -60,7 +60,7 @@ export function QueryStatus({
         icon="alert-circle-outline"
         iconColor="danger"
         title={errorTitle}
-        message="Nothing was changed. Try again in a moment."
+        message={'Nothing was changed.\nTry again in a moment.'}
         action={{ label: 'Try again', icon: 'refresh', onPress: query.refetch }}
       />
     );

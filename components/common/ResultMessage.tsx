@@ -23,6 +23,7 @@ export interface MessageProps {
   detail?: string;
   icon?: IconName;
   actions?: TextLinkProps[];
+  maxFontScale?: number;
 }
 
 /** A bordered message about a lasting condition. */
@@ -32,18 +33,29 @@ export function Notice({
   detail,
   icon = ICONS_BY_TONE[tone],
   actions,
+  maxFontScale,
 }: MessageProps): ReactElement {
   const TitleText = detail ? CaptionStrong : Caption;
   return (
     <Frame $gap="md" $tone={tone}>
       <Icon name={icon} color={tone} size={20} />
       <Fill>
-        <TitleText $color="textPrimary">{title}</TitleText>
-        {detail ? <Caption $color="textPrimary">{detail}</Caption> : null}
+        <TitleText $color="textPrimary" maxFontSizeMultiplier={maxFontScale}>
+          {title}
+        </TitleText>
+        {detail ? (
+          <Caption $color="textPrimary" maxFontSizeMultiplier={maxFontScale}>
+            {detail}
+          </Caption>
+        ) : null}
         {actions && (
           <Actions>
             {actions.map(action => (
-              <TextLink key={action.label} {...action} />
+              <TextLink
+                key={action.label}
+                {...action}
+                maxFontScale={maxFontScale}
+              />
             ))}
           </Actions>
         )}

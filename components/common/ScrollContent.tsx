@@ -13,6 +13,7 @@ export function ScrollContent({
   return (
     <ScrollView
       contentContainerStyle={styles.content}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       refreshControl={isRefreshable ? refreshControl : undefined}
     >

@@ -29,6 +29,9 @@ interface StatusIndicatorProps {
   color: ColorName;
   /** Without an icon, the label has a spindle hole. */
   icon?: IconName;
+  iconColor?: ColorName;
+  /** Draws the label as a ring. */
+  isHollow?: boolean;
   /** Clockwise from the top. */
   arcs: readonly RimArc[];
   isRotating?: boolean;
@@ -40,6 +43,8 @@ export function StatusIndicator({
   accessibilityLabel,
   color,
   icon,
+  iconColor = 'onAccent',
+  isHollow,
   arcs,
   isRotating = false,
   size = 224,
@@ -71,8 +76,19 @@ export function StatusIndicator({
             d={`${getArcPath(DISC_RADIUS, 28, 62)} L0 0 ${getArcPath(DISC_RADIUS, 208, 242)} L0 0`}
             fill={colors.vinylGroove}
           />
-          <Circle r={LABEL_RADIUS + 6} fill={colors[color]} opacity={0.22} />
-          <Circle r={LABEL_RADIUS} fill={colors[color]} />
+          {isHollow ? (
+            <Circle
+              r={LABEL_RADIUS}
+              fill={colors.background}
+              stroke={colors[color]}
+              strokeWidth={2}
+            />
+          ) : (
+            <G fill={colors[color]}>
+              <Circle r={LABEL_RADIUS + 6} opacity={0.22} />
+              <Circle r={LABEL_RADIUS} />
+            </G>
+          )}
           {!icon && <Circle r={3} fill={colors.vinyl} />}
         </Svg>
       </Animated.View>
@@ -86,9 +102,9 @@ export function StatusIndicator({
           />
         ))}
       </Svg>
-      <Centre style={StyleSheet.absoluteFill}>
-        {icon && <Icon name={icon} color="onAccent" size={size / 7} />}
-      </Centre>
+      <IconLayer style={StyleSheet.absoluteFill}>
+        {icon && <Icon name={icon} color={iconColor} size={size / 7} />}
+      </IconLayer>
     </Frame>
   );
 }
@@ -105,7 +121,7 @@ function RimSegment({
   endDegrees,
 }: RimSegmentProps): ReactElement {
   const { colors } = useTheme();
-  const markCentre = getPoint(MARK_RADIUS, (startDegrees + endDegrees) / 2);
+  const markCenter = getPoint(MARK_RADIUS, (startDegrees + endDegrees) / 2);
   return (
     <G>
       <Path
@@ -122,7 +138,7 @@ function RimSegment({
         <Path
           d={PLATFORM_MARK_PATHS[arc.mark.platform]}
           fill={colors[arc.mark.color]}
-          transform={`translate(${markCentre}) scale(0.64) translate(-12 -12)`}
+          transform={`translate(${markCenter}) scale(0.64) translate(-12 -12)`}
         />
       )}
     </G>
@@ -150,7 +166,7 @@ const Frame = styled.View<{ $size: number }>`
   align-self: center;
 `;
 
-const Centre = styled.View`
+const IconLayer = styled.View`
   align-items: center;
   justify-content: center;
 `;

@@ -10,6 +10,7 @@ export interface TextLinkProps {
   onPress(): void;
   icon?: IconName;
   isDisabled?: boolean;
+  maxFontScale?: number;
 }
 
 /** A small secondary action that is only as wide as its label. */
@@ -18,12 +19,15 @@ export function TextLink({
   onPress,
   icon,
   isDisabled,
+  maxFontScale,
 }: TextLinkProps): ReactElement {
   return (
     <Target aria-label={label} disabled={isDisabled} onPress={() => onPress()}>
       <Row $gap="xs">
         {icon && <Icon name={icon} color="link" size={18} />}
-        <CaptionStrong $color="link">{label}</CaptionStrong>
+        <CaptionStrong $color="link" maxFontSizeMultiplier={maxFontScale}>
+          {label}
+        </CaptionStrong>
       </Row>
     </Target>
   );

@@ -6,16 +6,19 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { TOUCH_TARGET_SIZE } from '../../theme/metrics';
+import { DISABLED_OPACITY, TOUCH_TARGET_SIZE } from '../../theme/metrics';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Defaults to `disabled`. */
+  isDimmed?: boolean;
 }
 
 /** The base of every control: a full-size touch target with pressed and disabled states. */
 export function Touchable({
   style,
   disabled,
+  isDimmed = Boolean(disabled),
   ...pressableProps
 }: TouchableProps): ReactElement {
   return (
@@ -26,7 +29,7 @@ export function Touchable({
         styles.target,
         style,
         pressed && styles.pressed,
-        disabled && !pressableProps['aria-busy'] && styles.disabled,
+        isDimmed && styles.dimmed,
       ]}
       {...pressableProps}
     />
@@ -40,5 +43,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   pressed: { opacity: 0.6 },
-  disabled: { opacity: 0.45 },
+  dimmed: { opacity: DISABLED_OPACITY },
 });

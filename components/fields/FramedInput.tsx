@@ -37,10 +37,15 @@ export function FramedInput({
         onBlur={() => setIsFocused(false)}
         {...inputProps}
       />
-      {trailing}
+      {trailing && <Trailing>{trailing}</Trailing>}
     </InputFrame>
   );
 }
+
+// A full-size touch target overlaps the border, so that the frame keeps its height.
+const Trailing = styled.View`
+  margin: -2px 0;
+`;
 
 const Input = styled.TextInput<{ $minHeight: number }>`
   flex: 1;

@@ -2,6 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { DISABLED_OPACITY } from '../../theme/metrics';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import type { Option } from '../common/Option';
@@ -125,5 +126,5 @@ const styles = StyleSheet.create({
     // TalkBack skips a view whose opacity is 0.
     opacity: 0.01,
   },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

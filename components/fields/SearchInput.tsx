@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { IconButton } from '../common/IconButton';
 import { FramedInput } from './FramedInput';
 
 interface SearchInputProps {
-  /** Also the placeholder. */
+  /** Also the placeholder, where there is room for it. */
   label: string;
   value: string;
   onChangeText(text: string): void;
@@ -14,6 +15,7 @@ export function SearchInput({
   value,
   onChangeText,
 }: SearchInputProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   const clearButton = (
     <IconButton
       icon="close-circle"
@@ -27,7 +29,7 @@ export function SearchInput({
     <FramedInput
       role="searchbox"
       aria-label={label}
-      placeholder={label}
+      placeholder={isNarrow ? 'Search' : label}
       icon="magnify"
       value={value}
       onChangeText={onChangeText}

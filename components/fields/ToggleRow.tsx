@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Animated } from 'react-native';
 import styled from 'styled-components/native';
 import { useTransitionProgress } from '../../hooks/useAnimatedProgress';
+import { DISABLED_OPACITY } from '../../theme/metrics';
 import { PressableRow, type ListRowProps } from '../common/ListRow';
 
 const THUMB_TRAVEL = 18;
@@ -12,7 +13,7 @@ interface ToggleRowProps extends Omit<ListRowProps, 'trailing'> {
   isDisabled?: boolean;
 }
 
-/** A switch whose whole row is the touch target. */
+/** A switch whose whole row is the touch target. Its text stays readable while it is disabled. */
 export function ToggleRow({
   isOn,
   onChange,
@@ -23,7 +24,7 @@ export function ToggleRow({
     outputRange: [0, THUMB_TRAVEL],
   });
   const toggle = (
-    <Track $isOn={isOn}>
+    <Track $isOn={isOn} $isDisabled={rowProps.isDisabled}>
       <Thumb style={{ transform: [{ translateX }] }} />
     </Track>
   );
@@ -32,13 +33,15 @@ export function ToggleRow({
       {...rowProps}
       role="switch"
       aria-checked={isOn}
+      isDimmed={false}
       trailing={toggle}
       onPress={() => onChange(!isOn)}
     />
   );
 }
 
-const Track = styled.View<{ $isOn: boolean }>`
+const Track = styled.View<{ $isOn: boolean; $isDisabled?: boolean }>`
+  opacity: ${({ $isDisabled }) => ($isDisabled ? DISABLED_OPACITY : 1)};
   width: 46px;
   padding: 2px;
   border-radius: 14px;

@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import styled from 'styled-components/native';
-import { WrappingRow } from '../../theme/layout';
-import { spacing } from '../../theme/metrics';
-import { RowTitle } from '../../theme/typography';
 import { IconButton } from '../common/IconButton';
 import { HeaderBar, ScreenContainer } from './ScreenContainer';
+import { TitleRow } from './TitleRow';
 
 interface ModalScreenProps extends PropsWithChildren {
   title: string;
@@ -24,18 +21,9 @@ export function ModalScreen({
     <ScreenContainer>
       <HeaderBar>
         <IconButton icon="close" label="Close" onPress={navigation.goBack} />
-        <TitleRow>
-          <RowTitle role="heading">{title}</RowTitle>
-          {accessory}
-        </TitleRow>
+        <TitleRow title={title}>{accessory}</TitleRow>
       </HeaderBar>
       {children}
     </ScreenContainer>
   );
 }
-
-const TitleRow = styled(WrappingRow)`
-  flex: 1;
-  justify-content: space-between;
-  column-gap: ${spacing.sm}px;
-`;

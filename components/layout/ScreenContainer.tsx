@@ -4,7 +4,7 @@ import {
   type EdgeInsets,
 } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { Column, Row } from '../../theme/layout';
+import { Row } from '../../theme/layout';
 import { SCREEN_MARGIN, spacing } from '../../theme/metrics';
 
 /** Keeps a screen clear of the system bars and the keyboard. */
@@ -27,13 +27,22 @@ export function ScreenContainer({
 export const HeaderBar = styled(Row)`
   min-height: 56px;
   gap: ${spacing.xl}px;
-  padding: 0 ${SCREEN_MARGIN}px;
+  padding: ${spacing.xs}px ${SCREEN_MARGIN}px;
 `;
 
-/** A screen's main actions, fixed below its scrolling body. */
-export const ScreenFooter = styled(Column)`
-  gap: ${spacing.sm}px;
-  padding: ${spacing.md}px ${SCREEN_MARGIN}px;
+/** A screen's main actions, fixed below its scrolling body. It scrolls when large text overflows it. */
+export const ScreenFooter = styled.ScrollView.attrs({
+  alwaysBounceVertical: false,
+  keyboardShouldPersistTaps: 'handled',
+  contentContainerStyle: {
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+})`
+  flex-grow: 0;
+  flex-shrink: 0;
+  max-height: 45%;
   border-top-width: 1px;
   border-top-color: ${({ theme }) => theme.colors.border};
 `;

@@ -1,12 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import styled from 'styled-components/native';
-import { Fill } from '../../theme/layout';
-import { RowTitle } from '../../theme/typography';
 import { ArtistSwitcher } from '../artists/ArtistSwitcher';
-import { IconButton } from '../common/IconButton';
+import { WrappingCell } from '../common/WrappingCell';
+import { BackButton } from './BackButton';
 import { HeaderBar, ScreenContainer } from './ScreenContainer';
 import { StatusBanners, type StatusBannersProps } from './StatusBanners';
+import { TitleRow } from './TitleRow';
+
+const MIN_SWITCHER_WIDTH = 112;
 
 interface StackScreenProps extends StatusBannersProps {
   title?: string;
@@ -21,30 +21,20 @@ export function StackScreen({
   query,
   children,
 }: PropsWithChildren<StackScreenProps>): ReactElement {
-  const navigation = useNavigation();
   return (
     <ScreenContainer>
       <HeaderBar>
-        <IconButton
-          icon="arrow-left"
-          label="Go back"
-          onPress={navigation.goBack}
-        />
-        {title ? <RowTitle role="heading">{title}</RowTitle> : null}
-        {hasArtistSwitcher && (
-          <Trailing>
-            <ArtistSwitcher isCompact />
-          </Trailing>
-        )}
+        <BackButton />
+        <TitleRow title={title}>
+          {hasArtistSwitcher && (
+            <WrappingCell minWidth={MIN_SWITCHER_WIDTH}>
+              <ArtistSwitcher isCompact />
+            </WrappingCell>
+          )}
+        </TitleRow>
       </HeaderBar>
       <StatusBanners query={query} />
       {children}
     </ScreenContainer>
   );
 }
-
-const Trailing = styled(Fill)`
-  min-width: 96px;
-  flex-direction: row;
-  justify-content: flex-end;
-`;

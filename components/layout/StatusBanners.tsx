@@ -1,19 +1,17 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { useSession } from '../../contexts/SessionContext';
 import { formatTime } from '../../formatters/dates';
 import { getErrorNextStep } from '../../formatters/errors';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasUnstoredWrites } from '../../hooks/useHasUnstoredWrites';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlan } from '../../hooks/usePlan';
 import { useWorkspaceQuery } from '../../hooks/useWorkspaceQuery';
 import { isPlanReadOnly } from '../../model/plan';
 import type { QueuedWrite } from '../../model/queuedWrite';
-import { SCREEN_MARGIN, spacing } from '../../theme/metrics';
-import { Notice, type MessageProps } from '../common/ResultMessage';
+import { AnnouncedBanner, Banner } from './Banner';
 
 const REJECTION_TITLES: Record<QueuedWrite['type'], string> = {
   saveReport: "Couldn't sync a report. Your text is kept on this phone.",
@@ -25,18 +23,17 @@ const REJECTION_TITLES: Record<QueuedWrite['type'], string> = {
 
 export interface StatusBannersProps {
   /** The screen's main query, whose age the banners state. Defaults to the workspace. */
-  query?: Pick<UseQueryResult, 'dataUpdatedAt' | 'isRefetchError'> & {
-    refetch(): unknown;
-  };
+  query?: Pick<UseQueryResult, 'dataUpdatedAt' | 'isRefetchError'>;
 }
 
-/** The conditions that apply to a whole screen: old data, the plan and rejected writes. */
+/** The conditions that apply to a whole screen: old data, the plan and failed writes. */
 export function StatusBanners({ query }: StatusBannersProps): ReactElement {
   return (
     <>
       <DataAgeBanner query={query} />
       <PlanBanner />
       <RejectedWriteBanner />
+      <UnstoredWritesBanner />
     </>
   );
 }
@@ -44,28 +41,35 @@ export function StatusBanners({ query }: StatusBannersProps): ReactElement {
 export function DataAgeBanner({
   query,
 }: StatusBannersProps): ReactElement | null {
+  const { queryClient } = useSession();
   const isOnline = useIsOnline();
   const workspaceQuery = useWorkspaceQuery();
-  const { dataUpdatedAt, isRefetchError, refetch } = query?.dataUpdatedAt
-    ? query
-    : workspaceQuery;
-  const dataAge = `showing data from ${formatTime(dataUpdatedAt)}`;
+  const mainQuery = query?.dataUpdatedAt ? query : workspaceQuery;
+  // The workspace holds the light and the alert counts of every screen.
+  const failedQuery = [mainQuery, workspaceQuery].find(
+    ({ isRefetchError }) => isRefetchError,
+  );
 
   if (!isOnline) {
     return (
-      <Banner
+      <AnnouncedBanner
         tone="neutral"
         icon="cloud-off-outline"
-        title={`Offline — ${dataAge}`}
+        title={`Offline — showing data from ${formatTime(mainQuery.dataUpdatedAt)}`}
       />
     );
   }
-  if (isRefetchError) {
+  if (failedQuery) {
     return (
-      <Banner
+      <AnnouncedBanner
         tone="warning"
-        title={`Couldn't refresh — ${dataAge}`}
-        actions={[{ label: 'Try again', onPress: refetch }]}
+        title={`Couldn't refresh — showing data from ${formatTime(failedQuery.dataUpdatedAt)}`}
+        actions={[
+          {
+            label: 'Try again',
+            onPress: () => queryClient.invalidateQueries(),
+          },
+        ]}
       />
     );
   }
@@ -103,17 +107,12 @@ function PlanBanner(): ReactElement | null {
 function RejectedWriteBanner(): ReactElement | null {
   const { writeQueue } = useSession();
   const rejected = useStore(writeQueue.store, state => state.rejectedWrites[0]);
-  // `aria-live` has no effect on iOS. Every mounted screen has this banner.
-  const isFocused = useIsFocused();
-  useAnnouncement(
-    rejected && isFocused ? REJECTION_TITLES[rejected.write.type] : undefined,
-  );
 
   if (!rejected) {
     return null;
   }
   return (
-    <Banner
+    <AnnouncedBanner
       tone="danger"
       title={REJECTION_TITLES[rejected.write.type]}
       detail={getErrorNextStep(rejected.errorCode)}
@@ -131,14 +130,13 @@ function RejectedWriteBanner(): ReactElement | null {
   );
 }
 
-function Banner(props: MessageProps): ReactElement {
-  return (
-    <BannerMargin aria-live="polite">
-      <Notice {...props} />
-    </BannerMargin>
-  );
+function UnstoredWritesBanner(): ReactElement | null {
+  const hasUnstoredWrites = useHasUnstoredWrites();
+  return hasUnstoredWrites ? (
+    <AnnouncedBanner
+      tone="danger"
+      title="Couldn't save your changes on this phone."
+      detail="Keep Stillspin open until they sync, or free up storage space."
+    />
+  ) : null;
 }
-
-const BannerMargin = styled.View`
-  padding: 0 ${SCREEN_MARGIN}px ${spacing.md}px;
-`;
