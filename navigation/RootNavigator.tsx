@@ -14,14 +14,17 @@ import { createQueryClient } from '../services/cache/queryClient';
 import type { AppTheme } from '../theme/themes';
 import { AccountNavigator } from './AccountNavigator';
 import { AuthNavigator } from './AuthNavigator';
-import { createLinking } from './linking';
+import type { AccountLinking } from './linking';
 
 /** Shows the sign-in screens or, with a session, the account's screens. */
-export function RootNavigator(): ReactElement {
-  const { services, sessionManager } = useRuntime();
+export function RootNavigator({
+  linking,
+}: {
+  linking: AccountLinking;
+}): ReactElement {
+  const { sessionManager } = useRuntime();
   const session = useStore(sessionManager.store, state => state.session);
   const [signedOutQueryClient] = useState(createQueryClient);
-  const [linking] = useState(() => createLinking(services.apiUrl));
   const appTheme = useTheme();
   const theme = useMemo(() => createNavigationTheme(appTheme), [appTheme]);
 

@@ -1,5 +1,5 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { Appearance, StatusBar, useColorScheme } from 'react-native';
+import { Appearance, AppState, StatusBar, useColorScheme } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../contexts/RuntimeContext';
@@ -18,9 +18,14 @@ export function AppThemeProvider({
 
   // System pickers, the share sheet and web pages take their theme from `Appearance`.
   useEffect(() => {
-    Appearance.setColorScheme(
-      preference === 'system' ? 'unspecified' : preference,
-    );
+    const applyPreference = (): void =>
+      Appearance.setColorScheme(
+        preference === 'system' ? 'unspecified' : preference,
+      );
+    applyPreference();
+    // iOS applies it only to existing windows, and a background launch has none.
+    const subscription = AppState.addEventListener('change', applyPreference);
+    return () => subscription.remove();
   }, [preference]);
 
   return (

@@ -10,8 +10,18 @@ import { useWorkspaceQuery } from '../../hooks/useWorkspaceQuery';
 import { findCurrentArtist } from '../../model/workspace';
 import { CenteredRow } from '../../theme/layout';
 import { QueryFallback } from '../common/QueryFallback';
+import { SkeletonBlock } from '../common/Skeleton';
 import { HeaderBar, ScreenContainer } from '../layout/ScreenContainer';
+import { StatusSummarySkeleton } from '../overview/StatusSummary';
 import { SignOutControl } from '../settings/SignOutControl';
+
+const SKELETON = (
+  <>
+    <StatusSummarySkeleton />
+    <SkeletonBlock $height={76} />
+    <SkeletonBlock $height={56} />
+  </>
+);
 
 /** Renders its children once the workspace is available from the cache or the server. */
 export function WorkspaceProvider({
@@ -36,7 +46,11 @@ export function WorkspaceProvider({
     return (
       <ScreenContainer>
         <HeaderBar />
-        <QueryFallback query={query} subject="your workspace" />
+        <QueryFallback
+          query={query}
+          subject="your workspace"
+          skeleton={SKELETON}
+        />
         <CenteredRow>
           <SignOutControl variant="link" />
         </CenteredRow>
