@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { PLATFORM_CODES } from '../../model/platform';
 import { Column } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
@@ -13,6 +14,16 @@ const LOGO_ARCS = PLATFORM_CODES.map((): RimArc => ({ color: 'accent' }));
 
 export function BrandHeader(): ReactElement {
   const { height } = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
+
+  // The whole header would push the form's button and errors under the keyboard.
+  if (isKeyboardVisible) {
+    return (
+      <Layout>
+        <Wordmark>Stillspin</Wordmark>
+      </Layout>
+    );
+  }
   return (
     <Layout $gap="sm">
       <StatusIndicator

@@ -3,23 +3,23 @@ import { formatSignInError } from '../../formatters/signIn';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSecondsUntil } from '../../hooks/useSecondsUntil';
 import { useRequestCode, useVerifyCode } from '../../hooks/useSignIn';
+import { CODE_DIGIT_COUNT } from '../../model/signInCode';
 import type { AuthScreenProps } from '../../navigation/routes';
 import { getErrorBody } from '../../services/api/ApiError';
 import { Column } from '../../theme/layout';
 import { Body, Heading } from '../../theme/typography';
 import { Button } from '../common/Button';
-import { IconButton } from '../common/IconButton';
 import { ResultMessage } from '../common/ResultMessage';
 import { ScrollContent } from '../common/ScrollContent';
+import { BackButton } from '../layout/BackButton';
 import { HeaderBar, ScreenContainer } from '../layout/ScreenContainer';
-import { CODE_DIGIT_COUNT, CodeInput } from './CodeInput';
+import { CodeInput } from './CodeInput';
 import { OfflineNotice } from './OfflineNotice';
 
 /** A longer wait is only stated as a time, in the error message. */
 const MAX_COUNTDOWN_SECONDS = 120;
 
 export function CodeEntryScreen({
-  navigation,
   route,
 }: AuthScreenProps<'CodeEntry'>): ReactElement {
   const { email } = route.params;
@@ -49,11 +49,7 @@ export function CodeEntryScreen({
   return (
     <ScreenContainer>
       <HeaderBar>
-        <IconButton
-          icon="arrow-left"
-          label="Go back"
-          onPress={navigation.goBack}
-        />
+        <BackButton />
       </HeaderBar>
       <ScrollContent>
         <Heading>Check your email</Heading>
@@ -67,6 +63,15 @@ export function CodeEntryScreen({
           <ResultMessage
             tone="danger"
             {...formatSignInError('sign you in', verification.error)}
+          />
+        )}
+        {codeRequest.isSuccess && (
+          <ResultMessage tone="success" title="We sent a new code." />
+        )}
+        {codeRequest.error && (
+          <ResultMessage
+            tone="danger"
+            {...formatSignInError('send the code', codeRequest.error)}
           />
         )}
         <Button
@@ -89,15 +94,6 @@ export function CodeEntryScreen({
             codeRequest.mutate(email, { onSuccess: () => changeCode('') })
           }
         />
-        {codeRequest.isSuccess && (
-          <ResultMessage tone="success" title="We sent a new code." />
-        )}
-        {codeRequest.error && (
-          <ResultMessage
-            tone="danger"
-            {...formatSignInError('send the code', codeRequest.error)}
-          />
-        )}
       </ScrollContent>
     </ScreenContainer>
   );

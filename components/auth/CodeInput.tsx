@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
+import { CODE_DIGIT_COUNT, parseCodeInput } from '../../model/signInCode';
 import { Fill, Row } from '../../theme/layout';
-import { radius } from '../../theme/metrics';
+import { MAX_HEADER_FONT_SCALE, radius } from '../../theme/metrics';
 import type { ColorName } from '../../theme/palettes';
 import { Body } from '../../theme/typography';
-
-export const CODE_DIGIT_COUNT = 6;
 
 interface CodeInputProps {
   code: string;
@@ -23,13 +22,7 @@ export function CodeInput({
   const { isDark } = useTheme();
 
   function changeText(text: string): void {
-    const digits = text.replace(/\D/g, '');
-    // Typing after a complete code starts a new one.
-    const startIndex =
-      code.length === CODE_DIGIT_COUNT && digits.length > CODE_DIGIT_COUNT
-        ? CODE_DIGIT_COUNT
-        : 0;
-    const nextCode = digits.slice(startIndex, startIndex + CODE_DIGIT_COUNT);
+    const nextCode = parseCodeInput(text, code);
     if (nextCode !== code) {
       onChange(nextCode);
     }
@@ -46,7 +39,9 @@ export function CodeInput({
     <Row $gap="sm">
       {Array.from({ length: CODE_DIGIT_COUNT }, (_, index) => (
         <DigitBox key={index} aria-hidden $borderColor={getBorderColor(index)}>
-          <Digit>{code[index]}</Digit>
+          <Digit maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {code[index]}
+          </Digit>
         </DigitBox>
       ))}
       <TransparentInput
@@ -80,7 +75,9 @@ const Digit = styled(Body)`
 `;
 
 // iOS delivers no touches to a view with an opacity below 0.01.
+// With text this small, a tap on any box puts the caret after the last digit.
 const TransparentInput = styled.TextInput`
   color: transparent;
+  font-size: 1px;
   opacity: 0.02;
 `;

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { pressButton } from '../../test/pressButton';
 import { renderApp } from '../../test/renderApp';
@@ -27,21 +28,46 @@ describe('SignInScreen', () => {
     ).toBeOnTheScreen();
   });
 
-  it('offers the website for an unknown address', async () => {
-    const services = createSignedOutServices();
-    services.api.respondWithError('post', '/auth/code/request', 404, {
-      code: 'account_not_found',
+  describe('with an unknown address', () => {
+    async function requestCodeForUnknownAddress() {
+      const services = createSignedOutServices();
+      services.api.respondWithError('post', '/auth/code/request', 404, {
+        code: 'account_not_found',
+      });
+      await renderAndRequestCode(services);
+      return services;
+    }
+
+    it('says that there is no account', async () => {
+      await requestCodeForUnknownAddress();
+
+      expect(
+        screen.getByText('No account found — create one on the website'),
+      ).toBeOnTheScreen();
     });
-    await renderAndRequestCode(services);
 
-    await pressButton('Open in browser');
+    it("opens the website's sign-up page", async () => {
+      const services = await requestCodeForUnknownAddress();
 
-    expect(
-      screen.getByText('No account found — create one on the website'),
-    ).toBeOnTheScreen();
-    expect(services.linkOpener.openUrl).toHaveBeenCalledWith(
-      'https://api.example.test/web/sign-up',
-    );
+      await pressButton('Open in browser');
+
+      expect(services.linkOpener.openUrl).toHaveBeenCalledWith(
+        'https://api.example.test/web/sign-up',
+      );
+    });
+  });
+
+  it('hides the logo while the keyboard is open', async () => {
+    await renderApp(createSignedOutServices());
+    const logo = screen.getByLabelText('Stillspin logo');
+    const event = { endCoordinates: { screenY: 400, height: 267 } };
+
+    await act(async () => {
+      DeviceEventEmitter.emit('keyboardWillShow', event);
+      DeviceEventEmitter.emit('keyboardDidShow', event);
+    });
+
+    expect(logo).not.toBeOnTheScreen();
   });
 
   it('disables the button under a banner while offline', async () => {

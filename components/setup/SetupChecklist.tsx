@@ -14,14 +14,14 @@ import { ListRow, PressableRow } from '../common/ListRow';
 
 const STEP_TEXTS: Record<SetupStep, { title: string; purpose: string }> = {
   plan: { title: 'Start your plan', purpose: 'checks need a plan' },
-  artists: { title: 'Add an artist', purpose: 'the name on your music' },
+  artists: { title: 'Add an artist', purpose: 'your artist name' },
   distributor: {
     title: 'Choose your distributor',
-    purpose: 'who gets your reports',
+    purpose: 'for your reports',
   },
   import: {
     title: 'Import your releases',
-    purpose: 'paste a link or add a file',
+    purpose: 'by link or file',
   },
 };
 
