@@ -6,7 +6,7 @@ import {
   type CheckProblem,
 } from '../model/artist';
 import type { ColorName } from '../theme/palettes';
-import { formatCount } from './text';
+import { formatCount, preventLineBreaks } from './text';
 
 export const STATUS_COLORS: Record<ArtistStatus, ColorName> = {
   green: 'success',
@@ -15,7 +15,7 @@ export const STATUS_COLORS: Record<ArtistStatus, ColorName> = {
   grey: 'neutral',
 };
 
-export const STATUS_LABELS: Record<ArtistStatus, string> = {
+const STATUS_LABELS: Record<ArtistStatus, string> = {
   green: 'No open alerts',
   amber: 'Needs a look',
   red: 'Needs action',
@@ -27,16 +27,24 @@ export const CHECK_PROBLEM_LABELS: Record<CheckProblem, string> = {
   check_overdue: 'Checks are overdue',
 };
 
+/** The light in words: "Needs action", or "Checks are failing · no open alerts". */
+export function formatArtistStatus(artist: Artist): string {
+  return prependCheckProblem(artist, STATUS_LABELS[artist.status]);
+}
+
 /** "1 takedown · 2 other alerts · 1 move" */
 export function formatArtistSummary(artist: Artist): string {
+  const summary = prependCheckProblem(artist, formatAlertSummary(artist));
+  return artist.activeMoveCount > 0
+    ? `${summary} · ${preventLineBreaks(formatCount(artist.activeMoveCount, 'move'))}`
+    : summary;
+}
+
+function prependCheckProblem(artist: Artist, text: string): string {
   const checkProblem = getCheckProblem(artist);
-  return [
-    formatAlertSummary(artist),
-    checkProblem && CHECK_PROBLEM_LABELS[checkProblem].toLowerCase(),
-    artist.activeMoveCount > 0 && formatCount(artist.activeMoveCount, 'move'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  return checkProblem
+    ? `${CHECK_PROBLEM_LABELS[checkProblem]} · ${text.toLowerCase()}`
+    : text;
 }
 
 function formatAlertSummary(artist: Artist): string {

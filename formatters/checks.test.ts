@@ -33,6 +33,28 @@ describe('describeCheckResult', () => {
       },
     },
     {
+      name: 'found everywhere with changed details',
+      check: buildCheck(),
+      release: buildRelease({
+        listingOverrides: { tidal: { state: 'changed' } },
+      }),
+      expected: {
+        tone: 'warning',
+        detail: 'Found on 8 of 8. Details changed on TIDAL.',
+      },
+    },
+    {
+      name: 'found everywhere with an unplayable track',
+      check: buildCheck(),
+      release: buildRelease({
+        listingOverrides: { tidal: { unplayableTrackCount: 1 } },
+      }),
+      expected: {
+        tone: 'warning',
+        detail: 'Found on 8 of 8. Not every track plays on TIDAL.',
+      },
+    },
+    {
       name: 'absent where it is not delivered',
       check: buildCheck({ platformOverrides: { pandora: ABSENT } }),
       release: buildRelease({

@@ -1,5 +1,9 @@
 import { listPlatformsByOutcome, type Check } from '../model/check';
-import { isPartlyUnavailable, type Release } from '../model/release';
+import {
+  hasUnplayableTracks,
+  listPlatforms,
+  type Release,
+} from '../model/release';
 import { formatPlatformNames } from './platforms';
 
 interface CheckResultText {
@@ -23,27 +27,25 @@ export function describeCheckResult(
   const found = listPlatformsByOutcome(check, release, 'found');
   const absent = listPlatformsByOutcome(check, release, 'absent');
   const unchecked = listPlatformsByOutcome(check, release, 'inconclusive');
-  const sentences = [
-    `Found on ${found.length} of ${release.monitoredCount}.`,
+  const unplayable = listPlatforms(release, hasUnplayableTracks);
+  const changed = listPlatforms(release, ({ state }) => state === 'changed');
+  const problems = [
     absent.length > 0 &&
       (release.isUpcoming
         ? "It isn't out yet."
         : `Not found on ${formatPlatformNames(absent)}.`),
+    unplayable.length > 0 &&
+      `Not every track plays on ${formatPlatformNames(unplayable)}.`,
+    changed.length > 0 && `Details changed on ${formatPlatformNames(changed)}.`,
     unchecked.length > 0 && `Couldn't check ${formatPlatformNames(unchecked)}.`,
-  ];
+  ].filter(Boolean);
+  const problemTone = release.isUpcoming ? 'neutral' : 'warning';
   return {
-    tone: getResultTone(found.length, release),
+    tone: problems.length === 0 ? 'success' : problemTone,
     title: 'Check finished',
-    detail: sentences.filter(Boolean).join(' '),
+    detail: [
+      `Found on ${found.length} of ${release.monitoredCount}.`,
+      ...problems,
+    ].join(' '),
   };
-}
-
-function getResultTone(
-  foundCount: number,
-  release: Release,
-): CheckResultText['tone'] {
-  if (foundCount === release.monitoredCount && !isPartlyUnavailable(release)) {
-    return 'success';
-  }
-  return release.isUpcoming ? 'neutral' : 'warning';
 }

@@ -55,13 +55,13 @@ const HEADLINE_CASES: HeadlineCase[] = [
     name: 'the last check failed',
     artist: { hasCheckFailed: true },
     title: 'Checks are failing',
-    detail: "We can't confirm that your releases are live",
+    detail: "We can't confirm your music is live",
   },
   {
     name: 'the next check is overdue',
     artist: { isCheckOverdue: true },
     title: 'Checks are overdue',
-    detail: "We can't confirm that your releases are live",
+    detail: "We can't confirm your music is live",
   },
   {
     name: 'no check has run',
@@ -115,7 +115,7 @@ const HEADLINE_CASES: HeadlineCase[] = [
     name: 'monitoring is off',
     artist: { status: 'grey' },
     title: 'Checks are paused',
-    detail: "You won't be told if a release goes missing",
+    detail: "You won't be told of a takedown",
   },
   {
     name: 'there is no release',
@@ -143,10 +143,15 @@ describe('describeOverview', () => {
 
 describe('formatCheckSchedule', () => {
   it.each<[string, Partial<Artist>]>([
-    ['Last check 14:05 · next 15:05', {}],
-    ['Last check 14:05 · checking now', { isChecking: true }],
+    ['Last check 14:05 · next\u00a015:05', {}],
+    ['Last check 14:05 · checking\u00a0now', { isChecking: true }],
     ['Last check 14:05', { nextCheckAt: undefined }],
-    ['No check yet · next 15:05', { lastCheckAt: undefined }],
+    ['Last check failed 14:05 · next\u00a015:05', { hasCheckFailed: true }],
+    [
+      'Last check 14:05 · next\u00a0overdue',
+      { isChecking: true, isCheckOverdue: true },
+    ],
+    ['No check yet · next\u00a015:05', { lastCheckAt: undefined }],
   ])('returns "%s"', (expected, overrides) => {
     expect(formatCheckSchedule(buildArtist(overrides))).toBe(expected);
   });

@@ -16,7 +16,7 @@ import {
   formatUncheckedPlatforms,
   UNKNOWN_REASON_LABELS,
 } from './platforms';
-import { formatCount } from './text';
+import { formatCount, NO_BREAK_SPACE, preventLineBreaks } from './text';
 
 interface Headline {
   title: string;
@@ -36,7 +36,7 @@ export function describeOverview(facts: OverviewFacts): Headline {
     case 'monitoring_off':
       return {
         title: 'Checks are paused',
-        detail: "You won't be told if a release goes missing",
+        detail: "You won't be told of a takedown",
       };
     case 'taken_down':
       return {
@@ -52,7 +52,7 @@ export function describeOverview(facts: OverviewFacts): Headline {
     case 'check_overdue':
       return {
         title: CHECK_PROBLEM_LABELS[condition],
-        detail: "We can't confirm that your releases are live",
+        detail: "We can't confirm your music is live",
       };
     case 'not_checked_yet':
       return {
@@ -120,16 +120,30 @@ function formatWatchedCounts(overview: Overview): string {
 
 /** "Last check 14:05 · next 15:05" */
 export function formatCheckSchedule(artist: Artist): string {
-  const { lastCheckAt, nextCheckAt, isChecking } = artist;
-  const lastCheck = lastCheckAt
-    ? `Last check ${formatTime(lastCheckAt)}`
-    : 'No check yet';
-  if (isChecking) {
-    return `${lastCheck} · checking now`;
+  return [formatLastCheck(artist), formatNextCheck(artist)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function formatLastCheck({ lastCheckAt, hasCheckFailed }: Artist): string {
+  if (!lastCheckAt) {
+    return 'No check yet';
   }
-  return nextCheckAt
-    ? `${lastCheck} · next ${formatTime(nextCheckAt)}`
-    : lastCheck;
+  const time = formatTime(lastCheckAt);
+  return hasCheckFailed ? `Last check failed ${time}` : `Last check ${time}`;
+}
+
+function formatNextCheck(artist: Artist): string | undefined {
+  if (artist.isCheckOverdue) {
+    return preventLineBreaks('next overdue');
+  }
+  if (artist.isChecking) {
+    return preventLineBreaks('checking now');
+  }
+  return (
+    artist.nextCheckAt &&
+    `next${NO_BREAK_SPACE}${formatTime(artist.nextCheckAt)}`
+  );
 }
 
 /** The platform's counts and why any result is lacking, one per line. */

@@ -1,7 +1,7 @@
 import { PLATFORM_CODES } from '../model/platform';
 import type { Listing } from '../model/release';
 import { buildRelease, type ReleaseOptions } from '../test/fixtures/releases';
-import { formatCoverage } from './releases';
+import { formatCoverage, formatLiveCount } from './releases';
 
 const MISSING: Partial<Listing> = { state: 'missing' };
 const UNANSWERED: Partial<Listing> = {
@@ -61,5 +61,15 @@ describe('formatCoverage', () => {
     });
 
     expect(formatCoverage(release)).toBe('Upcoming');
+  });
+});
+
+describe('formatLiveCount', () => {
+  it('gives no count before the first check', () => {
+    const release = buildRelease({
+      listingOverrides: overrideEveryListing(UNCHECKED),
+    });
+
+    expect(formatLiveCount(release)).toBe('Not checked yet');
   });
 });

@@ -1,6 +1,7 @@
 import type { PlatformCode } from '../model/platform';
 import {
   hasUnplayableTracks,
+  isAwaitingFirstCheck,
   isPartlyUnavailable,
   listPlatforms,
   type ListingSummary,
@@ -10,6 +11,7 @@ import {
 import type { ColorName } from '../theme/palettes';
 import { formatReleaseDate } from './dates';
 import { formatPlatformSummary, formatUncheckedPlatforms } from './platforms';
+import { preventLineBreaks } from './text';
 
 export const RELEASE_TYPE_LABELS: Record<ReleaseType, string> = {
   single: 'Single',
@@ -57,11 +59,14 @@ const COVERAGE_NOTES: CoverageNote[] = [
 
 /** "Album · 18 Sep 2026" */
 export function formatTypeAndDate(release: Release): string {
-  return `${RELEASE_TYPE_LABELS[release.type]} · ${formatReleaseDate(release.originalDate)}`;
+  return `${RELEASE_TYPE_LABELS[release.type]} · ${preventLineBreaks(formatReleaseDate(release.originalDate))}`;
 }
 
 /** "Live on 7 of 8" */
 export function formatLiveCount(release: Release): string {
+  if (isAwaitingFirstCheck(release)) {
+    return 'Not checked yet';
+  }
   const counts = `${release.liveCount} of ${release.monitoredCount}`;
   if (!release.isUpcoming) {
     return `Live on ${counts}`;
@@ -73,12 +78,8 @@ export function formatLiveCount(release: Release): string {
 
 /** "Live on 6 of 8 · missing on Deezer · couldn't check TIDAL" */
 export function formatCoverage(release: Release): string {
-  if (
-    release.coverage.every(
-      ({ unknownReason }) => unknownReason === 'not_checked_yet',
-    )
-  ) {
-    return 'Not checked yet';
+  if (isAwaitingFirstCheck(release)) {
+    return formatLiveCount(release);
   }
   const notes = COVERAGE_NOTES.flatMap(({ appliesTo, format }) => {
     const platforms = listPlatforms(release, appliesTo);

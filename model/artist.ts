@@ -25,6 +25,15 @@ export function getCheckProblem(artist: Artist): CheckProblem | undefined {
   return artist.isCheckOverdue ? 'check_overdue' : undefined;
 }
 
+/** Whether the light is green without a working check behind it. */
+export function isStatusUnconfirmed(artist: Artist): boolean {
+  const hasCurrentCheck =
+    artist.releaseCount > 0 &&
+    artist.lastCheckAt !== undefined &&
+    getCheckProblem(artist) === undefined;
+  return artist.status === 'green' && !hasCurrentCheck;
+}
+
 /** Artists of equal severity keep their order. */
 export function sortArtistsBySeverity(artists: readonly Artist[]): Artist[] {
   return [...artists].sort(

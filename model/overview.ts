@@ -82,6 +82,11 @@ function getCoverageCondition({
   return isOutdated ? 'outdated' : 'all_live';
 }
 
+/** A green light says only that no alert is open, which is also true while checks fail. */
+export function isAllClear(condition: OverviewCondition): boolean {
+  return condition === 'all_live' || condition === 'only_upcoming';
+}
+
 export function countReleased(overview: Overview): number {
   return overview.releaseCount - overview.upcomingCount;
 }

@@ -54,6 +54,17 @@ export function isPartlyUnavailable(release: Release): boolean {
   );
 }
 
+export function isAwaitingFirstCheck({ coverage }: Release): boolean {
+  return coverage.every(
+    ({ unknownReason }) => unknownReason === 'not_checked_yet',
+  );
+}
+
+/** Whether the listing is live only by an earlier result, because its last lookup was inconclusive. */
+export function isLiveUnconfirmed(listing: ListingSummary): boolean {
+  return listing.state === 'live' && listing.unknownReason !== undefined;
+}
+
 export function canMarkNotDelivered(listing: PartialListing): boolean {
   return listing.hasBeenLive === false && listing.state !== 'not_delivered';
 }
@@ -62,7 +73,7 @@ function getListingRank(listing: ListingSummary): number {
   if (hasUnplayableTracks(listing)) {
     return LISTING_STATE_RANKS.missing;
   }
-  if (listing.state === 'live' && listing.unknownReason) {
+  if (isLiveUnconfirmed(listing)) {
     return LISTING_STATE_RANKS.unknown;
   }
   return LISTING_STATE_RANKS[listing.state];

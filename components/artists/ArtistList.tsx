@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import {
   useCurrentArtist,
@@ -29,6 +30,7 @@ export function ArtistList({
 }: ArtistListProps): ReactElement {
   const { artists } = useWorkspace();
   const currentArtist = useCurrentArtist();
+  const { fontScale } = useWindowDimensions();
   const [searchText, setSearchText] = useState('');
 
   if (artists.length === 1) {
@@ -64,7 +66,7 @@ export function ArtistList({
         value={searchText}
         onChangeText={setSearchText}
       />
-      <ListFrame $rowCount={artists.length + 1}>
+      <ListFrame $height={(artists.length + 1) * ARTIST_ROW_HEIGHT * fontScale}>
         <FlashList
           data={sortArtistsBySeverity(searchArtists(artists, searchText))}
           keyExtractor={artist => artist.id}
@@ -101,9 +103,9 @@ function ActionRow({
 }
 
 // The height follows the whole roster, so that the sheet does not move during a search.
-const ListFrame = styled.View<{ $rowCount: number }>`
+const ListFrame = styled.View<{ $height: number }>`
   flex-shrink: 1;
-  height: ${({ $rowCount }) => $rowCount * ARTIST_ROW_HEIGHT + spacing.lg}px;
+  height: ${({ $height }) => $height + spacing.lg}px;
 `;
 
 const NoMatch = styled(Body).attrs({

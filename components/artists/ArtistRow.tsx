@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import {
-  formatArtistSummary,
-  STATUS_COLORS,
-} from '../../formatters/artistStatus';
-import type { Artist } from '../../model/artist';
+import { formatArtistSummary } from '../../formatters/artistStatus';
+import { getCheckProblem, type Artist } from '../../model/artist';
 import { Fill, Row } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { BodyStrong, Caption } from '../../theme/typography';
 import { CoverArt } from '../common/CoverArt';
 import { Icon } from '../common/Icon';
-import { StatusDot } from '../common/StatusDot';
 import { Touchable } from '../common/Touchable';
+import { ArtistStatusDot } from './ArtistStatusDot';
 
 export const ARTIST_COVER_SIZE = 44;
 export const ARTIST_ROW_HEIGHT = 68;
@@ -40,8 +37,12 @@ export function ArtistRow({
         <Fill>
           <BodyStrong numberOfLines={2}>{artist.name}</BodyStrong>
           <Row $gap="sm">
-            <StatusDot $color={STATUS_COLORS[artist.status]} />
-            <Caption>{summary}</Caption>
+            <ArtistStatusDot artist={artist} />
+            <Caption
+              $color={getCheckProblem(artist) ? 'warning' : 'textSecondary'}
+            >
+              {summary}
+            </Caption>
           </Row>
         </Fill>
         {isCurrent && <Icon name="check" color="link" />}

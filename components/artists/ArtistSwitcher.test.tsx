@@ -108,6 +108,23 @@ it('returns to the tab after a switch on a pushed screen', async () => {
   ).toBeOnTheScreen();
 });
 
+it('stays on a pushed screen when the current artist is chosen', async () => {
+  const { user } = await openSwitcher('releases/release-1');
+
+  await user.press(screen.getByRole('radio', { name: /^Harbor Lanterns/ }));
+  await advanceTime();
+
+  expect(screen.getByLabelText('Check now')).toBeOnTheScreen();
+});
+
+it('warns in the header while checks are failing', async () => {
+  await openSwitcher('releases', [buildArtist({ hasCheckFailed: true })]);
+
+  expect(screen.getByLabelText(/^Switch artist/)).toHaveAccessibleName(
+    'Switch artist, Harbor Lanterns, Checks are failing · no open alerts',
+  );
+});
+
 it('lists the most severe artist first', async () => {
   await openSwitcher();
 

@@ -2,15 +2,17 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { useCurrentArtist } from '../../contexts/WorkspaceContext';
-import { STATUS_COLORS, STATUS_LABELS } from '../../formatters/artistStatus';
+import { formatArtistStatus } from '../../formatters/artistStatus';
 import { useSelectArtist } from '../../hooks/useArtist';
+import { getCheckProblem } from '../../model/artist';
 import { Row } from '../../theme/layout';
+import { MAX_HEADER_FONT_SCALE } from '../../theme/metrics';
 import { Caption, Title } from '../../theme/typography';
 import { BottomSheet } from '../common/BottomSheet';
 import { Icon } from '../common/Icon';
-import { StatusDot } from '../common/StatusDot';
 import { Touchable } from '../common/Touchable';
 import { ArtistList } from './ArtistList';
+import { ArtistStatusDot } from './ArtistStatusDot';
 
 interface ArtistSwitcherProps {
   /** The form for a pushed screen, where choosing an artist returns to the tab. */
@@ -25,10 +27,11 @@ export function ArtistSwitcher({
   const selectArtist = useSelectArtist();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const Name = isCompact ? Caption : Title;
+  const iconSize = isCompact ? 18 : 22;
 
   function switchArtist(artistId: string): void {
     setIsSheetVisible(false);
-    if (isCompact) {
+    if (isCompact && artistId !== artist.id) {
       navigation.dispatch(StackActions.popToTop());
     }
     selectArtist(artistId);
@@ -47,13 +50,18 @@ export function ArtistSwitcher({
   return (
     <>
       <Trigger
-        aria-label={`Switch artist, ${artist.name}, ${STATUS_LABELS[artist.status]}`}
+        aria-label={`Switch artist, ${artist.name}, ${formatArtistStatus(artist)}`}
         onPress={() => setIsSheetVisible(true)}
       >
         <Row $gap="sm">
-          <StatusDot $color={STATUS_COLORS[artist.status]} />
-          <Name numberOfLines={1}>{artist.name}</Name>
-          <Icon name="chevron-down" size={isCompact ? 18 : 22} />
+          <ArtistStatusDot artist={artist} />
+          <Name numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {artist.name}
+          </Name>
+          {getCheckProblem(artist) && (
+            <Icon name="alert" color="warningFill" size={iconSize} />
+          )}
+          <Icon name="chevron-down" size={iconSize} />
         </Row>
       </Trigger>
       <BottomSheet

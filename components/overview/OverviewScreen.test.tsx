@@ -138,7 +138,41 @@ describe('the status', () => {
       await screen.findByText("Couldn't load this artist's status"),
     ).toBeOnTheScreen();
   });
+
+  it('loads after one retry when two of its requests failed', async () => {
+    const { api } = services;
+    api.respondWithError('get', '/artists/{id}/overview');
+    api.respondWithError('get', '/artists/{id}/releases');
+    const user = await renderApp(services);
+    const retryButton = await screen.findByLabelText('Try again');
+    api.respond('get', '/artists/{id}/overview', buildOverview());
+    api.respond('get', '/artists/{id}/releases', buildPage([buildRelease()]));
+
+    await user.press(retryButton);
+
+    expect(await screen.findByText('All releases are live')).toBeOnTheScreen();
+  });
 });
+
+it.each([
+  '/workspace',
+  '/artists/{id}/overview',
+  '/artists/{id}/releases',
+] as const)(
+  'withdraws the all-clear after a failed refetch of %s',
+  async route => {
+    await renderApp(services);
+    await screen.findByText('All releases are live');
+    services.api.respondWithError('get', route);
+
+    services.eventSocket.sendEvent({ topic: 'check', artistId: 'artist-1' });
+
+    expect(await screen.findByText('Live at the last sync')).toBeOnTheScreen();
+    expect(
+      screen.getByText("Couldn't refresh — showing data from 14:12"),
+    ).toBeOnTheScreen();
+  },
+);
 
 describe('a platform without a profile', () => {
   const options = { platformOverrides: { pandora: { hasProfile: false } } };

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
+import { useSession } from '../../contexts/SessionContext';
 import { useCurrentArtist } from '../../contexts/WorkspaceContext';
-import { useIsOverviewOutdated, useOverview } from '../../hooks/useOverview';
+import { useIsDataOutdated } from '../../hooks/useIsDataOutdated';
+import { useOverview } from '../../hooks/useOverview';
 import { useReleases } from '../../hooks/useReleases';
+import { useWorkspaceQuery } from '../../hooks/useWorkspaceQuery';
 import { QueryStatus } from '../common/QueryFallback';
 import { ScrollContent } from '../common/ScrollContent';
 import { TabScreen } from '../layout/TabScreen';
@@ -14,22 +17,33 @@ import { StatusHelp } from './StatusHelp';
 import { StatusSummary, StatusSummarySkeleton } from './StatusSummary';
 
 export function OverviewScreen(): ReactElement {
+  const { queryClient } = useSession();
   const artist = useCurrentArtist();
-  const query = useOverview(artist.id);
-  const isOutdated = useIsOverviewOutdated(query);
+  const overviewQuery = useOverview(artist.id);
   const releasesQuery = useReleases(artist.id);
+  const workspaceQuery = useWorkspaceQuery();
+  const isOutdated = useIsDataOutdated([
+    overviewQuery,
+    releasesQuery,
+    workspaceQuery,
+  ]);
   const releases = releasesQuery.data ?? [];
-  const overview = query.data;
+  const overview = overviewQuery.data;
 
   return (
-    <TabScreen query={query}>
+    <TabScreen
+      query={releasesQuery.isRefetchError ? releasesQuery : overviewQuery}
+    >
       <ScrollContent key={artist.id} isRefreshable>
         {/* Only the releases show an unplayable track, so an all-clear needs both. */}
         {overview && releasesQuery.data ? (
           <StatusSummary facts={{ artist, overview, releases, isOutdated }} />
         ) : (
           <QueryStatus
-            query={overview ? releasesQuery : query}
+            query={{
+              error: overviewQuery.error ?? releasesQuery.error,
+              refetch: () => queryClient.invalidateQueries(),
+            }}
             subject="this artist's status"
             skeleton={<StatusSummarySkeleton />}
           />

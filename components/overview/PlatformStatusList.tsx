@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { formatPlatformNotes } from '../../formatters/overview';
-import {
-  formatPlatformNames,
-  PLATFORM_NAMES,
-} from '../../formatters/platforms';
+import { formatPlatformNames } from '../../formatters/platforms';
 import {
   getPlatformCondition,
   sortPlatformsByProblem,
@@ -12,11 +9,9 @@ import {
 } from '../../model/overview';
 import { Column } from '../../theme/layout';
 import { ListPanel } from '../common/ListPanel';
-import { ListRow } from '../common/ListRow';
-import { PlatformTile } from '../common/PlatformMark';
+import { PlatformStatusRow } from '../common/PlatformStatusRow';
 import { Notice } from '../common/ResultMessage';
 import { Section } from '../common/Section';
-import { StateLabel } from '../common/StateLabel';
 import { PLATFORM_CONDITION_STYLES } from './platformConditionStyles';
 
 interface PlatformStatusListProps {
@@ -55,14 +50,14 @@ export function PlatformStatusList({
       )}
       <ListPanel>
         {sortPlatformsByProblem(platforms).map(overview => (
-          <PlatformStatusRow key={overview.platform} overview={overview} />
+          <PlatformItem key={overview.platform} overview={overview} />
         ))}
       </ListPanel>
     </Section>
   );
 }
 
-function PlatformStatusRow({
+function PlatformItem({
   overview,
 }: {
   overview: PlatformOverview;
@@ -70,11 +65,10 @@ function PlatformStatusRow({
   const { state } = PLATFORM_CONDITION_STYLES[getPlatformCondition(overview)];
   return (
     <Column accessible>
-      <ListRow
-        title={PLATFORM_NAMES[overview.platform]}
-        subtitle={formatPlatformNotes(overview).join('\n')}
-        leading={<PlatformTile platform={overview.platform} />}
-        trailing={<StateLabel {...state} />}
+      <PlatformStatusRow
+        platform={overview.platform}
+        state={state}
+        notes={formatPlatformNotes(overview)}
       />
     </Column>
   );

@@ -6,8 +6,13 @@ import { Caption } from '../../theme/typography';
 import { HelpDisclosure } from '../common/HelpDisclosure';
 import { StatusDot } from '../common/StatusDot';
 
-const LEGEND: { status: ArtistStatus; text: string }[] = [
+const LEGEND: { status: ArtistStatus; isHollow?: boolean; text: string }[] = [
   { status: 'green', text: 'Green: no open alerts.' },
+  {
+    status: 'green',
+    isHollow: true,
+    text: "Green ring: no open alerts, but we can't say that everything is live.",
+  },
   { status: 'amber', text: 'Amber: a low or medium alert is open.' },
   { status: 'red', text: 'Red: a takedown or another high alert is open.' },
   { status: 'grey', text: 'Grey: monitoring is off.' },
@@ -16,9 +21,9 @@ const LEGEND: { status: ArtistStatus; text: string }[] = [
 export function StatusHelp(): ReactElement {
   return (
     <HelpDisclosure label="What the light means">
-      {LEGEND.map(({ status, text }) => (
-        <Row key={status} $gap="sm">
-          <StatusDot $color={STATUS_COLORS[status]} />
+      {LEGEND.map(({ status, isHollow, text }) => (
+        <Row key={text} $gap="sm">
+          <StatusDot $color={STATUS_COLORS[status]} $isHollow={isHollow} />
           <Caption $color="textPrimary">{text}</Caption>
         </Row>
       ))}

@@ -1,17 +1,22 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { STATUS_COLORS, STATUS_LABELS } from '../../formatters/artistStatus';
+import {
+  formatArtistStatus,
+  STATUS_COLORS,
+} from '../../formatters/artistStatus';
 import { describeOverview } from '../../formatters/overview';
-import type { Artist } from '../../model/artist';
+import { getCheckProblem, type Artist } from '../../model/artist';
 import {
   getOverviewCondition,
   getPlatformCondition,
+  isAllClear,
   type OverviewCondition,
   type OverviewFacts,
   type PlatformOverview,
 } from '../../model/overview';
 import { Column } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
+import type { ColorName } from '../../theme/palettes';
 import { Body, Heading } from '../../theme/typography';
 import type { IconName } from '../common/Icon';
 import { SkeletonBlock } from '../common/Skeleton';
@@ -20,21 +25,24 @@ import { PLATFORM_CONDITION_STYLES } from './platformConditionStyles';
 
 const DISC_PLACEHOLDER_SIZE = 174;
 
-const ICONS_BY_CONDITION: Record<OverviewCondition, IconName> = {
-  no_releases: 'music-note',
-  monitoring_off: 'pause',
-  taken_down: 'exclamation-thick',
-  open_alerts: 'exclamation-thick',
-  check_failed: 'help',
-  check_overdue: 'help',
-  not_checked_yet: 'dots-horizontal',
-  confirming: 'help',
-  missing_somewhere: 'exclamation-thick',
-  unplayable_tracks: 'exclamation-thick',
-  partly_checked: 'help',
-  only_upcoming: 'calendar-clock',
-  outdated: 'history',
-  all_live: 'check-bold',
+const ICONS_BY_CONDITION: Record<
+  OverviewCondition,
+  { name: IconName; color: ColorName }
+> = {
+  no_releases: { name: 'music-note', color: 'neutral' },
+  monitoring_off: { name: 'pause', color: 'neutral' },
+  taken_down: { name: 'exclamation-thick', color: 'danger' },
+  open_alerts: { name: 'exclamation-thick', color: 'warningFill' },
+  check_failed: { name: 'alert', color: 'warningFill' },
+  check_overdue: { name: 'clock-alert', color: 'warningFill' },
+  not_checked_yet: { name: 'dots-horizontal', color: 'neutral' },
+  confirming: { name: 'help', color: 'warningFill' },
+  missing_somewhere: { name: 'exclamation-thick', color: 'warningFill' },
+  unplayable_tracks: { name: 'exclamation-thick', color: 'danger' },
+  partly_checked: { name: 'help', color: 'neutral' },
+  only_upcoming: { name: 'calendar-clock', color: 'neutral' },
+  outdated: { name: 'history', color: 'neutral' },
+  all_live: { name: 'check-bold', color: 'success' },
 };
 
 export function StatusSummary({
@@ -44,17 +52,25 @@ export function StatusSummary({
 }): ReactElement {
   const { artist, overview, isOutdated } = facts;
   const { title, detail } = describeOverview(facts);
+  const condition = getOverviewCondition(facts);
+  const icon = ICONS_BY_CONDITION[condition];
+  const isHollow = artist.status === 'green' && !isAllClear(condition);
   return (
     <Layout $gap="xs">
       <StatusIndicator
-        accessibilityLabel={`Status light: ${artist.status}. ${STATUS_LABELS[artist.status]}`}
+        accessibilityLabel={`Status light: ${artist.status}. ${formatArtistStatus(artist)}`}
         color={STATUS_COLORS[artist.status]}
-        icon={ICONS_BY_CONDITION[getOverviewCondition(facts)]}
+        icon={icon.name}
+        iconColor={isHollow ? icon.color : 'onAccent'}
+        isHollow={isHollow}
         arcs={overview.platforms.map(platform => createArc(artist, platform))}
-        isRotating={artist.isChecking && !isOutdated}
+        isRotating={artist.isChecking && !artist.isCheckOverdue && !isOutdated}
       />
       <Heading $isCentered>{title}</Heading>
-      <Body $color="textSecondary" $isCentered>
+      <Body
+        $color={getCheckProblem(artist) ? 'warning' : 'textSecondary'}
+        $isCentered
+      >
         {detail}
       </Body>
     </Layout>

@@ -12,7 +12,7 @@ export const PLATFORM_CONDITION_STYLES: Record<
   PlatformConditionStyle
 > = {
   high_alert: {
-    state: { label: 'Urgent', icon: 'close-circle', color: 'danger' },
+    state: { label: 'Urgent alert', icon: 'close-circle', color: 'danger' },
     arcColor: 'danger',
   },
   alert: {

@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { useCurrentArtist } from '../../contexts/WorkspaceContext';
+import { formatListingNotes } from '../../formatters/listings';
 import { PLATFORM_NAMES } from '../../formatters/platforms';
 import { useOwningArtist } from '../../hooks/useArtist';
 import { useListingHistory } from '../../hooks/useListings';
@@ -8,20 +10,22 @@ import { Fill, Row } from '../../theme/layout';
 import { Caption, Title } from '../../theme/typography';
 import { CoverArt } from '../common/CoverArt';
 import { ListPanel } from '../common/ListPanel';
-import { PlatformLinkRow } from '../common/PlatformLinkRow';
+import { PlatformStatusRow } from '../common/PlatformStatusRow';
 import { QueryFallback, QueryStatus } from '../common/QueryFallback';
 import { ScrollContent } from '../common/ScrollContent';
 import { Section } from '../common/Section';
 import { SkeletonRows } from '../common/Skeleton';
 import { StackScreen } from '../layout/StackScreen';
 import { DeliveryControl } from './DeliveryControl';
-import { ListingStatus } from './ListingStatus';
+import { ListingLinkButton } from './ListingLinkButton';
+import { getListingStyle } from './listingStyles';
 import { ListingTimeline } from './ListingTimeline';
 
 export function ListingHistoryScreen({
   route,
 }: AccountScreenProps<'ListingHistory'>): ReactElement {
   const { releaseId, platform } = route.params;
+  const { market } = useCurrentArtist();
   const releaseQuery = usePartialRelease(releaseId);
   const historyQuery = useListingHistory(releaseId, platform);
   const release = releaseQuery.data;
@@ -48,10 +52,12 @@ export function ListingHistoryScreen({
         </Row>
         {listing && (
           <ListPanel>
-            <ListingStatus listing={listing} />
-            {listing.url ? (
-              <PlatformLinkRow platform={platform} url={listing.url} />
-            ) : null}
+            <PlatformStatusRow
+              platform={platform}
+              state={getListingStyle(listing).state}
+              notes={formatListingNotes(listing, market)}
+              trailing={<ListingLinkButton listing={listing} />}
+            />
           </ListPanel>
         )}
         <Section title="Timeline">

@@ -4,16 +4,14 @@ import styled from 'styled-components/native';
 import { useCurrentArtist } from '../../contexts/WorkspaceContext';
 import { formatListingNotes } from '../../formatters/listings';
 import { PLATFORM_NAMES } from '../../formatters/platforms';
-import { useOpenMusicLink } from '../../hooks/useOpenMusicLink';
 import type { PartialListing } from '../../model/release';
 import { Column } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
-import { IconButton } from '../common/IconButton';
+import { Icon } from '../common/Icon';
+import { PlatformStatusRow } from '../common/PlatformStatusRow';
 import { Touchable } from '../common/Touchable';
-import { ListingStatus } from './ListingStatus';
+import { ListingLinkButton } from './ListingLinkButton';
 import { getListingStyle } from './listingStyles';
-
-const LINK_INSET = 36;
 
 interface ListingRowProps {
   releaseId: string;
@@ -26,14 +24,11 @@ export function ListingRow({
   listing,
 }: ListingRowProps): ReactElement {
   const navigation = useNavigation();
-  const openMusicLink = useOpenMusicLink();
   const { market } = useCurrentArtist();
   const { platform, url } = listing;
-  const label = [
-    PLATFORM_NAMES[platform],
-    getListingStyle(listing).state.label,
-    ...formatListingNotes(listing, market),
-  ].join(', ');
+  const { state } = getListingStyle(listing);
+  const notes = formatListingNotes(listing, market);
+  const label = [PLATFORM_NAMES[platform], state.label, ...notes].join(', ');
 
   return (
     <Column>
@@ -44,22 +39,25 @@ export function ListingRow({
           navigation.navigate('ListingHistory', { releaseId, platform })
         }
       >
-        <ListingStatus listing={listing} trailingInset={LINK_INSET} />
+        <PlatformStatusRow
+          platform={platform}
+          state={state}
+          notes={notes}
+          trailing={
+            <LinkSpace>{!url && <Icon name="chevron-right" />}</LinkSpace>
+          }
+        />
       </Touchable>
-      {url ? (
-        <LinkPosition>
-          <IconButton
-            icon="open-in-new"
-            label={`Open on ${PLATFORM_NAMES[platform]}`}
-            color="textSecondary"
-            size={20}
-            onPress={() => openMusicLink(url)}
-          />
-        </LinkPosition>
-      ) : null}
+      <LinkPosition>
+        <ListingLinkButton listing={listing} />
+      </LinkPosition>
     </Column>
   );
 }
+
+const LinkSpace = styled.View`
+  width: ${spacing.xl}px;
+`;
 
 // The link lies over the row, because a screen reader cannot reach a nested control.
 const LinkPosition = styled.View`

@@ -11,7 +11,8 @@ import { SkeletonBlock, SkeletonRows } from '../common/Skeleton';
 import { StackScreen } from '../layout/StackScreen';
 import { ListingRow } from './ListingRow';
 import { ReleaseActions } from './ReleaseActions';
-import { ReleaseFacts, ReleaseHeader } from './ReleaseHeader';
+import { ReleaseFacts } from './ReleaseFacts';
+import { ReleaseHeader } from './ReleaseHeader';
 import { TrackList } from './TrackList';
 
 const SKELETON = (

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import type { ReleaseOrder } from '../../model/release';
-import { Panel, WrappingRow } from '../../theme/layout';
+import { Fill, Panel, Row, WrappingRow } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { Chip } from '../common/Chip';
 import type { Option } from '../common/Option';
@@ -33,13 +34,30 @@ export function ReleaseFilters({
   missingCount,
   onChange,
 }: ReleaseFiltersProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
+  const sortChip = (
+    <MenuChip
+      title="Sort by"
+      icon="swap-vertical"
+      isIconOnly={isNarrow}
+      options={ORDER_OPTIONS}
+      value={selection.order}
+      onChange={order => onChange({ ...selection, order })}
+    />
+  );
   return (
     <Frame $gap="xs">
-      <SearchInput
-        label="Search title, track, UPC, ISRC"
-        value={selection.searchText}
-        onChangeText={searchText => onChange({ ...selection, searchText })}
-      />
+      <Row $gap="xs">
+        <Fill>
+          {' '}
+          <SearchInput
+            label="Search title, track, UPC, ISRC"
+            value={selection.searchText}
+            onChangeText={searchText => onChange({ ...selection, searchText })}
+          />
+        </Fill>
+        {isNarrow && <IconMargin>{sortChip}</IconMargin>}
+      </Row>
       <ChipRow>
         <ChipRow role="radiogroup" aria-label="Releases to show">
           <Chip
@@ -55,13 +73,7 @@ export function ReleaseFilters({
             onPress={() => onChange({ ...selection, isMissingOnly: true })}
           />
         </ChipRow>
-        <MenuChip
-          title="Sort by"
-          icon="swap-vertical"
-          options={ORDER_OPTIONS}
-          value={selection.order}
-          onChange={order => onChange({ ...selection, order })}
-        />
+        {!isNarrow && sortChip}
       </ChipRow>
     </Frame>
   );
@@ -72,8 +84,12 @@ const Frame = styled(Panel)`
   padding: ${spacing.sm}px ${spacing.sm}px ${spacing.xs}px;
 `;
 
+const IconMargin = styled.View`
+  padding: 0 ${spacing.md}px;
+`;
+
 const ChipRow = styled(WrappingRow)`
-  flex-shrink: 1;
+  max-width: 100%;
   justify-content: space-between;
   column-gap: ${spacing.sm}px;
 `;

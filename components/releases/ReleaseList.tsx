@@ -1,5 +1,7 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
+import { formatCount } from '../../formatters/text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useReleaseSearch } from '../../hooks/useReleaseSearch';
 import {
@@ -39,6 +41,12 @@ export function ReleaseList({
   const shownReleases = useMemo(
     () => sortReleases(isMissingOnly ? missingMatches : matches, order),
     [isMissingOnly, matches, missingMatches, order],
+  );
+  const isFiltered = shownReleases.length < releases.length;
+  useAnnouncement(
+    isFiltered
+      ? formatCount(shownReleases.length, 'matching release')
+      : undefined,
   );
 
   return (
@@ -88,7 +96,7 @@ function NoMatches({ hasSearchMatch, onReset }: NoMatchesProps): ReactElement {
     <EmptyState
       icon="magnify"
       title="No matching releases"
-      message="Try another title, a track name, a UPC or an ISRC."
+      message="Try a title, track, UPC or ISRC."
       action={action}
     />
   );

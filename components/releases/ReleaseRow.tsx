@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import {
   formatCoverage,
@@ -15,9 +16,11 @@ import { Touchable } from '../common/Touchable';
 import { CoverageBar } from './CoverageBar';
 
 export const RELEASE_COVER_SIZE = 72;
+const TITLE_LINE_COUNT = 2;
 
 export function ReleaseRow({ release }: { release: Release }): ReactElement {
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const typeAndDate = formatTypeAndDate(release);
   const coverage = formatCoverage(release);
   return (
@@ -31,7 +34,9 @@ export function ReleaseRow({ release }: { release: Release }): ReactElement {
         <CoverArt coverUrl={release.coverUrl} size={RELEASE_COVER_SIZE} />
         <Fill $gap="sm">
           <Column>
-            <RowTitle numberOfLines={2}>{release.title}</RowTitle>
+            <RowTitle numberOfLines={Math.round(TITLE_LINE_COUNT * fontScale)}>
+              {release.title}
+            </RowTitle>
             <Caption>{typeAndDate}</Caption>
           </Column>
           <Column $gap="xs">
@@ -45,5 +50,6 @@ export function ReleaseRow({ release }: { release: Release }): ReactElement {
 }
 
 const Layout = styled(Row)`
+  align-items: flex-start;
   padding: ${spacing.md}px 0;
 `;

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import type { Release } from '../../model/release';
 import * as releaseSearch from '../../model/releaseSearch';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
@@ -48,6 +49,17 @@ it('limits the list to the search results', async () => {
   await advanceTime(TYPING_PAUSE_MS);
 
   expect(listRowTitles()).toEqual(['Paper Mountains']);
+});
+
+it('announces the number of search results', async () => {
+  const { user } = await renderReleases();
+
+  await user.paste(screen.getByLabelText(SEARCH_LABEL), 'xylophone');
+  await advanceTime(TYPING_PAUSE_MS);
+
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenLastCalledWith('0 matching releases', { queue: true });
 });
 
 it('does not rebuild the search index while the user types', async () => {

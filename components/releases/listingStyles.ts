@@ -1,5 +1,6 @@
 import {
   hasUnplayableTracks,
+  isLiveUnconfirmed,
   type ListingState,
   type ListingSummary,
 } from '../../model/release';
@@ -43,8 +44,16 @@ const PARTLY_LIVE_STYLE: ListingStyle = {
   segmentColor: 'danger',
 };
 
+const UNCONFIRMED_LIVE_STYLE: ListingStyle = {
+  state: { label: 'Live', icon: 'history', color: 'neutral' },
+  segmentColor: 'neutral',
+};
+
 export function getListingStyle(listing: ListingSummary): ListingStyle {
-  return hasUnplayableTracks(listing) && listing.state !== 'unknown'
-    ? PARTLY_LIVE_STYLE
+  if (hasUnplayableTracks(listing) && listing.state !== 'unknown') {
+    return PARTLY_LIVE_STYLE;
+  }
+  return isLiveUnconfirmed(listing)
+    ? UNCONFIRMED_LIVE_STYLE
     : STYLES_BY_STATE[listing.state];
 }
