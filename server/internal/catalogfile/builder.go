@@ -10,6 +10,7 @@ import (
 const (
 	maxReleaseCount = 60_000
 	maxTrackCount   = 300_000
+	maxTextBytes    = 20 << 20
 )
 
 // recordingDraft merges the entries that have one ISRC and no UPC, which another row can still supply.
@@ -22,11 +23,15 @@ type recordingDraft struct {
 type catalogBuilder struct {
 	releases         []*releaseDraft
 	releasesByUPC    map[model.UPC]*releaseDraft
-	trackCount       int
 	recordings       []*recordingDraft
 	recordingsByISRC map[model.ISRC]*recordingDraft
 	titlesWithoutUPC titleList
 	problems         problemList
+
+	// trackCount includes the recordings.
+	trackCount int
+	// textByteCount is the length of the titles and names on the rows that added a release or a track.
+	textByteCount int
 }
 
 func newCatalogBuilder() *catalogBuilder {
@@ -41,6 +46,7 @@ func (builder *catalogBuilder) add(item entry) error {
 	for _, text := range item.problems {
 		builder.problems.add(item.location, text)
 	}
+	previousItemCount := builder.countReleases() + builder.trackCount
 	isBookkeeping := item.isSale && item.artistName == ""
 	switch {
 	case item.upc != "":
@@ -50,8 +56,22 @@ func (builder *catalogBuilder) add(item entry) error {
 	case !isBookkeeping && len(item.problems) == 0:
 		builder.titlesWithoutUPC.add(item.location, cmp.Or(item.trackTitle, item.releaseTitle), "UPC or ISRC")
 	}
-	if len(builder.releases)+len(builder.titlesWithoutUPC.titles) > maxReleaseCount || builder.trackCount > maxTrackCount {
+	if builder.countReleases()+builder.trackCount > previousItemCount {
+		builder.textByteCount += len(item.releaseTitle) + len(item.trackTitle) + len(item.artistName)
+	}
+	return builder.checkLimits()
+}
+
+func (builder *catalogBuilder) countReleases() int {
+	return len(builder.releases) + len(builder.titlesWithoutUPC.titles)
+}
+
+func (builder *catalogBuilder) checkLimits() error {
+	if builder.countReleases() > maxReleaseCount || builder.trackCount > maxTrackCount {
 		return errTooManyItems
+	}
+	if builder.textByteCount > maxTextBytes {
+		return errTooMuchText
 	}
 	return nil
 }
@@ -114,6 +134,8 @@ func (builder *catalogBuilder) matchRecordings() []Recording {
 			}
 		}
 	}
+	// No row follows, and the result needs the memory.
+	builder.recordingsByISRC = nil
 	unmatched := make([]Recording, 0, len(builder.recordings)-len(releasesByISRC))
 	for _, draft := range builder.recordings {
 		releases := releasesByISRC[draft.ISRC]

@@ -32,6 +32,8 @@ var (
 		"This workbook is larger than 50 MB when unpacked. Save the sheet as CSV or export a shorter period."}
 	errTooManyItems = &FileError{ReasonTooLarge,
 		"This file lists more than 60,000 releases or 300,000 tracks. Split it into smaller files."}
+	errTooMuchText = &FileError{ReasonTooLarge,
+		"This file has more titles and names than we can read at once. Split it into smaller files."}
 	errTooManyColumns = &FileError{ReasonTooLarge,
 		"This file has more than 1,000 columns. Remove the columns that don’t describe releases or tracks."}
 	errNoHeader = &FileError{ReasonNoHeader,

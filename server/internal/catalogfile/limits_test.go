@@ -22,3 +22,13 @@ func TestAdd_RefusesTrackAboveTheLimit(t *testing.T) {
 
 	assert.ErrorIs(t, builder.add(entry{identifiers: identifiers{isrc: "QZABC2400002"}}), errTooManyItems)
 }
+
+func TestAdd_RefusesTextAboveTheLimit(t *testing.T) {
+	builder := newCatalogBuilder()
+	builder.textByteCount = 20<<20 - len("Tide")
+	repeatedRow := entry{identifiers: identifiers{isrc: "QZABC2400001"}, trackTitle: "Tide"}
+	require.NoError(t, builder.add(repeatedRow))
+	require.NoError(t, builder.add(repeatedRow))
+
+	assert.ErrorIs(t, builder.add(entry{identifiers: identifiers{isrc: "QZABC2400002"}, trackTitle: "X"}), errTooMuchText)
+}

@@ -5,9 +5,16 @@ import (
 	"bytes"
 	"regexp"
 	"strconv"
+	"strings"
 
 	"github.com/samber/lo"
 	"github.com/xuri/excelize/v2"
+)
+
+// excelize parses a workbook's distinct texts at once, which takes about 25 times their size in memory.
+const (
+	sharedStringsPath     = "xl/sharedStrings.xml"
+	maxSharedStringsBytes = 4 << 20
 )
 
 // Google Sheets stores a numeric barcode with an exponent but with all its digits.
@@ -59,6 +66,9 @@ func checkUnpackedSize(data []byte) error {
 	for _, file := range archive.File {
 		if file.UncompressedSize64 > remainingBytes {
 			return errWorkbookTooLarge
+		}
+		if strings.EqualFold(file.Name, sharedStringsPath) && file.UncompressedSize64 > maxSharedStringsBytes {
+			return errTooMuchText
 		}
 		remainingBytes -= file.UncompressedSize64
 	}

@@ -77,19 +77,23 @@ func TestRead_WorkbookErrorNamesTheSheet(t *testing.T) {
 }
 
 func TestRead_RefusesUnusableArchive(t *testing.T) {
-	cases := map[catalogfile.FileErrorReason]zip.FileHeader{
-		catalogfile.ReasonTooLarge: {Name: "xl/worksheets/sheet1.xml", UncompressedSize64: catalogfile.MaxFileBytes + 1},
-		catalogfile.ReasonNotTable: {Name: "report.csv"},
+	cases := []struct {
+		fileHeader zip.FileHeader
+		expected   catalogfile.FileErrorReason
+	}{
+		{zip.FileHeader{Name: "xl/worksheets/sheet1.xml", UncompressedSize64: catalogfile.MaxFileBytes + 1}, catalogfile.ReasonTooLarge},
+		{zip.FileHeader{Name: "xl/sharedStrings.xml", UncompressedSize64: 4<<20 + 1}, catalogfile.ReasonTooLarge},
+		{zip.FileHeader{Name: "report.csv"}, catalogfile.ReasonNotTable},
 	}
-	for expected, fileHeader := range cases {
-		t.Run(string(expected), func(t *testing.T) {
+	for _, testCase := range cases {
+		t.Run(testCase.fileHeader.Name, func(t *testing.T) {
 			var content strings.Builder
 			archive := zip.NewWriter(&content)
-			_, err := archive.CreateRaw(&fileHeader)
+			_, err := archive.CreateRaw(&testCase.fileHeader)
 			require.NoError(t, err)
 			require.NoError(t, archive.Close())
 
-			assert.Equal(t, expected, readFileError(t, content.String()).Reason)
+			assert.Equal(t, testCase.expected, readFileError(t, content.String()).Reason)
 		})
 	}
 }
