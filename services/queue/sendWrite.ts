@@ -12,7 +12,7 @@ export async function sendWrite(
     case 'markGroupRead':
       return api.patch('/alert-groups/{id}', {
         path: { id: write.group.id },
-        body: { readAt: write.readAt },
+        body: { readAt: write.readAt, detectedUntil: write.detectedUntil },
       });
     case 'markAllRead':
       return api.post('/read-marks', { body: write.mark });
