@@ -33,6 +33,13 @@ import {
   visitPath,
 } from './support/steps';
 
+const ROSTER_ARTIST_COUNT = 200;
+const ALBUM_TRACK_COUNT = 60;
+const FILE_WITH_PROBLEMS = `UPC,Release Title,Artist,Track Title,ISRC
+036000291452,Lost Property,Saffron Transit,Umbrella,USABC2600001
+4006381333931,夜行列車,Velvet Atlas,Sleeper,USABC2600002
+8.10122E+11,Night Service,Saffron Transit,Depot,USABC2600003`;
+
 test.use({ baseURL: API_URL });
 
 function visitWebPage(email: string, webPage: WebPage): Step {
@@ -62,6 +69,39 @@ const freezeImportProgress: Step = page =>
     });
   });
 
+const addRoster: Step = async page => {
+  for (let number = 1; number <= ROSTER_ARTIST_COUNT; number++) {
+    await page.request.post('/web/artists', {
+      form: { name: `House Band ${number}` },
+      maxRedirects: 0,
+    });
+  }
+};
+
+/** Replaces the open release's title and tracks. */
+const saveLongAlbum: Step = async page => {
+  const form: Record<string, string> = {
+    title: LONG_TITLE,
+    type: 'album',
+    upc: await page.getByLabel('UPC').inputValue(),
+    originalDate: '2026',
+  };
+  for (let number = 1; number <= ALBUM_TRACK_COUNT; number++) {
+    form[`track-title-${number}`] = `${RIGHT_TO_LEFT_NAME} ${number}`;
+  }
+  await page.request.post(page.url(), { form });
+  await page.reload();
+};
+
+const uploadFileWithProblems: Step = async page => {
+  await page.getByLabel(/XLSX file/).setInputFiles({
+    name: 'catalog.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(FILE_WITH_PROBLEMS),
+  });
+  await pressControl('Find releases')(page);
+};
+
 const codeSteps: Step[] = [
   visitPath('/web/sign-in'),
   page => submitEmail(page, ARTIST_EMAIL),
@@ -73,6 +113,11 @@ const newArtistSteps: Step[] = [
   page => addArtist(page, 'Saffron Transit'),
 ];
 const importSteps = [...newArtistSteps, visitPath('/web/import')];
+const problemSteps = [
+  ...importSteps,
+  followLink('File'),
+  uploadFileWithProblems,
+];
 const artistSteps = [
   visitWebPage(LABEL_EMAIL, 'artists'),
   followLink('Harbor Lanterns'),
@@ -148,6 +193,23 @@ captureScreen('web-artists', {
     steps: [visitWebPage(LAPSED_EMAIL, 'artists')],
     text: 'read-only',
   },
+  'no-match': {
+    steps: [
+      visitWebPage(LABEL_EMAIL, 'artists'),
+      visitPath('/web/artists?q=zither'),
+    ],
+    text: 'No artists match',
+  },
+  roster: {
+    steps: [
+      visitWebPage(LABEL_EMAIL, 'artists'),
+      addRoster,
+      visitPath('/web/artists'),
+      followLink('Next page'),
+      followLink('New artist'),
+    ],
+    text: 'First page',
+  },
   detail: { steps: artistSteps, text: 'Profile links', isLong: true },
   remove: {
     steps: [...artistSteps, followLink('Remove artist')],
@@ -182,6 +244,14 @@ captureScreen('web-releases', {
     steps: [visitWebPage(LAPSED_EMAIL, 'releases')],
     text: 'read-only',
   },
+  'no-match': {
+    steps: [
+      visitWebPage(LABEL_EMAIL, 'releases'),
+      fillField('Search releases', 'zither'),
+      page => page.keyboard.press('Enter'),
+    ],
+    text: 'No releases match',
+  },
   edit: { steps: releaseSteps, text: 'Save changes', isLong: true },
   invalid: {
     steps: [
@@ -190,6 +260,11 @@ captureScreen('web-releases', {
       pressControl('Save changes'),
     ],
     text: 'digits',
+  },
+  'long-album': {
+    steps: [...releaseSteps, saveLongAlbum],
+    text: 'Track 60',
+    isLong: true,
   },
   add: {
     steps: [...importSteps, followLink('Add a release by hand')],
@@ -223,6 +298,15 @@ captureScreen('web-import', {
   preview: {
     steps: [...importSteps, findImportableReleases],
     text: 'Which of these are yours?',
+  },
+  problems: {
+    steps: [...problemSteps, page => page.getByText('2 problems').click()],
+    text: 'Add it by hand',
+    isLong: true,
+  },
+  invalid: {
+    steps: [...problemSteps, pressControl('Import ticked releases')],
+    text: 'Nothing was imported yet',
   },
   result: {
     steps: [
@@ -258,6 +342,10 @@ captureScreen('web-alerts', {
   },
   'wrong-credit': {
     steps: [visitWebPage(LABEL_EMAIL, 'alerts'), followLink('Midnight Drive')],
+    text: 'Evidence',
+  },
+  'move-mismatch': {
+    steps: [visitWebPage(LABEL_EMAIL, 'alerts'), followLink('Rooms We Rented')],
     text: 'Evidence',
   },
   'mass-takedown': {

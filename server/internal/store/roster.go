@@ -2,7 +2,6 @@ package store
 
 import (
 	"context"
-	"database/sql"
 
 	"github.com/google/uuid"
 
@@ -17,14 +16,9 @@ const rosterOrder = `CASE
     ELSE 3
 END, ` + artistOrder
 
-// The lateral join stops at the first artist that has a release.
 const getSetupProgressSQL = `
-SELECT count(*) AS artist_count, min(name) AS artist_name, min(distributor_id) AS distributor_id,
-       EXISTS (
-           SELECT FROM artists, LATERAL (SELECT FROM releases WHERE artist_id = artists.id LIMIT 1) AS first_release
-           WHERE account_id = @accountID
-       ) AS has_releases
-FROM artists WHERE account_id = @accountID`
+SELECT count(*) AS artist_count, sum(release_count) AS release_count, min(name) AS artist_name, min(distributor_id) AS distributor_id
+FROM artists WHERE account_id = ?`
 
 // The cursor holds only an ID, and the condition reads the rest of the sort key from that row.
 var rosterKeyset = keyset[model.ArtistSummary]{
@@ -36,11 +30,11 @@ var rosterKeyset = keyset[model.ArtistSummary]{
 
 // SetupProgress is what an account has added so far.
 type SetupProgress struct {
-	ArtistCount int
+	ArtistCount  int
+	ReleaseCount int
 	// ArtistName and DistributorID are each that of any one artist.
 	ArtistName    string
 	DistributorID *string
-	HasReleases   bool
 }
 
 // SearchArtists returns the account's artists whose name contains text, in rosterOrder.
@@ -53,6 +47,6 @@ func (s *Store) SearchArtists(ctx context.Context, accountID, text string, reque
 // GetSetupProgress returns the zero value for an account without artists.
 func (s *Store) GetSetupProgress(ctx context.Context, accountID string) (SetupProgress, error) {
 	var progress SetupProgress
-	err := s.db.WithContext(ctx).Raw(getSetupProgressSQL, sql.Named("accountID", accountID)).Find(&progress).Error
+	err := s.db.WithContext(ctx).Raw(getSetupProgressSQL, accountID).Find(&progress).Error
 	return progress, wrapError(err, "get setup progress of account %s", accountID)
 }

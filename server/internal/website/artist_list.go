@@ -10,12 +10,12 @@ import (
 )
 
 type artistRow struct {
-	ID        string
-	Name      string
-	CoverPath string
-	// Status is empty for an artist without releases.
-	Status  model.ArtistStatus
-	Summary string
+	ID           string
+	Name         string
+	CoverPath    string
+	ReleaseCount int
+	Status       model.ArtistStatus
+	Summary      string
 }
 
 type artistListView struct {
@@ -54,14 +54,14 @@ func (s *server) renderArtistList(c *gin.Context, values form) error {
 }
 
 func buildArtistRow(artist model.ArtistSummary, account model.Account, now time.Time) artistRow {
-	row := artistRow{ID: artist.ID, Name: artist.Name, CoverPath: model.GetCoverPath(artist.CoverKey)}
-	if artist.ReleaseCount == 0 {
-		row.Summary = "No releases imported yet"
-		return row
+	return artistRow{
+		ID:           artist.ID,
+		Name:         artist.Name,
+		CoverPath:    model.GetCoverPath(artist.CoverKey),
+		ReleaseCount: artist.ReleaseCount,
+		Status:       artist.GetStatus(account, now),
+		Summary:      describeMonitoring(artist, account, now),
 	}
-	row.Status = artist.GetStatus(account, now)
-	row.Summary = describeMonitoring(artist, account, now) + " · " + alerttext.FormatCount(artist.ReleaseCount, "release")
-	return row
 }
 
 func describeMonitoring(artist model.ArtistSummary, account model.Account, now time.Time) string {

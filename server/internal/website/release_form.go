@@ -15,10 +15,11 @@ const addTrackButton = "addTrack"
 
 type releaseFormView struct {
 	ArtistID string
-	// Release is nil for a new release.
-	Release *model.Release
-	Path    string
-	Tracks  []trackFields
+	// ArtistName is set for a new release, and Release for a stored one.
+	ArtistName string
+	Release    *model.Release
+	Path       string
+	Tracks     []trackFields
 }
 
 type trackFields struct {
@@ -106,7 +107,7 @@ func (s *server) removeRelease(c *gin.Context, release model.Release) error {
 }
 
 func newAdditionView(artist model.Artist) releaseFormView {
-	return releaseFormView{ArtistID: artist.ID, Path: getReleasesPath(artist.ID) + "/new"}
+	return releaseFormView{ArtistID: artist.ID, ArtistName: artist.Name, Path: getReleasesPath(artist.ID) + "/new"}
 }
 
 func newCorrectionView(release model.Release) releaseFormView {

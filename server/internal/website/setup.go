@@ -95,8 +95,8 @@ func buildSetupSteps(account model.Account, progress store.SetupProgress, now ti
 	}
 
 	releases := setupStep{Title: "Import your releases", Caption: "Paste a link or upload a file", Path: "/web/import"}
-	if progress.HasReleases {
-		releases.IsDone, releases.Caption = true, "Add more at any time"
+	if progress.ReleaseCount > 0 {
+		releases.IsDone, releases.Caption = true, alerttext.FormatCount(progress.ReleaseCount, "release")
 	}
 	return []setupStep{plan, artist, distributor, releases}
 }

@@ -32,6 +32,15 @@ func TestSignIn_UnknownEmailKeepsTypedText(t *testing.T) {
 	assert.Equal(t, "nobody@example.com", result.getAttribute("#email", "value"))
 }
 
+func TestSignIn_UnknownEmailCarriesOverToSignUp(t *testing.T) {
+	f := newFixture(t)
+	rejection := f.postValues(t, "/web/sign-in", url.Values{"email": {"new+music@example.com"}})
+
+	signUp := f.openPage(t, rejection.getAttribute(`a:contains("Create an account")`, "href"))
+
+	assert.Equal(t, "new+music@example.com", signUp.getAttribute("#email", "value"))
+}
+
 func TestSignIn_ReportsWrongCode(t *testing.T) {
 	f := newFixture(t)
 	codePage := f.postValues(t, "/web/sign-in", url.Values{"email": {catalogtest.Email}})

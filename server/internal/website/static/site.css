@@ -19,6 +19,26 @@
   --vinyl-groove: #ffffff;
 }
 
+/* Downloaded only where no system font in the list below is installed */
+@font-face {
+  font-family: 'Roboto Latin';
+  font-weight: 300;
+  font-display: swap;
+  src: url('roboto-300.woff2');
+}
+@font-face {
+  font-family: 'Roboto Latin';
+  font-weight: 400;
+  font-display: swap;
+  src: url('roboto-400.woff2');
+}
+@font-face {
+  font-family: 'Roboto Latin';
+  font-weight: 500;
+  font-display: swap;
+  src: url('roboto-500.woff2');
+}
+
 /* Elements */
 *,
 ::before,
@@ -42,6 +62,7 @@ body {
     BlinkMacSystemFont,
     Roboto,
     'Segoe UI',
+    'Roboto Latin',
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
@@ -222,6 +243,10 @@ main.narrow {
   justify-content: space-between;
   gap: 0 12px;
 }
+/* A button beside the heading must not move it down. */
+.spread:has(> h1 + *) {
+  margin-top: -6px;
+}
 .columns {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(10rem, 100%), 1fr));
@@ -239,6 +264,11 @@ main.narrow {
   align-items: center;
   padding: 32px 0 16px;
   text-align: center;
+  text-wrap: balance;
+}
+.hero > .button {
+  margin-top: 12px;
+  padding-inline: 24px;
 }
 .hero > .disc,
 .hero > .icon {
@@ -313,8 +343,11 @@ main.narrow {
   border-radius: 50%;
   background: var(--tone, var(--link));
 }
-.dot-unread {
-  margin-inline: 6px 0;
+.dot.tone-amber {
+  background: var(--warning-fill);
+}
+.no-wrap {
+  white-space: nowrap;
 }
 .icon {
   flex: none;
@@ -372,7 +405,8 @@ main.narrow {
   justify-content: center;
 }
 .actions > * {
-  flex: 1 1 10rem;
+  flex: 1 1 8rem;
+  min-width: fit-content;
 }
 .actions > .button-filled {
   flex-basis: 100%;
@@ -467,7 +501,7 @@ main.narrow {
   background: var(--background);
 }
 html:has(.action-bar) {
-  scroll-padding-bottom: 96px;
+  scroll-padding-bottom: 160px;
 }
 @media (min-width: 40rem) {
   main:not(.narrow) .actions > * {
@@ -669,13 +703,13 @@ input[type='checkbox']:checked::before {
   border-width: 0 0 2px 2px;
   transform: translateY(-2px) rotate(-45deg);
 }
-/* An unticked release needs no title or date. */
+/* An unselected release needs no title or date. */
 label.row:not(:has(:checked)) + .row-details {
   display: none;
 }
 .track-fields {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) min(9.5rem, 50%);
+  grid-template-columns: minmax(0, 1fr) min(14ch + 28px, 60%);
   gap: 8px;
 }
 
@@ -703,9 +737,6 @@ label.row:not(:has(:checked)) + .row-details {
 .bullets.row-details {
   font-size: 0.875rem;
 }
-.bullets a {
-  white-space: nowrap;
-}
 .bullets > li + li {
   margin-top: 8px;
 }
@@ -725,9 +756,6 @@ label.row:not(:has(:checked)) + .row-details {
 }
 label.row {
   cursor: pointer;
-}
-.row-top {
-  align-items: flex-start;
 }
 .row-body {
   display: flex;
@@ -756,6 +784,7 @@ label.row {
 .cover {
   display: grid;
   flex: none;
+  align-self: flex-start;
   place-items: center;
   width: 56px;
   height: 56px;
@@ -797,11 +826,6 @@ label.row {
   justify-content: space-between;
   gap: 0 16px;
 }
-@media (max-width: 22.5rem) {
-  .fact > dt {
-    width: 100%;
-  }
-}
 .fact > dt {
   color: var(--text-secondary);
 }
@@ -840,6 +864,18 @@ label.row {
 .change ins {
   color: var(--warning);
   text-decoration: none;
+}
+@media (max-width: 22.5rem) {
+  .fact > dt {
+    width: 100%;
+  }
+  .change > dd {
+    grid-template-columns: 1fr;
+    gap: 8px;
+  }
+  .change .icon {
+    display: none;
+  }
 }
 
 /* Bars */

@@ -48,7 +48,7 @@ id="{{.Name}}" name="{{.Name}}" {{if .Error}}aria-invalid="true" aria-describedb
 {{define "artist-name-field"}}
 <div class="field">
   <label for="{{.Name}}">Artist name</label>
-  <input class="input" dir="auto" value="{{.Value}}" placeholder="As it appears on the platforms" autocomplete="off" required {{template "field-attributes" .}}>
+  <input class="input" dir="auto" value="{{.Value}}" placeholder="As shown on the platforms" autocomplete="off" required {{template "field-attributes" .}}>
   {{template "field-error" .}}
 </div>
 {{end}}

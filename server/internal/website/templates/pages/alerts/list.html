@@ -38,16 +38,17 @@
 <ul class="list">
   {{range .}}
   <li>
-    <a class="row row-top" href="/web/alerts/{{.ID}}">
+    <a class="row" href="/web/alerts/{{.ID}}">
       {{if .FirstAlert.Release}}{{template "cover" getCoverPath .FirstAlert.Release.CoverKey}}
       {{else}}<span class="cover tone-{{getAlertTone .AlertGroup}}">{{template "icon" "account-question-outline"}}</span>{{end}}
       <span class="row-body">
         <span class="spread">
           {{template "alert-label" .AlertGroup}}
-          <span class="caption">{{formatDay .DetectedAt}}{{if not .ReadAt}}<span class="dot dot-unread"></span>{{end}}</span>
+          {{if not .ReadAt}}<span class="dot"></span>{{end}}
         </span>
         <span class="row-title {{if .ReadAt}}is-read{{end}}">{{.Text.Title}}</span>
-        <span class="caption">{{with .ArtistName}}<bdi>{{.}}</bdi> · {{end}}{{.Text.Summary}}</span>
+        <span class="caption">{{.Text.Summary}}</span>
+        <span class="caption">{{with .ArtistName}}<bdi>{{.}}</bdi> · {{end}}<span class="no-wrap">{{formatDay .DetectedAt}}</span></span>
       </span>
     </a>
   </li>

@@ -6,8 +6,9 @@
 <div class="stack">
   <h1><bdi>{{.Data.Artist.Name}}</bdi></h1>
   <div class="actions">
-    <a class="button" href="{{$path}}/releases">{{template "icon" "album"}}See releases</a>
-    <a class="button" href="{{$path}}/import">{{template "icon" "tray-arrow-down"}}Import</a>
+    <a class="button" href="{{$path}}/releases">{{template "icon" "album"}}Releases</a>
+    <a class="button" href="/web/alerts?artist={{.Data.Artist.ID}}">{{template "icon" "bell-outline"}}Alerts</a>
+    {{if not .IsReadOnly}}<a class="button" href="{{$path}}/import">{{template "icon" "tray-arrow-down"}}Import releases</a>{{end}}
   </div>
 </div>
 
@@ -16,7 +17,7 @@
   <fieldset class="panel stack" {{if .IsReadOnly}}disabled{{end}}>
     {{template "artist-name-field" .Form.GetField "name"}}
     {{template "distributor-field" .Form.GetField "distributorId"}}
-    <div class="actions"><button class="button button-filled">Save</button></div>
+    <div class="actions"><button class="button button-filled">Save changes</button></div>
   </fieldset>
 </form>
 

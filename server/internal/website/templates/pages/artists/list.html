@@ -47,7 +47,9 @@
       {{template "cover" .CoverPath}}
       <span class="row-body">
         <span class="row-title"><bdi>{{.Name}}</bdi></span>
-        <span class="caption">{{with .Status}}<span class="dot tone-{{.}}"></span>{{end}} {{.Summary}}</span>
+        {{if .ReleaseCount}}
+        <span class="caption"><span class="dot tone-{{.Status}}"></span> {{.Summary}} · <span class="no-wrap">{{formatCount .ReleaseCount "release"}}</span></span>
+        {{else}}<span class="caption">No releases imported yet</span>{{end}}
       </span>
       {{template "icon" "chevron-right"}}
     </a>

@@ -10,6 +10,6 @@
   <input type="hidden" name="next" value="{{(.Form.GetField "next").Value}}">
   {{template "email-field" .Form.GetField "email"}}
   <button class="button button-filled">Email me a code</button>
-  <a class="button button-text" href="/web/sign-up">New here? Create an account</a>
+  <a class="button button-text" href="/web/sign-up{{with (.Form.GetField "email").Value}}?email={{.}}{{end}}">New here? Create an account</a>
 </form>
 {{end}}

@@ -45,7 +45,8 @@
     </section>
     {{end}}
     <div class="action-bar stack stack-tight">
-      {{template "field-error" .Form.GetField "items"}}
+      {{if (.Form.GetField "items").Error}}{{template "field-error" .Form.GetField "items"}}
+      {{else if .Form.HasErrors}}<p class="status tone-red">{{template "icon" "alert-circle-outline"}}<span>Nothing was imported yet. Correct the marked fields.</span></p>{{end}}
       <div class="actions"><button class="button button-filled">{{if .Data.Selectable}}Import ticked releases{{else}}Save profile{{end}}</button></div>
     </div>
   </fieldset>
@@ -90,7 +91,7 @@
     <li>
       Row {{.RowNumber}}: “<bdi>{{or $track.Title $track.ISRC}}</bdi>” has no usable UPC, and
       {{with .ListPlatforms "inconclusive"}}we couldn’t ask {{joinPlatformNames .}} for it.{{else}}we found no release with its ISRC.{{end}}
-      <a href="{{getArtistPath $.Data.Artist.ID}}/releases/new?title={{or .Title $track.Title}}&amp;track-title-1={{$track.Title}}&amp;track-isrc-1={{$track.ISRC}}">Add it by hand</a>
+      <a class="no-wrap" href="{{getArtistPath $.Data.Artist.ID}}/releases/new?title={{or .Title $track.Title}}&amp;track-title-1={{$track.Title}}&amp;track-isrc-1={{$track.ISRC}}">Add it by hand</a>
     </li>
     {{end}}
   </ul>
@@ -107,7 +108,7 @@
     {{template "cover" and .CoverURL (print "/web/imports/" .ImportID "/covers/" .ID)}}
     <span class="row-body">
       <span class="row-title"><bdi>{{or .Title .TitleField.Value "Title unknown"}}</bdi></span>
-      <span class="caption">{{with .Type}}{{getReleaseTypeLabel .}} · {{end}}{{with .GetDate}}{{formatReleaseDate .}} · {{end}}{{formatCount (len .Tracks) "track"}}</span>
+      <span class="caption">{{with .Type}}{{getReleaseTypeLabel .}} · {{end}}{{with .GetDate}}{{formatReleaseDate .}} · {{end}}<span class="no-wrap">{{formatCount (len .Tracks) "track"}}</span></span>
       <span class="caption">UPC {{.UPC}}</span>
       {{if .ExistingRelease}}<span class="status tone-green">{{template "icon" "check-circle"}}<span>Already imported. Tick it to add its missing tracks or cover.</span></span>{{end}}
       {{if eq .Warning "guest_appearance"}}{{template "warning" print "You appear on this release by " .ArtistName}}

@@ -55,7 +55,7 @@
   {{template "field-error" .}}
 </div>
 {{end}}
-<p class="caption">A UPC is a release’s 12 or 13-digit barcode. Your distributor shows it on each release’s page.</p>
+<p class="caption">A UPC is a release’s 12- or 13-digit barcode. Your distributor shows it on each release’s page.</p>
 {{end}}
 
 {{define "file-method"}}
@@ -63,7 +63,7 @@
 <div class="field">
   <div class="file-area">
     {{template "icon" "file-table-outline"}}
-    <label for="{{.Name}}">CSV, TSV, TXT or XLSX file, up to 50 MB</label>
+    <label for="{{.Name}}">CSV, TSV, TXT or XLSX file, <span class="no-wrap">up to 50 MB</span></label>
     <input type="file" accept=".csv,.tsv,.txt,.xlsx,text/*" data-max-bytes="{{$.Data.MaxFileBytes}}" data-too-large-message="{{$.Data.TooLargeMessage}}" required {{template "field-attributes" .}}>
   </div>
   {{template "field-error" .}}

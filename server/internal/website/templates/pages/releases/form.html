@@ -13,8 +13,11 @@
 {{else}}
 <div class="stack stack-tight">
   <h1>Add a release by hand</h1>
-  <p class="secondary">For a release that isn’t out yet, or has already been taken down. With a future date, we’ll tell you if it doesn’t arrive on the day.</p>
+  <p class="secondary">For a release by <strong><bdi>{{.Data.ArtistName}}</bdi></strong> that isn’t out yet, or has already been taken down. With a future date, we’ll tell you if it doesn’t arrive on the day.</p>
 </div>
+{{end}}
+{{if .Form.HasErrors}}
+<div class="message tone-red">{{template "icon" "alert-circle-outline"}}<div>Nothing was saved yet. Correct the marked fields.</div></div>
 {{end}}
 
 <form method="post" action="{{.Data.Path}}">

@@ -7,7 +7,7 @@
   <div>
     <div class="spread">
       <h1>Releases</h1>
-      {{if $hasCatalog}}<a class="button" href="{{$path}}/import">{{template "icon" "tray-arrow-down"}}Import</a>{{end}}
+      {{if and $hasCatalog (not .IsReadOnly)}}<a class="button" href="{{$path}}/import">{{template "icon" "tray-arrow-down"}}Import</a>{{end}}
     </div>
     {{template "artist-menu" .Data.ArtistLinks}}
   </div>
