@@ -1,7 +1,6 @@
 package model
 
 import (
-	"fmt"
 	"strings"
 	"time"
 )
@@ -14,15 +13,6 @@ type ReleaseDate string
 const lastTimeZoneLag = 12 * time.Hour
 
 var releaseDateLayouts = map[int]string{4: "2006", 7: "2006-01", 10: time.DateOnly}
-
-// ParseReleaseDate validates text in one of the three ISO 8601 forms.
-func ParseReleaseDate(text string) (ReleaseDate, error) {
-	date := NormalizeReleaseDate(text)
-	if date == "" {
-		return "", fmt.Errorf("parse release date %q: expected YYYY, YYYY-MM or YYYY-MM-DD", text)
-	}
-	return date, nil
-}
 
 // NormalizeReleaseDate returns text as a date, or the empty value when it is
 // invalid or a placeholder such as "0000" or "0000-00-00".

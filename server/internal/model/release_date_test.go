@@ -5,28 +5,22 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"stillspin.app/server/internal/model"
 )
 
-func TestParseReleaseDate_KeepsPrecision(t *testing.T) {
+func TestNormalizeReleaseDate_KeepsPrecision(t *testing.T) {
 	for _, text := range []string{"2024", "2024-02", "2024-02-29"} {
 		t.Run(text, func(t *testing.T) {
-			actual, err := model.ParseReleaseDate(text)
-
-			require.NoError(t, err)
-			assert.Equal(t, model.ReleaseDate(text), actual)
+			assert.Equal(t, model.ReleaseDate(text), model.NormalizeReleaseDate(text))
 		})
 	}
 }
 
-func TestParseReleaseDate_RejectsInvalidText(t *testing.T) {
+func TestNormalizeReleaseDate_RejectsInvalidText(t *testing.T) {
 	for _, text := range []string{"", "0000", "0000-00-00", "2023-02-29", "2024-13", "2024-3-5", "15/03/2024", "2024-03-15T00:00:00Z"} {
 		t.Run(text, func(t *testing.T) {
-			_, err := model.ParseReleaseDate(text)
-
-			assert.ErrorContains(t, err, "expected YYYY, YYYY-MM or YYYY-MM-DD")
+			assert.Empty(t, model.NormalizeReleaseDate(text))
 		})
 	}
 }
