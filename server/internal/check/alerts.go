@@ -54,9 +54,12 @@ func createAlerts(ctx context.Context, tx *store.Store, artist model.Artist, ale
 	if err != nil {
 		return err
 	}
-	groupIDsByCause := lo.FilterSliceToMap(openGroups, func(group model.AlertGroup) (string, string, bool) {
-		return group.CauseKey, group.ID, detection.CanJoinGroup(group, now)
-	})
+	groupIDsByCause := map[string]string{}
+	for _, group := range openGroups {
+		if detection.CanJoinGroup(group, now) {
+			groupIDsByCause[group.CauseKey] = group.ID
+		}
+	}
 	var newGroups []model.AlertGroup
 	for index, alert := range alerts {
 		causeKey := detection.GetCauseKey(alert)

@@ -82,11 +82,14 @@ func (s *Service) createConfirmationCheck(ctx context.Context, tx *store.Store, 
 		return nil, err
 	}
 	releases, err := tx.ListReleasesWithListings(ctx, artist.ID)
+	if err != nil {
+		return nil, err
+	}
 	codes := lo.Filter(artist.MonitoredPlatforms, func(code model.PlatformCode, _ int) bool {
 		return lo.SomeBy(releases, func(release model.Release) bool { return release.GetListing(code).NeedsConfirmation() })
 	})
-	if err != nil || len(codes) == 0 {
-		return nil, err
+	if len(codes) == 0 {
+		return nil, nil
 	}
 	check := newCheck(artist.ID, codes, s.now())
 	check.IsConfirmation = true

@@ -11,6 +11,7 @@ import (
 	"stillspin.app/server/internal/check/checktest"
 	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/platform"
+	"stillspin.app/server/internal/store/storetest"
 )
 
 const minimumInterval = 48 * time.Hour
@@ -23,8 +24,8 @@ func (pacedClient) GetMinimumInterval(context.Context, int) time.Duration {
 	return minimumInterval
 }
 
-func createPacedFixture(t *testing.T) (*checktest.Fixture, model.Release) {
-	f, release := checktest.NewLiveFixture(t)
+func newPacedFixture(t *testing.T) (*checktest.Fixture, model.Release) {
+	f, release := checktest.NewLiveFixture(t, model.PlatformYouTubeMusic)
 	f.Clients[model.PlatformYouTubeMusic] = pacedClient{Client: f.Clients[model.PlatformYouTubeMusic]}
 	return f, release
 }
@@ -39,7 +40,7 @@ func runScheduledCheckAfter(t *testing.T, f *checktest.Fixture, delay time.Durat
 
 func TestDeferral_SkipsPlatformWithoutFailure(t *testing.T) {
 	t.Parallel()
-	f, _ := createPacedFixture(t)
+	f, _ := newPacedFixture(t)
 	f.Platforms.ResetRequestCounts()
 
 	result := runScheduledCheckAfter(t, f, 2*time.Hour)
@@ -51,17 +52,17 @@ func TestDeferral_SkipsPlatformWithoutFailure(t *testing.T) {
 
 func TestDeferral_KeepsListingsFromGoingStale(t *testing.T) {
 	t.Parallel()
-	f, release := createPacedFixture(t)
+	f, release := newPacedFixture(t)
 
 	runScheduledCheckAfter(t, f, 20*time.Hour)
 	runScheduledCheckAfter(t, f, 20*time.Hour)
 
-	assert.Equal(t, 8, f.GetCoverage(release).LiveCount)
+	assert.Equal(t, 1, f.GetCoverage(release).LiveCount)
 }
 
 func TestDeferral_EndsAfterMinimumInterval(t *testing.T) {
 	t.Parallel()
-	f, _ := createPacedFixture(t)
+	f, _ := newPacedFixture(t)
 	runScheduledCheckAfter(t, f, minimumInterval/2)
 
 	result := runScheduledCheckAfter(t, f, minimumInterval/2)
@@ -71,7 +72,7 @@ func TestDeferral_EndsAfterMinimumInterval(t *testing.T) {
 
 func TestDeferral_DoesNotDelayFirstCheckOfNewRelease(t *testing.T) {
 	t.Parallel()
-	f, _ := createPacedFixture(t)
+	f, _ := newPacedFixture(t)
 	f.AddRelease(2)
 
 	result := runScheduledCheckAfter(t, f, 2*time.Hour)
@@ -81,7 +82,7 @@ func TestDeferral_DoesNotDelayFirstCheckOfNewRelease(t *testing.T) {
 
 func TestDeferral_DoesNotApplyToUserCheckOrConfirmation(t *testing.T) {
 	t.Parallel()
-	f, release := createPacedFixture(t)
+	f, release := newPacedFixture(t)
 	f.Apply(fakeplatform.ScenarioTakedown, model.PlatformYouTubeMusic, release)
 
 	requestCheck(t, f, release)
@@ -89,4 +90,48 @@ func TestDeferral_DoesNotApplyToUserCheckOrConfirmation(t *testing.T) {
 	runScheduledCheckAfter(t, f, 10*time.Minute)
 
 	assert.Equal(t, buildAlertKinds(model.KindReleaseRemoved, model.PlatformYouTubeMusic), f.GetOpenAlertKinds())
+}
+
+func TestDeferral_DoesNotDelaySecondMiss(t *testing.T) {
+	t.Parallel()
+	f, release := newPacedFixture(t)
+	f.Apply(fakeplatform.ScenarioTakedown, model.PlatformYouTubeMusic, release)
+	f.RunChecks(1)
+
+	result := runScheduledCheckAfter(t, f, 2*time.Hour)
+
+	assert.Equal(t, 1, result.AbsentCount)
+}
+
+func TestDeferral_LeavesStaleListingStale(t *testing.T) {
+	t.Parallel()
+	f, release := newPacedFixture(t)
+
+	runScheduledCheckAfter(t, f, 26*time.Hour)
+
+	assert.Zero(t, f.GetCoverage(release).LiveCount)
+}
+
+func TestDeferral_LetsListingGoStaleAfterFailedLookup(t *testing.T) {
+	t.Parallel()
+	f, release := newPacedFixture(t)
+	f.Apply(fakeplatform.ScenarioOutage, model.PlatformYouTubeMusic, release)
+	f.RunChecks(1)
+
+	runScheduledCheckAfter(t, f, 20*time.Hour)
+	runScheduledCheckAfter(t, f, 20*time.Hour)
+
+	assert.Zero(t, f.GetCoverage(release).LiveCount)
+}
+
+func TestDeferral_PostponesStalenessOfOnlyItsArtistAndPlatform(t *testing.T) {
+	t.Parallel()
+	f, _ := newPacedFixture(t)
+	f.WithNewAccount("Other Artist").AddRelease(100)
+	staleAt := f.Now().Add(3 * time.Hour)
+	storetest.ExecuteSQL(t, f.DatabaseURL, "UPDATE listings SET unknown_reason = '', stale_at = $1", staleAt)
+
+	runScheduledCheckAfter(t, f, 2*time.Hour)
+
+	assert.Equal(t, 1, storetest.CountRows(t, f.DatabaseURL, "listings WHERE stale_at > $1", staleAt))
 }

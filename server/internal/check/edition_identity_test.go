@@ -11,9 +11,8 @@ import (
 	"stillspin.app/server/internal/model"
 )
 
-func TestCheck_AnotherCatalogReleaseDoesNotReplaceRemovedOne(t *testing.T) {
-	t.Parallel()
-	f, release := checktest.NewLiveFixture(t)
+// addCleanEdition imports and publishes a release with the titles of release and its own codes.
+func addCleanEdition(f *checktest.Fixture, release model.Release) {
 	cleanEdition := f.GenerateDelivery(2)
 	cleanEdition.Title = release.Title
 	for index, track := range release.Tracks {
@@ -21,6 +20,12 @@ func TestCheck_AnotherCatalogReleaseDoesNotReplaceRemovedOne(t *testing.T) {
 	}
 	f.Platforms.Publish(cleanEdition)
 	f.ImportRelease(cleanEdition)
+}
+
+func TestCheck_AnotherCatalogReleaseDoesNotReplaceRemovedOne(t *testing.T) {
+	t.Parallel()
+	f, release := checktest.NewLiveFixture(t)
+	addCleanEdition(f, release)
 	f.RunChecks(1)
 	f.Apply(fakeplatform.ScenarioTakedown, fakeplatform.AllPlatforms, release)
 
@@ -30,4 +35,16 @@ func TestCheck_AnotherCatalogReleaseDoesNotReplaceRemovedOne(t *testing.T) {
 	runDueChecks(t, f)
 
 	assert.Equal(t, buildAlertKinds(model.KindReleaseRemoved, model.AllPlatforms...), f.GetOpenAlertKinds())
+}
+
+func TestCheck_AnotherCatalogReleaseIsNotTheNewVersion(t *testing.T) {
+	t.Parallel()
+	f, release := checktest.NewLiveFixture(t, model.PlatformSpotify)
+	startMove(t, f, release)
+	addCleanEdition(f, release)
+
+	requestCheck(t, f, release)
+	runQueuedJobs(t, f)
+
+	assert.Equal(t, model.MoveWatching, getActiveMove(t, f).State)
 }

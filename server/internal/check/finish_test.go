@@ -34,7 +34,7 @@ func importUpcomingRelease(f *checktest.Fixture) (model.Release, fakeplatform.Re
 
 func TestFinish_CheckIsDoneWhenAnyPlatformAnswered(t *testing.T) {
 	t.Parallel()
-	f, _ := checktest.NewLiveFixture(t)
+	f, _ := checktest.NewLiveFixture(t, model.PlatformSpotify, model.PlatformTidal)
 	f.Platforms.SetFault(model.PlatformTidal, fakeplatform.FaultServerError)
 
 	result := f.RunChecks(1)
@@ -48,7 +48,7 @@ func TestFinish_CheckIsDoneWhenAnyPlatformAnswered(t *testing.T) {
 
 func TestFinish_CheckFailsWhenNoPlatformAnswered(t *testing.T) {
 	t.Parallel()
-	f, _ := checktest.NewLiveFixture(t)
+	f, _ := checktest.NewLiveFixture(t, model.PlatformSpotify, model.PlatformTidal)
 	f.Platforms.SetFault(fakeplatform.AllPlatforms, fakeplatform.FaultServerError)
 
 	result := f.RunChecks(1)
@@ -131,7 +131,7 @@ func TestFinish_TakedownThatSpreadsInTheNextCheckUpdatesItsGroup(t *testing.T) {
 
 func TestFinish_RaisesNoShowOnlyAfterTheReleaseDate(t *testing.T) {
 	t.Parallel()
-	f, _ := checktest.NewLiveFixture(t)
+	f, _ := checktest.NewLiveFixture(t, model.PlatformSpotify, model.PlatformDeezer)
 	_, delivery := importUpcomingRelease(f)
 	f.Platforms.Publish(delivery, lo.Without(model.AllPlatforms, model.PlatformDeezer)...)
 	f.RunChecks(2)
@@ -146,7 +146,7 @@ func TestFinish_RaisesNoShowOnlyAfterTheReleaseDate(t *testing.T) {
 
 func TestFinish_NotifiesOnceWhenReleaseIsLiveEverywhere(t *testing.T) {
 	t.Parallel()
-	f, _ := checktest.NewLiveFixture(t)
+	f, _ := checktest.NewLiveFixture(t, model.PlatformSpotify, model.PlatformDeezer)
 	release, delivery := importUpcomingRelease(f)
 	f.RunChecks(1)
 	f.Platforms.Publish(delivery)

@@ -64,3 +64,34 @@ func TestIncident_IsShownToUserAndOperator(t *testing.T) {
 	assert.Equal(t, model.ReasonPlatformIncident, f.GetListing(release, model.PlatformDeezer).UnknownReason)
 	assert.Contains(t, scrapeMetrics(f), `stillspin_platform_incident_checks_total{platform="deezer"} 5`)
 }
+
+func TestIncident_CountsOnlyRecentAbsencesOfOtherAccountsOnThePlatform(t *testing.T) {
+	t.Parallel()
+	testCases := map[string]struct {
+		statement          string
+		expectedAlertCount int
+	}{
+		"within the interval": {"UPDATE artist_platforms SET observed_at = observed_at - interval '1 hour'", 0},
+		"before the interval": {"UPDATE artist_platforms SET observed_at = observed_at - interval '2 hours'", 1},
+		"other platforms":     {"UPDATE artist_platforms SET absent_listing_count = 0 WHERE platform = 'deezer'", 1},
+		"one label's artists": {"UPDATE artists SET account_id = (SELECT id FROM accounts ORDER BY id LIMIT 1)", 1},
+	}
+	for name, testCase := range testCases {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			f, release := checktest.NewLiveFixture(t, model.PlatformDeezer)
+			f.Apply(fakeplatform.ScenarioTakedown, model.PlatformDeezer, release)
+			f.RunChecks(1)
+			for index := range 5 {
+				f.WithNewAccount(fmt.Sprintf("Artist %d", index))
+			}
+			storetest.ExecuteSQL(t, f.DatabaseURL, "UPDATE artist_platforms SET checked_listing_count = 1, absent_listing_count = 1, observed_at = $1", f.Now())
+			storetest.ExecuteSQL(t, f.DatabaseURL, testCase.statement)
+			f.Clock.Advance(time.Minute)
+
+			f.RunCheckNow()
+
+			assert.Len(t, f.ListAlerts(), testCase.expectedAlertCount)
+		})
+	}
+}

@@ -15,7 +15,7 @@ import (
 
 func TestRunJob_RepeatedJobSendsNoRequest(t *testing.T) {
 	t.Parallel()
-	f, _ := checktest.NewLiveFixture(t)
+	f, _ := checktest.NewLiveFixture(t, model.PlatformSpotify)
 	finishedCheck := f.RunChecks(1)
 	f.Platforms.ResetRequestCounts()
 
@@ -27,7 +27,7 @@ func TestRunJob_RepeatedJobSendsNoRequest(t *testing.T) {
 
 func TestRunJob_OnlyTheFirstOfOverlappingAttemptsCommits(t *testing.T) {
 	t.Parallel()
-	f, release := checktest.NewLiveFixture(t)
+	f, release := checktest.NewLiveFixture(t, model.PlatformSpotify, model.PlatformDeezer)
 	f.Apply(fakeplatform.ScenarioTitleChange, model.PlatformSpotify, release)
 	queuedCheck := requestCheck(t, f, release)
 	runAfterNextObservation(f, model.PlatformSpotify, func(platform.Request) {
@@ -43,7 +43,7 @@ func TestRunJob_OnlyTheFirstOfOverlappingAttemptsCommits(t *testing.T) {
 
 func TestRunJob_OverlappingChecksCountOneMiss(t *testing.T) {
 	t.Parallel()
-	f, release := checktest.NewLiveFixture(t)
+	f, release := checktest.NewLiveFixture(t, model.PlatformSpotify)
 	f.Apply(fakeplatform.ScenarioTakedown, model.PlatformSpotify, release)
 	requestCheck(t, f, release)
 	f.Clock.Advance(time.Second)
@@ -57,7 +57,7 @@ func TestRunJob_OverlappingChecksCountOneMiss(t *testing.T) {
 
 func TestRunJob_StaleObservationDoesNotOverwriteNewerOne(t *testing.T) {
 	t.Parallel()
-	f, release := checktest.NewLiveFixture(t)
+	f, release := checktest.NewLiveFixture(t, model.PlatformSpotify)
 	requestCheck(t, f, release)
 	runAfterNextObservation(f, model.PlatformSpotify, func(platform.Request) {
 		f.Apply(fakeplatform.ScenarioTakedown, model.PlatformSpotify, release)
@@ -71,7 +71,7 @@ func TestRunJob_StaleObservationDoesNotOverwriteNewerOne(t *testing.T) {
 
 func TestRunJob_ObservesAgainWhenMarketChangesMeanwhile(t *testing.T) {
 	t.Parallel()
-	f, release := checktest.NewLiveFixture(t)
+	f, release := checktest.NewLiveFixture(t, model.PlatformSpotify)
 	f.Apply(fakeplatform.ScenarioMarketBlock, model.PlatformSpotify, release)
 	requestCheck(t, f, release)
 	runAfterNextObservation(f, model.PlatformSpotify, func(platform.Request) { setMarket(f, "DE") })
@@ -83,7 +83,7 @@ func TestRunJob_ObservesAgainWhenMarketChangesMeanwhile(t *testing.T) {
 
 func TestRunJob_IgnoresScanOfProfileRemovedMeanwhile(t *testing.T) {
 	t.Parallel()
-	f, release := checktest.NewLiveFixture(t)
+	f, release := checktest.NewLiveFixture(t, model.PlatformSpotify)
 	f.Apply(fakeplatform.ScenarioWrongCredit, model.PlatformSpotify, release)
 	require.NoError(t, f.Checks.StartArtistCheck(t.Context(), f.Artist.ID))
 	runAfterNextObservation(f, model.PlatformSpotify, func(platform.Request) { f.SetProfiles(model.PlatformSpotify) })
@@ -95,7 +95,7 @@ func TestRunJob_IgnoresScanOfProfileRemovedMeanwhile(t *testing.T) {
 
 func TestRunJob_PlatformWithoutClientIsNotConfigured(t *testing.T) {
 	t.Parallel()
-	f, release := checktest.NewLiveFixture(t)
+	f, release := checktest.NewLiveFixture(t, model.PlatformPandora)
 	delete(f.Clients, model.PlatformPandora)
 
 	f.RunChecks(1)
@@ -116,4 +116,15 @@ func TestRunJob_SendsNoRequestAfterDeletionWasRequested(t *testing.T) {
 
 	assert.Zero(t, f.Platforms.GetRequestCounts()[model.PlatformSpotify])
 	assert.Empty(t, f.ListUnfinishedChecks())
+}
+
+func TestRunJob_SendsNoRequestToPlatformTurnedOffWhileQueued(t *testing.T) {
+	t.Parallel()
+	f := checktest.NewFixture(t)
+	requestCheck(t, f, f.AddRelease(1))
+	f.SetMonitoredPlatforms(model.PlatformDeezer)
+
+	runQueuedJobs(t, f)
+
+	assert.Zero(t, f.Platforms.GetRequestCounts()[model.PlatformSpotify])
 }

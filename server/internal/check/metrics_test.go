@@ -19,7 +19,7 @@ func scrapeMetrics(f *checktest.Fixture) string {
 
 func TestMetrics_CountLookupsAndLagPerPlatform(t *testing.T) {
 	t.Parallel()
-	f, _ := checktest.NewLiveFixture(t)
+	f, _ := checktest.NewLiveFixture(t, model.PlatformSpotify, model.PlatformTidal)
 	f.Platforms.SetFault(model.PlatformTidal, fakeplatform.FaultServerError)
 
 	f.RunChecks(1)

@@ -4,13 +4,21 @@ import (
 	"testing"
 	"time"
 
+	"github.com/hibiken/asynq"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"stillspin.app/server/dev/fakeplatform"
 	"stillspin.app/server/internal/check/checktest"
 	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/store/storetest"
 )
+
+func listUserTasks(t *testing.T, f *checktest.Fixture) []*asynq.TaskInfo {
+	tasks, err := asynq.NewInspectorFromRedisClient(f.Redis).ListPendingTasks("check:user")
+	require.NoError(t, err)
+	return tasks
+}
 
 func TestRecoverChecks_LimitsAttemptsOfJob(t *testing.T) {
 	t.Parallel()
@@ -49,4 +57,75 @@ func TestRecoverChecks_RecordsTimeoutOnUncheckedListings(t *testing.T) {
 
 	assert.Equal(t, model.ReasonTimeout, f.GetListing(release, model.PlatformDeezer).UnknownReason)
 	assert.Empty(t, f.GetListing(release, model.PlatformSpotify).UnknownReason)
+}
+
+func TestRecoverChecks_EnqueuesJobsAgainAfterRedisIsEmptied(t *testing.T) {
+	t.Parallel()
+	f := checktest.NewFixture(t)
+	release := f.AddRelease(1)
+	require.NoError(t, f.Checks.StartArtistCheck(t.Context(), f.Artist.ID))
+	require.NoError(t, f.Redis.FlushAll(t.Context()).Err())
+	f.Clock.Advance(time.Minute)
+
+	require.NoError(t, f.Checks.RecoverChecks(t.Context()))
+
+	f.StartWorkers()
+	f.WaitForChecks()
+	assert.Equal(t, 8, f.GetCoverage(release).LiveCount)
+}
+
+func TestRecoverChecks_EnqueuesJobOfDeadWorkerButNotJobsThatWait(t *testing.T) {
+	t.Parallel()
+	f := checktest.NewFixture(t)
+	userCheck := requestCheck(t, f, f.AddRelease(1))
+	_, err := f.Store.StartCheckPlatform(t.Context(), userCheck.ID, model.PlatformSpotify, f.Now().Add(30*time.Second))
+	require.NoError(t, err)
+	f.Clock.Advance(time.Minute)
+
+	require.NoError(t, f.Checks.RecoverChecks(t.Context()))
+
+	tasks := listUserTasks(t, f)
+	require.Len(t, tasks, 9)
+	assert.Equal(t, userCheck.ID+":spotify:1", tasks[8].ID)
+}
+
+func TestRecoverChecks_FinishesTimedOutCheckWithItsAlerts(t *testing.T) {
+	t.Parallel()
+	f, release := checktest.NewLiveFixture(t, model.PlatformSpotify, model.PlatformDeezer)
+	f.Apply(fakeplatform.ScenarioTitleChange, model.PlatformSpotify, release)
+	userCheck := requestCheck(t, f, release)
+	require.NoError(t, f.Checks.RunJob(t.Context(), userCheck.ID, model.PlatformSpotify))
+	f.Clock.Advance(4 * time.Minute)
+
+	require.NoError(t, f.Checks.RecoverChecks(t.Context()))
+
+	result := f.GetCheck(userCheck.ID)
+	assert.Equal(t, model.CheckDone, result.State)
+	assert.Equal(t, model.ReasonTimeout, getPlatformResult(result, model.PlatformDeezer).UnknownReason)
+	assert.Equal(t, 1, f.CountNotifications())
+}
+
+func TestRecoverChecks_EnqueuesNeitherRunningNorFinishedJob(t *testing.T) {
+	t.Parallel()
+	f := checktest.NewFixture(t)
+	userCheck := requestCheck(t, f, f.AddRelease(1))
+	require.NoError(t, f.Checks.RunJob(t.Context(), userCheck.ID, model.PlatformDeezer))
+	f.Clock.Advance(time.Minute)
+	_, err := f.Store.StartCheckPlatform(t.Context(), userCheck.ID, model.PlatformSpotify, f.Now().Add(30*time.Second))
+	require.NoError(t, err)
+
+	require.NoError(t, f.Checks.RecoverChecks(t.Context()))
+
+	assert.Len(t, listUserTasks(t, f), 8)
+}
+
+func TestRecoverChecks_GivesScheduledCheckAnHour(t *testing.T) {
+	t.Parallel()
+	f := checktest.NewFixture(t)
+	require.NoError(t, f.Checks.StartArtistCheck(t.Context(), f.Artist.ID))
+	f.Clock.Advance(59 * time.Minute)
+
+	require.NoError(t, f.Checks.RecoverChecks(t.Context()))
+
+	assert.Len(t, f.ListUnfinishedChecks(), 1)
 }

@@ -74,17 +74,28 @@ func TestRequestReleaseCheck_AllowsAnotherCheck(t *testing.T) {
 	}
 }
 
-func TestRequestReleaseCheck_ChecksOnlyThatReleaseAlsoWithMonitoringOff(t *testing.T) {
+func TestRequestReleaseCheck_ChecksOnlyThatRelease(t *testing.T) {
 	t.Parallel()
 	f := checktest.NewFixture(t)
 	release, otherRelease := f.AddRelease(1), f.AddRelease(2)
-	f.UpdateSettings(func(artist *model.Artist) { artist.MonitoringOn = false })
 
 	requestCheck(t, f, release)
 	runQueuedJobs(t, f)
 
 	assert.Equal(t, 8, f.GetCoverage(release).LiveCount)
 	assert.Equal(t, 0, f.GetCoverage(otherRelease).LiveCount)
+}
+
+func TestRequestReleaseCheck_WorksWithMonitoringOff(t *testing.T) {
+	t.Parallel()
+	f := checktest.NewFixture(t)
+	release := f.AddRelease(1)
+	turnMonitoringOff(f)
+
+	requestCheck(t, f, release)
+	runQueuedJobs(t, f)
+
+	assert.Equal(t, 8, f.GetCoverage(release).LiveCount)
 }
 
 func TestRequestReleaseCheck_HidesAnotherAccountsRelease(t *testing.T) {
@@ -95,4 +106,28 @@ func TestRequestReleaseCheck_HidesAnotherAccountsRelease(t *testing.T) {
 	_, err := f.Checks.RequestReleaseCheck(t.Context(), f.Artist.AccountID, otherRelease.ID)
 
 	assert.ErrorIs(t, err, model.ErrNotFound)
+}
+
+func TestRequestReleaseCheck_LimitsEachReleaseSeparately(t *testing.T) {
+	t.Parallel()
+	f := checktest.NewFixture(t)
+	requestCheck(t, f, f.AddRelease(1))
+
+	requestCheck(t, f, f.AddRelease(2))
+
+	assert.Equal(t, 2, f.CountChecks())
+}
+
+func TestRequestReleaseCheck_CooldownRunsFromNewestCheck(t *testing.T) {
+	t.Parallel()
+	f, release := checktest.NewLiveFixture(t, model.PlatformSpotify)
+	for range 2 {
+		f.Clock.Advance(time.Hour)
+		requestCheck(t, f, release)
+		runQueuedJobs(t, f)
+	}
+
+	_, err := f.Checks.RequestReleaseCheck(t.Context(), f.Artist.AccountID, release.ID)
+
+	assert.ErrorAs(t, err, new(*check.CooldownError))
 }

@@ -11,7 +11,6 @@ import (
 	"stillspin.app/server/dev/fakeplatform"
 	"stillspin.app/server/internal/check/checktest"
 	"stillspin.app/server/internal/model"
-	"stillspin.app/server/internal/moves"
 	"stillspin.app/server/internal/store/storetest"
 )
 
@@ -26,19 +25,43 @@ var platformDataSources = []string{
 	"move_platforms WHERE platform = $1 AND (new_edition IS NOT NULL OR old_date <> '')",
 }
 
-func TestPruneOldData_RemovesOnlyYouTubeDataAfterThirtyDaysWithoutRefresh(t *testing.T) {
-	t.Parallel()
-	f, release := checktest.NewLiveFixture(t)
-	request := moves.Request{ReleaseID: release.ID, Reason: model.MoveDistributorSwitch, NewDistributorID: "amuse", ExpectedDate: "2030-01-01"}
-	_, err := moves.NewService(f.Store, f.Events, f.Now).Start(t.Context(), f.Artist.AccountID, request)
-	require.NoError(t, err)
+// newFixtureWithPlatformData has one row of Spotify and one of YouTube Music in each of platformDataSources.
+func newFixtureWithPlatformData(t *testing.T) *checktest.Fixture {
+	f, release := checktest.NewLiveFixture(t, model.PlatformSpotify, model.PlatformYouTubeMusic)
+	startMove(t, f, release)
 	f.Apply(fakeplatform.ScenarioTitleChange, fakeplatform.AllPlatforms, release)
 	f.Apply(fakeplatform.ScenarioMoveMatch, fakeplatform.AllPlatforms, release)
 	f.RunChecks(1)
-	f.Clock.Advance(thirtyDays)
+	return f
+}
+
+func TestPruneOldData_KeepsRecentYouTubeData(t *testing.T) {
+	t.Parallel()
+	f := newFixtureWithPlatformData(t)
+	dismissAlerts(t, f)
+	f.Clock.Advance(28 * 24 * time.Hour)
+
+	require.NoError(t, f.Checks.PruneOldData(t.Context()))
+
 	for _, source := range platformDataSources {
-		require.Equal(t, 1, storetest.CountRows(t, f.DatabaseURL, source, "youtube_music"), source)
+		assert.Equal(t, 1, storetest.CountRows(t, f.DatabaseURL, source, "youtube_music"), source)
 	}
+}
+
+func TestPruneOldData_KeepsOldEditionIDsOfActiveMove(t *testing.T) {
+	t.Parallel()
+	f := newFixtureWithPlatformData(t)
+	f.Clock.Advance(thirtyDays)
+
+	require.NoError(t, f.Checks.PruneOldData(t.Context()))
+
+	assert.Equal(t, 1, storetest.CountRows(t, f.DatabaseURL, "move_platforms WHERE platform = 'youtube_music' AND old_edition_ids IS NOT NULL"))
+}
+
+func TestPruneOldData_RemovesOnlyYouTubeDataAfterThirtyDaysWithoutRefresh(t *testing.T) {
+	t.Parallel()
+	f := newFixtureWithPlatformData(t)
+	f.Clock.Advance(thirtyDays)
 
 	require.NoError(t, f.Checks.PruneOldData(t.Context()))
 
@@ -50,7 +73,7 @@ func TestPruneOldData_RemovesOnlyYouTubeDataAfterThirtyDaysWithoutRefresh(t *tes
 
 func TestPruneOldData_KeepsEvidenceThatChecksRefresh(t *testing.T) {
 	t.Parallel()
-	f, release := checktest.NewLiveFixture(t)
+	f, release := checktest.NewLiveFixture(t, model.PlatformYouTubeMusic)
 	f.Apply(fakeplatform.ScenarioTitleChange, model.PlatformYouTubeMusic, release)
 	f.Apply(fakeplatform.ScenarioWrongCredit, model.PlatformYouTubeMusic, release)
 	f.RunChecks(1)
@@ -64,7 +87,7 @@ func TestPruneOldData_KeepsEvidenceThatChecksRefresh(t *testing.T) {
 
 func TestPruneOldData_ExpiredTakedownStillResolves(t *testing.T) {
 	t.Parallel()
-	f, release := checktest.NewLiveFixture(t)
+	f, release := checktest.NewLiveFixture(t, model.PlatformYouTubeMusic)
 	f.Apply(fakeplatform.ScenarioTakedown, model.PlatformYouTubeMusic, release)
 	f.RunChecks(2)
 	f.Clock.Advance(thirtyDays)
@@ -82,7 +105,7 @@ func TestPruneOldData_ExpiredTakedownStillResolves(t *testing.T) {
 
 func TestPruneOldData_DeletesChecksAfterAWeek(t *testing.T) {
 	t.Parallel()
-	f, _ := checktest.NewLiveFixture(t)
+	f, _ := checktest.NewLiveFixture(t, model.PlatformSpotify)
 	f.Clock.Advance(7 * 24 * time.Hour)
 	f.RunChecks(1)
 

@@ -127,8 +127,7 @@ func TestRunArtistCheck_FaultOverThreeChecksChangesNoListing(t *testing.T) {
 
 func TestRunArtistCheck_StoresTransitionsAndNotEveryCheck(t *testing.T) {
 	t.Parallel()
-	f, release := checktest.NewLiveFixture(t)
-	f.SetMonitoredPlatforms(model.PlatformDeezer)
+	f, release := checktest.NewLiveFixture(t, model.PlatformDeezer)
 
 	for _, scenario := range []fakeplatform.Scenario{fakeplatform.ScenarioTitleChange, fakeplatform.ScenarioTrackUnplayable, fakeplatform.ScenarioTakedown} {
 		f.Apply(scenario, model.PlatformDeezer, release)
@@ -158,18 +157,4 @@ func TestRunArtistCheck_DismissedAlertStaysClosed(t *testing.T) {
 			assert.Empty(t, f.GetOpenAlertKinds())
 		})
 	}
-}
-
-func TestAcceptDetailChanges_ReturnsListingToLiveWithNewBaseline(t *testing.T) {
-	t.Parallel()
-	f, release := checktest.NewLiveFixture(t)
-	f.Apply(fakeplatform.ScenarioTitleChange, model.PlatformSpotify, release)
-	f.RunChecks(1)
-	require.Equal(t, model.ListingChanged, f.GetListing(release, model.PlatformSpotify).State)
-
-	dismissAlerts(t, f)
-
-	listing := f.GetListing(release, model.PlatformSpotify)
-	assert.Equal(t, model.ListingLive, listing.State)
-	assert.Equal(t, "Release 1 (Remastered)", listing.Baseline.Title)
 }

@@ -61,7 +61,7 @@ func TestQueueDueChecks_ConfirmationCoversOnlyFirstMisses(t *testing.T) {
 	for _, scenario := range []fakeplatform.Scenario{fakeplatform.ScenarioTakedown, fakeplatform.ScenarioTrackUnplayable} {
 		t.Run(string(scenario), func(t *testing.T) {
 			t.Parallel()
-			f, release := checktest.NewLiveFixture(t)
+			f, release := checktest.NewLiveFixture(t, model.PlatformSpotify, model.PlatformDeezer)
 			f.AddRelease(2)
 			f.Apply(scenario, model.PlatformSpotify, release)
 			f.RunChecks(1)
@@ -80,9 +80,21 @@ func TestQueueDueChecks_ConfirmationCoversOnlyFirstMisses(t *testing.T) {
 	}
 }
 
+func TestQueueDueChecks_ConfirmationWaitsForItsDelay(t *testing.T) {
+	t.Parallel()
+	f, release := checktest.NewLiveFixture(t, model.PlatformSpotify)
+	f.Apply(fakeplatform.ScenarioTakedown, model.PlatformSpotify, release)
+	f.RunChecks(1)
+	f.Clock.Advance(9 * time.Minute)
+
+	require.NoError(t, f.Checks.QueueDueChecks(t.Context()))
+
+	assert.Empty(t, f.ListUnfinishedChecks())
+}
+
 func TestQueueDueChecks_SkipsConfirmationOfMissThatEnded(t *testing.T) {
 	t.Parallel()
-	f, release := checktest.NewLiveFixture(t)
+	f, release := checktest.NewLiveFixture(t, model.PlatformSpotify)
 	f.Apply(fakeplatform.ScenarioTakedown, model.PlatformSpotify, release)
 	f.RunChecks(1)
 	f.Apply(fakeplatform.ScenarioRestore, model.PlatformSpotify, release)
@@ -116,6 +128,7 @@ func TestQueueDueChecks_FollowsPlanAndSettings(t *testing.T) {
 			f := checktest.NewFixture(t)
 			createDueArtists(t, f, 1)
 			storetest.ExecuteSQL(t, f.DatabaseURL, testCase.statement)
+			storetest.CreateAccount(t, f.Store, "active@example.test")
 
 			require.NoError(t, f.Checks.QueueDueChecks(t.Context()))
 

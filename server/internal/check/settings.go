@@ -2,8 +2,6 @@ package check
 
 import (
 	"context"
-	"fmt"
-	"slices"
 	"time"
 
 	"github.com/samber/lo"
@@ -79,58 +77,4 @@ func resetForNewMarket(ctx context.Context, tx *store.Store, artistID string, no
 		}
 	}
 	return tx.WithdrawAlerts(ctx, artistID, now, func(alert model.Alert) bool { return alert.Kind == model.KindMarketBlocked })
-}
-
-// SetProfiles stores the profiles that the user chose on a platform, and withdraws the
-// wrong-credit alerts that depended on a removed one. The caller holds the artist's lock.
-func SetProfiles(ctx context.Context, tx *store.Store, artistID string, code model.PlatformCode, profiles []model.Profile, now time.Time) error {
-	previous, err := tx.GetArtistPlatform(ctx, artistID, code)
-	if err != nil {
-		return err
-	}
-	next := removeScan(previous)
-	next.Profiles, next.IsProfileSetByUser = profiles, true
-	if err := tx.UpdateArtistPlatform(ctx, previous, next); err != nil {
-		return err
-	}
-	removedURLs := lo.FilterMap(previous.Profiles, func(profile model.Profile, _ int) (string, bool) {
-		return profile.URL, !slices.Contains(next.ProfileIDs(), profile.ID)
-	})
-	return tx.WithdrawAlerts(ctx, artistID, now, func(alert model.Alert) bool {
-		isProfileRemoved := len(profiles) == 0 || slices.Contains(removedURLs, alert.Evidence.ProfileURL)
-		return alert.Platform == code && alert.Type == model.AlertWrongCredit && isProfileRemoved
-	})
-}
-
-func removeScan(artistPlatform model.ArtistPlatform) model.ArtistPlatform {
-	artistPlatform.ScannedEditions, artistPlatform.ScannedAt, artistPlatform.ScanFailureReason = nil, nil, ""
-	return artistPlatform
-}
-
-// SetNotDelivered marks a listing as not delivered, or undoes the mark. It returns
-// model.ErrInvalidState when the listing has been live.
-func (s *Service) SetNotDelivered(ctx context.Context, accountID, releaseID string, code model.PlatformCode, isNotDelivered bool) error {
-	release, err := s.store.GetRelease(ctx, accountID, releaseID)
-	if err != nil {
-		return err
-	}
-	return s.runLocked(ctx, release.ArtistID, func(tx *store.Store, artist model.Artist) (bool, error) {
-		listing, err := tx.GetListing(ctx, releaseID, code)
-		if err != nil {
-			return false, err
-		}
-		if isNotDelivered && listing.HasBeenLive() {
-			return false, fmt.Errorf("mark listing %s, which has been live, as not delivered: %w", listing.ID, model.ErrInvalidState)
-		}
-		listing.IsNotDelivered = isNotDelivered
-		if err := tx.UpdateListings(ctx, []model.Listing{listing}); err != nil {
-			return false, err
-		}
-		if err := moves.RefreshStates(ctx, tx, artist); err != nil {
-			return false, err
-		}
-		return true, tx.WithdrawAlerts(ctx, artist.ID, s.now(), func(alert model.Alert) bool {
-			return isNotDelivered && alert.Platform == code && lo.FromPtr(alert.ReleaseID) == releaseID
-		})
-	})
 }

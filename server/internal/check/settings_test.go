@@ -15,6 +15,10 @@ import (
 
 var platformsWithoutSpotify = lo.Without(model.AllPlatforms, model.PlatformSpotify)
 
+func turnMonitoringOff(f *checktest.Fixture) {
+	f.UpdateSettings(func(artist *model.Artist) { artist.MonitoringOn = false })
+}
+
 func setMarket(f *checktest.Fixture, market string) {
 	f.UpdateSettings(func(artist *model.Artist) { artist.Market = market })
 }
@@ -79,7 +83,7 @@ func TestApplyArtistSettings_AbsenceFromNewMarketIsNoTakedown(t *testing.T) {
 
 func TestApplyArtistSettings_NewMarketWithdrawsOnlyMarketBlocks(t *testing.T) {
 	t.Parallel()
-	f, release := checktest.NewLiveFixture(t)
+	f, release := checktest.NewLiveFixture(t, model.PlatformSpotify, model.PlatformDeezer)
 	f.Apply(fakeplatform.ScenarioMarketBlock, model.PlatformDeezer, release)
 	f.Apply(fakeplatform.ScenarioTakedown, model.PlatformSpotify, release)
 	f.RunChecks(2)
@@ -119,95 +123,11 @@ func TestApplyArtistSettings_AdvancesNextCheckToEndOfCooldown(t *testing.T) {
 
 func TestApplyArtistSettings_MonitoringOffCancelsConfirmation(t *testing.T) {
 	t.Parallel()
-	f, release := checktest.NewLiveFixture(t)
+	f, release := checktest.NewLiveFixture(t, model.PlatformSpotify)
 	f.Apply(fakeplatform.ScenarioTakedown, model.PlatformSpotify, release)
 	f.RunChecks(1)
 
-	f.UpdateSettings(func(artist *model.Artist) { artist.MonitoringOn = false })
+	turnMonitoringOff(f)
 
 	assert.Nil(t, f.GetArtistSummary().ConfirmationAt)
-}
-
-func TestSetProfiles_ReplacementWithdrawsAlertsAndAdditionDoesNot(t *testing.T) {
-	t.Parallel()
-	f, release := checktest.NewLiveFixture(t)
-	f.Apply(fakeplatform.ScenarioWrongCredit, fakeplatform.AllPlatforms, release)
-	f.RunChecks(1)
-	deezerProfile := model.Profile{ID: f.Platforms.GetProfileID(model.PlatformDeezer, f.Artist.Name)}
-
-	f.SetProfiles(model.PlatformSpotify, model.Profile{ID: "other"})
-	f.SetProfiles(model.PlatformDeezer, model.Profile{ID: "other"}, deezerProfile)
-
-	assert.Equal(t, buildAlertKinds(model.KindForeignRelease, platformsWithoutSpotify...), f.GetOpenAlertKinds())
-}
-
-func TestSetProfiles_KeepsOtherTypesOfAlert(t *testing.T) {
-	t.Parallel()
-	f, release := checktest.NewLiveFixture(t)
-	f.Apply(fakeplatform.ScenarioTitleChange, model.PlatformSpotify, release)
-	f.RunChecks(1)
-
-	f.SetProfiles(model.PlatformSpotify)
-
-	assert.Equal(t, buildAlertKinds(model.KindDetailsChanged, model.PlatformSpotify), f.GetOpenAlertKinds())
-}
-
-func TestSetProfiles_WithdrawsAlertsOfRemovedProfile(t *testing.T) {
-	t.Parallel()
-	f, release := checktest.NewLiveFixture(t)
-	f.Apply(fakeplatform.ScenarioWrongCredit, fakeplatform.AllPlatforms, release)
-	f.RunChecks(1)
-
-	f.SetProfiles(model.PlatformSpotify)
-	f.RunChecks(2)
-
-	assert.Equal(t, buildAlertKinds(model.KindForeignRelease, platformsWithoutSpotify...), f.GetOpenAlertKinds())
-}
-
-func TestSetNotDelivered_RefusesListingThatHasBeenLive(t *testing.T) {
-	t.Parallel()
-	f, release := checktest.NewLiveFixture(t)
-
-	err := f.Checks.SetNotDelivered(t.Context(), f.Artist.AccountID, release.ID, model.PlatformPandora, true)
-
-	assert.ErrorIs(t, err, model.ErrInvalidState)
-}
-
-func TestSetNotDelivered_EndsWhenListingAppears(t *testing.T) {
-	t.Parallel()
-	f := checktest.NewFixture(t)
-	release := f.AddRelease(1, platformsWithoutSpotify...)
-	require.NoError(t, f.Checks.SetNotDelivered(t.Context(), f.Artist.AccountID, release.ID, model.PlatformSpotify, true))
-	f.RunChecks(1)
-	require.Equal(t, 7, f.GetCoverage(release).MonitoredCount)
-
-	f.Platforms.Publish(f.GenerateDelivery(1), model.PlatformSpotify)
-	f.RunChecks(1)
-
-	assert.Equal(t, 8, f.GetCoverage(release).MonitoredCount)
-}
-
-func TestSetNotDelivered_ClosesNoShowAlert(t *testing.T) {
-	t.Parallel()
-	f, _ := checktest.NewLiveFixture(t)
-	release, _ := importUpcomingRelease(f)
-	f.Clock.Advance(timeUntilAfterLaunch)
-	f.RunChecks(1)
-
-	require.NoError(t, f.Checks.SetNotDelivered(t.Context(), f.Artist.AccountID, release.ID, model.PlatformSpotify, true))
-	f.RunChecks(1)
-
-	assert.Equal(t, buildAlertKinds(model.KindReleaseNoShow, platformsWithoutSpotify...), f.GetOpenAlertKinds())
-}
-
-func TestSetNotDelivered_KeepsAlertOfAnotherRelease(t *testing.T) {
-	t.Parallel()
-	f, liveRelease := checktest.NewLiveFixture(t)
-	release := f.ImportRelease(f.GenerateDelivery(2))
-	f.Apply(fakeplatform.ScenarioTitleChange, model.PlatformSpotify, liveRelease)
-	f.RunChecks(1)
-
-	require.NoError(t, f.Checks.SetNotDelivered(t.Context(), f.Artist.AccountID, release.ID, model.PlatformSpotify, true))
-
-	assert.Equal(t, buildAlertKinds(model.KindDetailsChanged, model.PlatformSpotify), f.GetOpenAlertKinds())
 }

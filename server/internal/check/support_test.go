@@ -11,6 +11,7 @@ import (
 	"stillspin.app/server/internal/check"
 	"stillspin.app/server/internal/check/checktest"
 	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/moves"
 	"stillspin.app/server/internal/platform"
 	"stillspin.app/server/internal/store"
 	"stillspin.app/server/internal/store/storetest"
@@ -77,6 +78,30 @@ func dismissAlerts(t testing.TB, f *checktest.Fixture) {
 			return tx.RefreshAlertGroups(ctx, []string{group.ID})
 		})
 	}
+}
+
+// addOtherLiveAccount returns a second account with a release that a check has found on Spotify.
+func addOtherLiveAccount(f *checktest.Fixture) (*checktest.Fixture, model.Release) {
+	other := f.WithNewAccount("Other Artist")
+	other.SetMonitoredPlatforms(model.PlatformSpotify)
+	release := other.AddRelease(100)
+	other.RunCheckNow()
+	return other, release
+}
+
+func startMove(t testing.TB, f *checktest.Fixture, release model.Release) {
+	t.Helper()
+	request := moves.Request{ReleaseID: release.ID, Reason: model.MoveDistributorSwitch, NewDistributorID: "amuse", ExpectedDate: "2030-01-01"}
+	_, err := moves.NewService(f.Store, f.Events, f.Now).Start(t.Context(), f.Artist.AccountID, request)
+	require.NoError(t, err)
+}
+
+func getActiveMove(t testing.TB, f *checktest.Fixture) model.Move {
+	t.Helper()
+	activeMoves, err := f.Store.ListActiveMoves(t.Context(), f.Artist.ID)
+	require.NoError(t, err)
+	require.Len(t, activeMoves, 1)
+	return activeMoves[0]
 }
 
 // hookedClient calls afterObserve between an observation and its commit.

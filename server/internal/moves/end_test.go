@@ -68,7 +68,7 @@ func TestFinish_AdoptsDistributorAndIdentifiers(t *testing.T) {
 
 func TestFinish_KeepsUPCThatAnotherReleaseHasTaken(t *testing.T) {
 	t.Parallel()
-	f := startDistributorSwitch(t)
+	f := startDistributorSwitch(t, model.PlatformSpotify)
 	f.deliverNewUPC()
 	f.RunChecks(1)
 	duplicate := f.GenerateDelivery(1)
@@ -82,7 +82,7 @@ func TestFinish_KeepsUPCThatAnotherReleaseHasTaken(t *testing.T) {
 
 func TestFinish_AdoptsUPCThatAnotherArtistAlsoHas(t *testing.T) {
 	t.Parallel()
-	f := startDistributorSwitch(t)
+	f := startDistributorSwitch(t, model.PlatformSpotify)
 	f.deliverNewUPC()
 	f.RunChecks(1)
 	collaboration := f.GenerateDelivery(1)
@@ -128,7 +128,7 @@ func TestEndingMove_ClosesMismatchAlertsWithoutClaimingAFix(t *testing.T) {
 	for name, endMove := range map[string]moveStep{"cancel": (*moveFixture).cancelMove, "finish": (*moveFixture).finishMove} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
-			f := startDistributorSwitch(t)
+			f := startDistributorSwitch(t, model.PlatformSpotify, model.PlatformDeezer)
 			f.deliverNewUPCAndISRCs()
 			f.RunChecks(1)
 
@@ -144,7 +144,7 @@ func TestEndingMove_ClosesMismatchAlertsWithoutClaimingAFix(t *testing.T) {
 
 func TestFinish_ClosesOnlyDetailChangesOfReplacedVersion(t *testing.T) {
 	t.Parallel()
-	f := startDistributorSwitch(t)
+	f := startDistributorSwitch(t, model.PlatformSpotify, model.PlatformDeezer, model.PlatformTidal)
 	otherRelease := f.AddRelease(2)
 	f.Apply(fakeplatform.ScenarioMoveMatch, model.PlatformSpotify, f.release)
 	f.Apply(fakeplatform.ScenarioMoveMatch, model.PlatformTidal, f.release)
@@ -164,7 +164,7 @@ func TestFinish_ClosesOnlyDetailChangesOfReplacedVersion(t *testing.T) {
 
 func TestFinish_RefusesEndedMove(t *testing.T) {
 	t.Parallel()
-	f := startDistributorSwitch(t)
+	f := startDistributorSwitch(t, model.PlatformSpotify)
 	f.cancelMove()
 
 	_, err := f.service.Finish(t.Context(), f.Artist.AccountID, f.moveID)

@@ -14,8 +14,7 @@ const requiredOverlap = 5 * 24 * time.Hour
 
 // startMatchedSwitch returns a move that is matched on Spotify, the only monitored platform.
 func startMatchedSwitch(t *testing.T) *moveFixture {
-	f := startDistributorSwitch(t)
-	f.SetMonitoredPlatforms(model.PlatformSpotify)
+	f := startDistributorSwitch(t, model.PlatformSpotify)
 	f.deliverSameCodes()
 	f.RunChecks(1)
 	return f
@@ -23,7 +22,7 @@ func startMatchedSwitch(t *testing.T) *moveFixture {
 
 func TestGet_SaysWhyPlatformIsWaiting(t *testing.T) {
 	t.Parallel()
-	f := startDistributorSwitch(t)
+	f := startDistributorSwitch(t, model.PlatformSpotify)
 	f.Apply(fakeplatform.ScenarioOutage, model.PlatformSpotify, f.release)
 
 	f.RunChecks(1)
@@ -33,7 +32,7 @@ func TestGet_SaysWhyPlatformIsWaiting(t *testing.T) {
 
 func TestGet_LinksToNewVersionOnceFound(t *testing.T) {
 	t.Parallel()
-	f := startDistributorSwitch(t)
+	f := startDistributorSwitch(t, model.PlatformSpotify)
 	f.Apply(fakeplatform.ScenarioMoveMatch, model.PlatformSpotify, f.release)
 
 	f.RunChecks(1)

@@ -16,7 +16,7 @@ import (
 
 func TestStart_FreezesKit(t *testing.T) {
 	t.Parallel()
-	f := startDistributorSwitch(t)
+	f := startDistributorSwitch(t, model.PlatformSpotify)
 	f.deliverNewUPCAndISRCs()
 	f.RunChecks(1)
 
@@ -29,7 +29,7 @@ func TestStart_FreezesKit(t *testing.T) {
 
 func TestStart_RefusesSecondActiveMove(t *testing.T) {
 	t.Parallel()
-	f := startDistributorSwitch(t)
+	f := startDistributorSwitch(t, model.PlatformSpotify)
 
 	_, err := f.service.Start(t.Context(), f.Artist.AccountID, f.buildRequest(model.MoveReupload))
 
@@ -38,7 +38,7 @@ func TestStart_RefusesSecondActiveMove(t *testing.T) {
 
 func TestStart_RefusesExpectedDateThatIsNoDay(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t)
+	f := newFixture(t, model.PlatformSpotify)
 	for _, date := range []model.ReleaseDate{"2027-13-45", "2027-03", ""} {
 		request := f.buildRequest(model.MoveReupload)
 		request.ExpectedDate = date
@@ -51,7 +51,7 @@ func TestStart_RefusesExpectedDateThatIsNoDay(t *testing.T) {
 
 func TestService_HidesAnotherAccountsMove(t *testing.T) {
 	t.Parallel()
-	f := startDistributorSwitch(t)
+	f := startDistributorSwitch(t, model.PlatformSpotify)
 	otherAccountID := f.WithNewAccount("Other Artist").Artist.AccountID
 
 	_, startErr := f.service.Start(t.Context(), otherAccountID, f.buildRequest(model.MoveReupload))
@@ -67,7 +67,7 @@ func TestService_HidesAnotherAccountsMove(t *testing.T) {
 
 func TestService_PublishesStartAndEnd(t *testing.T) {
 	t.Parallel()
-	f, recorder := newFixture(t), eventstest.NewRecorder(t)
+	f, recorder := newFixture(t, model.PlatformSpotify), eventstest.NewRecorder(t)
 	f.service = moves.NewService(f.Store, recorder.Bus, f.Now)
 
 	f.startMove(model.MoveReupload)
@@ -79,7 +79,7 @@ func TestService_PublishesStartAndEnd(t *testing.T) {
 
 func TestList_OmitsAnotherArtistsMove(t *testing.T) {
 	t.Parallel()
-	f := startDistributorSwitch(t)
+	f := startDistributorSwitch(t, model.PlatformSpotify)
 	otherArtist := f.WithNewAccount("Other Artist").Artist
 
 	page, err := f.service.List(t.Context(), otherArtist.AccountID, otherArtist.ID, store.PageRequest{})
@@ -90,7 +90,7 @@ func TestList_OmitsAnotherArtistsMove(t *testing.T) {
 
 func TestList_PagesNewestFirst(t *testing.T) {
 	t.Parallel()
-	f := startDistributorSwitch(t)
+	f := startDistributorSwitch(t, model.PlatformSpotify)
 	f.cancelMove()
 	f.Clock.Advance(time.Hour)
 	f.startMove(model.MoveReupload)
@@ -124,7 +124,7 @@ func TestConfirmPlatform_LeadsToReadyAfterFiveDaysOfOverlap(t *testing.T) {
 
 func TestConfirmPlatform_UpdatesStoredState(t *testing.T) {
 	t.Parallel()
-	f := startDistributorSwitch(t)
+	f := startDistributorSwitch(t, model.PlatformSpotify, model.PlatformDeezer)
 
 	f.confirmPlatforms(model.PlatformSpotify)
 
@@ -133,8 +133,7 @@ func TestConfirmPlatform_UpdatesStoredState(t *testing.T) {
 
 func TestConfirmPlatform_RefusesPlatformThatIsOff(t *testing.T) {
 	t.Parallel()
-	f := startDistributorSwitch(t)
-	f.SetMonitoredPlatforms(model.PlatformSpotify)
+	f := startDistributorSwitch(t, model.PlatformSpotify)
 
 	_, err := f.service.ConfirmPlatform(t.Context(), f.Artist.AccountID, f.moveID, model.PlatformDeezer)
 
@@ -143,7 +142,7 @@ func TestConfirmPlatform_RefusesPlatformThatIsOff(t *testing.T) {
 
 func TestRefreshStates_CountsOnlyMonitoredPlatforms(t *testing.T) {
 	t.Parallel()
-	f := startDistributorSwitch(t)
+	f := startDistributorSwitch(t, model.PlatformSpotify, model.PlatformDeezer)
 	f.Apply(fakeplatform.ScenarioMoveMatch, model.PlatformSpotify, f.release)
 	f.RunChecks(1)
 	require.Equal(t, model.MovePartlyMatched, f.getStoredState())
@@ -155,7 +154,7 @@ func TestRefreshStates_CountsOnlyMonitoredPlatforms(t *testing.T) {
 
 func TestRefreshStates_LeavesAnotherArtistsMove(t *testing.T) {
 	t.Parallel()
-	f := startDistributorSwitch(t)
+	f := startDistributorSwitch(t, model.PlatformSpotify, model.PlatformDeezer)
 	f.confirmPlatforms(model.PlatformSpotify)
 
 	f.WithNewAccount("Other Artist").SetMonitoredPlatforms(model.PlatformSpotify)

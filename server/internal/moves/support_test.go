@@ -28,7 +28,7 @@ func buildVerifiedStates(state model.MovePlatformState) platformStates {
 	return lo.Assign(buildStates(state, model.AllPlatforms...), buildStates(model.MovePlatformFound, unverifiablePlatforms...))
 }
 
-// moveFixture has one release that is live on every platform.
+// moveFixture has one release that is live on every monitored platform.
 type moveFixture struct {
 	*checktest.Fixture
 	t       *testing.T
@@ -37,13 +37,14 @@ type moveFixture struct {
 	moveID  string
 }
 
-func newFixture(t *testing.T) *moveFixture {
-	f, release := checktest.NewLiveFixture(t)
+// newFixture monitors codes, or all platforms when none is given.
+func newFixture(t *testing.T, codes ...model.PlatformCode) *moveFixture {
+	f, release := checktest.NewLiveFixture(t, codes...)
 	return &moveFixture{Fixture: f, t: t, service: moves.NewService(f.Store, f.Events, f.Now), release: release}
 }
 
-func startDistributorSwitch(t *testing.T) *moveFixture {
-	f := newFixture(t)
+func startDistributorSwitch(t *testing.T, codes ...model.PlatformCode) *moveFixture {
+	f := newFixture(t, codes...)
 	f.startMove(model.MoveDistributorSwitch)
 	return f
 }

@@ -24,9 +24,10 @@ import (
 )
 
 const (
-	trackCount   = 3
-	waitTimeout  = 5 * time.Minute
-	pollInterval = 10 * time.Millisecond
+	trackCount         = 3
+	waitTimeout        = 5 * time.Minute
+	pollInterval       = 10 * time.Millisecond
+	workerPollInterval = 100 * time.Millisecond
 )
 
 // Fixture has one artist, monitored on all platforms, with the default check settings.
@@ -59,17 +60,23 @@ func NewFixture(t testing.TB) *Fixture {
 		Now:        f.Clock.Now,
 		Log:        log,
 	}
-	f.Checks = check.NewService(GetDefaultConfig(), f.Dependencies)
+	config := GetDefaultConfig()
+	config.ScheduledPollInterval = workerPollInterval
+	f.Checks = check.NewService(config, f.Dependencies)
 	return f.WithNewAccount("Harbor Lanterns")
 }
 
-// NewLiveFixture returns a fixture with one release that a check has found on every platform.
-func NewLiveFixture(t testing.TB) (*Fixture, model.Release) {
+// NewLiveFixture returns a fixture with one release that a check has found on every monitored
+// platform: codes, or all when none is given. Each platform adds to the time of every check.
+func NewLiveFixture(t testing.TB, codes ...model.PlatformCode) (*Fixture, model.Release) {
 	t.Helper()
 	f := NewFixture(t)
+	if len(codes) > 0 {
+		f.SetMonitoredPlatforms(codes...)
+	}
 	release := f.AddRelease(1)
 	f.RunChecks(1)
-	require.Equal(t, len(model.AllPlatforms), f.GetCoverage(release).LiveCount)
+	require.Equal(t, len(f.Artist.MonitoredPlatforms), f.GetCoverage(release).LiveCount)
 	return f, release
 }
 
