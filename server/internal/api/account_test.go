@@ -44,7 +44,7 @@ func TestGetWorkspace_CountsPerArtist(t *testing.T) {
 }
 
 func TestGetWorkspace_DetailChangeIsAmber(t *testing.T) {
-	f := newFixture(t)
+	f := newFixtureOn(t, model.PlatformDeezer)
 
 	f.detectScenario(fakeplatform.ScenarioTitleChange, model.PlatformDeezer)
 
@@ -52,7 +52,7 @@ func TestGetWorkspace_DetailChangeIsAmber(t *testing.T) {
 }
 
 func TestGetWorkspace_EndedTrialStopsMonitoring(t *testing.T) {
-	f := newFixture(t)
+	f := newFixtureOn(t, model.PlatformDeezer)
 	f.runCheck()
 	f.setPlanStatus(model.PlanTrial)
 	f.advanceClock(14 * 24 * time.Hour)

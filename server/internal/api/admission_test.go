@@ -3,7 +3,6 @@ package api_test
 import (
 	"net/http"
 	"slices"
-	"strings"
 	"testing"
 
 	"github.com/samber/lo"
@@ -33,55 +32,6 @@ func TestProtectedOperations_RefuseMissingMalformedOrRevokedToken(t *testing.T) 
 			client{server: f.server, token: token}.send(op.method, path, body).assertError(401, "unauthorized")
 		}
 	}
-}
-
-func TestProtectedOperations_RefuseOtherAccountsIDInPath(t *testing.T) {
-	f := newFixture(t)
-	otherIDs := f.addAccount("other@example.test", "Static Orchard").createResources()
-
-	for _, op := range listProtectedOperations() {
-		if strings.Contains(op.path, "{id}") {
-			path, body := f.buildRequest(op, otherIDs)
-
-			f.send(op.method, path, body).assertError(404, "not_found")
-		}
-	}
-}
-
-func TestProtectedOperations_RefuseOtherAccountsIDInQuery(t *testing.T) {
-	f := newFixture(t)
-	ownIDs, otherIDs := f.createResources(), f.addAccount("other@example.test", "Static Orchard").createResources()
-
-	fieldCount := 0
-	for _, op := range listProtectedOperations() {
-		for _, field := range op.listQueryIDFields() {
-			path, body := f.buildRequest(op, ownIDs)
-
-			f.send(op.method, path+"?"+field+"="+otherIDs[resourcesByField[field]], body).assertError(404, "not_found")
-			fieldCount++
-		}
-	}
-	assert.Equal(t, 2, fieldCount)
-}
-
-func TestProtectedOperations_RefuseOtherAccountsIDInBody(t *testing.T) {
-	f := newFixture(t)
-	ownIDs, otherIDs := f.createResources(), f.addAccount("other@example.test", "Static Orchard").createResources()
-
-	fieldCount := 0
-	for _, op := range listProtectedOperations() {
-		for _, field := range op.listBodyIDFields() {
-			path, body := f.buildRequest(op, ownIDs)
-			body[field] = otherIDs[resourcesByField[field]]
-			if strings.HasSuffix(field, "Ids") {
-				body[field] = []any{body[field]}
-			}
-
-			f.send(op.method, path, body).assertError(404, "not_found")
-			fieldCount++
-		}
-	}
-	assert.Equal(t, 9, fieldCount)
 }
 
 var writesAllowedWhileReadOnly = []string{

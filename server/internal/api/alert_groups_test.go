@@ -52,7 +52,7 @@ func TestListAlertGroups_TakedownEverywhereIsOneRow(t *testing.T) {
 }
 
 func TestGetAlertGroup_AdviceNamesDistributor(t *testing.T) {
-	f := newFixture(t)
+	f := newFixtureOn(t, model.PlatformDeezer)
 	f.updateArtist(object{"distributorId": "cdbaby"})
 	f.detectScenario(fakeplatform.ScenarioTakedown, model.PlatformDeezer)
 

@@ -53,7 +53,7 @@ func TestListAlerts_AppliesFilters(t *testing.T) {
 }
 
 func TestGetAlert_ShowsTakedownWithEvidence(t *testing.T) {
-	f := newFixture(t)
+	f := newFixtureOn(t, model.PlatformDeezer)
 	f.detectScenario(fakeplatform.ScenarioTakedown, model.PlatformDeezer)
 
 	alert := f.getAlert(f.listAlerts("")[0].ID)
@@ -113,7 +113,7 @@ func TestUpdateAlert_ClosingAgainChangesNothing(t *testing.T) {
 }
 
 func TestUpdateAlert_DismissedTakedownStaysClosedWhileReleaseIsGone(t *testing.T) {
-	f := newFixture(t)
+	f := newFixtureOn(t, model.PlatformDeezer)
 	f.detectScenario(fakeplatform.ScenarioTakedown, model.PlatformDeezer)
 
 	f.updateAlert(f.listAlerts("")[0].ID, object{"state": "dismissed"})
@@ -123,7 +123,7 @@ func TestUpdateAlert_DismissedTakedownStaysClosedWhileReleaseIsGone(t *testing.T
 }
 
 func TestUpdateAlert_ClosingDetailChangeAcceptsNewDetails(t *testing.T) {
-	f := newFixture(t)
+	f := newFixtureOn(t, model.PlatformDeezer)
 	f.detectScenario(fakeplatform.ScenarioTitleChange, model.PlatformDeezer)
 
 	f.updateAlert(f.listAlerts("")[0].ID, object{"state": "resolved"})

@@ -27,7 +27,7 @@ func (f *fixture) getDeezerOverview() contract.PlatformOverview {
 }
 
 func TestUpdateArtist_MonitoringOffIsGreyWithoutNextCheck(t *testing.T) {
-	f := newFixture(t)
+	f := newFixtureOn(t, model.PlatformDeezer)
 	f.runCheck()
 
 	artist := f.updateArtist(object{"monitoringOn": false})
@@ -103,7 +103,7 @@ func TestUpdateArtist_ResetsFirstMiss(t *testing.T) {
 	}
 	for name, updates := range tests {
 		t.Run(name, func(t *testing.T) {
-			f := newFixture(t)
+			f := newFixtureOn(t, model.PlatformSpotify)
 			f.runCheck()
 			f.applyScenario(fakeplatform.ScenarioTakedown, model.PlatformSpotify)
 			f.runCheck()
@@ -129,7 +129,7 @@ func TestUpdateArtist_PlatformToggleRecomputesMove(t *testing.T) {
 }
 
 func TestGetArtistOverview_CountsReleasesByAvailability(t *testing.T) {
-	f := newFixture(t)
+	f := newFixtureOn(t, model.PlatformSpotify, model.PlatformDeezer)
 	f.publishRelease("Paper Mountains")
 	f.publishRelease("Second Moon", model.PlatformSpotify)
 	upcoming := storetest.BuildRelease(f.artist.ID, "Next Spring", 1)
@@ -155,7 +155,7 @@ func TestGetArtistOverview_PlatformStatusFollowsChecks(t *testing.T) {
 	}
 	for scenario, expected := range tests {
 		t.Run(string(scenario), func(t *testing.T) {
-			f := newFixture(t)
+			f := newFixtureOn(t, model.PlatformSpotify, model.PlatformDeezer)
 			f.detectScenario(scenario, model.PlatformDeezer)
 
 			actual := f.getDeezerOverview()
@@ -174,7 +174,7 @@ func TestGetArtistOverview_UncheckedPlatformIsGrey(t *testing.T) {
 }
 
 func TestGetArtistOverview_OverduePlatformIsGrey(t *testing.T) {
-	f := newFixture(t)
+	f := newFixtureOn(t, model.PlatformDeezer)
 	f.runCheck()
 
 	f.advanceClock(2 * time.Hour)
@@ -184,7 +184,7 @@ func TestGetArtistOverview_OverduePlatformIsGrey(t *testing.T) {
 }
 
 func TestGetArtistOverview_StaleReleaseIsNotLiveEverywhere(t *testing.T) {
-	f := newFixture(t)
+	f := newFixtureOn(t, model.PlatformDeezer)
 	f.runCheck()
 	require.Equal(t, 1, f.getOverview().LiveEverywhereCount)
 

@@ -54,7 +54,7 @@ func TestCreateCheck_ReturnsRunningCheckInConflict(t *testing.T) {
 }
 
 func TestCreateCheck_AfterFiveMinutesNamesNextTimeAndCreatesNoRecord(t *testing.T) {
-	f := newFixture(t)
+	f := newFixtureOn(t, model.PlatformDeezer)
 	f.runUserCheck()
 	f.advanceClock(5 * time.Minute)
 
@@ -66,8 +66,7 @@ func TestCreateCheck_AfterFiveMinutesNamesNextTimeAndCreatesNoRecord(t *testing.
 }
 
 func TestGetCheck_ShowsOutcomePerPlatform(t *testing.T) {
-	f := newFixture(t)
-	f.updateArtist(object{"monitoredPlatforms": []string{"spotify", "deezer"}})
+	f := newFixtureOn(t, model.PlatformSpotify, model.PlatformDeezer)
 	f.applyScenario(fakeplatform.ScenarioOutage, model.PlatformDeezer)
 
 	check := f.runUserCheck()

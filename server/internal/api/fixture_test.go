@@ -89,7 +89,10 @@ func (server *testServer) createDependencies(log *slog.Logger) api.Dependencies 
 		Clients:  clients,
 		Now:      now,
 		Checks: check.NewService(
-			check.Config{Interval: time.Hour, ConfirmationDelay: 10 * time.Minute, PlatformWorkerCount: 1, UserWorkerCount: 8},
+			check.Config{
+				Interval: time.Hour, ConfirmationDelay: 10 * time.Minute,
+				PlatformWorkerCount: 1, UserWorkerCount: 8, ScheduledPollInterval: 100 * time.Millisecond,
+			},
 			check.Dependencies{
 				Store: database, Redis: redisClient, Clients: clients, Events: bus, Registerer: prometheus.NewRegistry(), Now: now, Log: log,
 			},
@@ -137,6 +140,14 @@ func newFixture(t *testing.T) *fixture {
 	t.Helper()
 	t.Parallel()
 	return newTestServer(t).addAccount(ownerEmail, "Harbor Lanterns")
+}
+
+// newFixtureOn monitors only codes, which makes each check faster.
+func newFixtureOn(t *testing.T, codes ...model.PlatformCode) *fixture {
+	t.Helper()
+	f := newFixture(t)
+	f.updateArtist(object{"monitoredPlatforms": codes})
+	return f
 }
 
 func (server *testServer) addAccount(email, artistName string) *fixture {

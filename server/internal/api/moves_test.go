@@ -46,7 +46,7 @@ func TestCreateMove_RejectsInvalidValues(t *testing.T) {
 }
 
 func TestGetMove_ShowsMismatchWithDifferences(t *testing.T) {
-	f := newFixture(t)
+	f := newFixtureOn(t, model.PlatformSpotify)
 	f.runCheck()
 	moveID := f.createMove(f.release.ID).ID
 	f.detectScenario(fakeplatform.ScenarioMoveMismatch, model.PlatformSpotify)

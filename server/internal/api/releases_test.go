@@ -52,7 +52,7 @@ func TestListReleases_FollowsArtistsDistributor(t *testing.T) {
 }
 
 func TestGetRelease_RepeatsEveryFieldOfListRow(t *testing.T) {
-	f := newFixture(t)
+	f := newFixtureOn(t, model.PlatformSpotify, model.PlatformDeezer)
 	f.updateArtist(object{"distributorId": "cdbaby"})
 	f.detectScenario(fakeplatform.ScenarioTrackUnplayable, model.PlatformSpotify)
 
@@ -62,7 +62,7 @@ func TestGetRelease_RepeatsEveryFieldOfListRow(t *testing.T) {
 }
 
 func TestGetRelease_ShowsWhatPlatformLastShowed(t *testing.T) {
-	f := newFixture(t)
+	f := newFixtureOn(t, model.PlatformSpotify)
 	f.detectScenario(fakeplatform.ScenarioTitleChange, model.PlatformSpotify)
 
 	listing := f.getListing(model.PlatformSpotify)
@@ -74,7 +74,7 @@ func TestGetRelease_ShowsWhatPlatformLastShowed(t *testing.T) {
 }
 
 func TestGetRelease_FirstMissNamesRecheckTime(t *testing.T) {
-	f := newFixture(t)
+	f := newFixtureOn(t, model.PlatformDeezer)
 	f.runCheck()
 	f.applyScenario(fakeplatform.ScenarioTakedown, model.PlatformDeezer)
 	f.runCheck()
@@ -87,7 +87,7 @@ func TestGetRelease_FirstMissNamesRecheckTime(t *testing.T) {
 }
 
 func TestGetRelease_MarksUnplayableTrack(t *testing.T) {
-	f := newFixture(t)
+	f := newFixtureOn(t, model.PlatformSpotify, model.PlatformDeezer)
 	f.detectScenario(fakeplatform.ScenarioTrackUnplayable, model.PlatformSpotify)
 
 	release := f.getRelease()
@@ -117,14 +117,14 @@ func TestUpdateListing_UndoesNotDelivered(t *testing.T) {
 }
 
 func TestUpdateListing_RefusesListingThatHasBeenLive(t *testing.T) {
-	f := newFixture(t)
+	f := newFixtureOn(t, model.PlatformDeezer)
 	f.runCheck()
 
 	f.patch("/releases/"+f.release.ID+"/listings/deezer", object{"isNotDelivered": true}).assertError(409, "invalid_state")
 }
 
 func TestListListingEvents_ListsTransitionsNewestFirst(t *testing.T) {
-	f := newFixture(t)
+	f := newFixtureOn(t, model.PlatformDeezer)
 	f.detectScenario(fakeplatform.ScenarioTakedown, model.PlatformDeezer)
 	f.applyScenario(fakeplatform.ScenarioRestore, model.PlatformDeezer)
 	f.runCheck()

@@ -24,8 +24,7 @@ func TestGetReport_ProblemStateFollowsEndAndRecurrence(t *testing.T) {
 	}
 	for scenario, kind := range tests {
 		t.Run(string(scenario), func(t *testing.T) {
-			f := newFixture(t)
-			f.updateArtist(object{"monitoredPlatforms": []string{"spotify"}})
+			f := newFixtureOn(t, model.PlatformSpotify)
 			f.detectScenario(scenario, model.PlatformSpotify)
 			report := f.createReport(object{"kind": kind, "platforms": []string{"spotify"}, "alertGroupId": f.getOnlyAlertGroup().ID})
 
@@ -41,14 +40,14 @@ func TestGetReport_ProblemStateFollowsEndAndRecurrence(t *testing.T) {
 }
 
 func TestGetReport_ProblemIsPresentWhileAnyListingIsMissing(t *testing.T) {
-	f := newFixture(t)
+	f := newFixtureOn(t, model.PlatformSpotify, model.PlatformDeezer)
 	f.detectScenario(fakeplatform.ScenarioTakedown, model.PlatformDeezer)
 
 	assert.Equal(t, model.ProblemPresent, f.createReport(object{"platforms": []string{"spotify", "deezer"}}).ProblemState)
 }
 
 func TestGetReport_ProblemWithoutAlertEndsWhenListingReturns(t *testing.T) {
-	f := newFixture(t)
+	f := newFixtureOn(t, model.PlatformDeezer)
 	f.detectScenario(fakeplatform.ScenarioTakedown, model.PlatformDeezer)
 	report := f.createSentReport()
 
@@ -59,7 +58,7 @@ func TestGetReport_ProblemWithoutAlertEndsWhenListingReturns(t *testing.T) {
 }
 
 func TestGetReport_DismissingDetailChangeDoesNotEndProblem(t *testing.T) {
-	f := newFixture(t)
+	f := newFixtureOn(t, model.PlatformDeezer)
 	f.detectScenario(fakeplatform.ScenarioTitleChange, model.PlatformDeezer)
 	groupID := f.getOnlyAlertGroup().ID
 	report := f.createReport(object{"kind": "wrong_details", "alertGroupId": groupID})
@@ -83,7 +82,7 @@ func TestGetReport_ProblemIsUnknownWhereChecksCannotSeeIt(t *testing.T) {
 	}
 	for name, test := range tests {
 		t.Run(name, func(t *testing.T) {
-			f := newFixture(t)
+			f := newFixtureOn(t, model.PlatformDeezer)
 			f.runCheck()
 			test.arrange(f)
 
