@@ -12,7 +12,7 @@ import (
 	"stillspin.app/server/internal/store/storetest"
 )
 
-func TestRequestDeletion_QueuesOneConfirmationAndKeepsFirstTime(t *testing.T) {
+func TestRequestDeletion_RepeatChangesNothing(t *testing.T) {
 	f := newFixture(t)
 	f.requestDeletionAndAdvanceClock(t, day)
 

@@ -33,7 +33,7 @@ type fixture struct {
 	socketURL string
 }
 
-func createFixture(t *testing.T) fixture {
+func newFixture(t *testing.T) fixture {
 	redis := fakeredis.StartForTest(t)
 	hub := eventstest.StartHub(t, redis.NewClient())
 	return fixture{redis: redis, bus: events.NewBus(redis.NewClient(), discardLog), socketURL: serveHub(t, hub)}
@@ -71,7 +71,7 @@ func readCloseCode(t *testing.T, socket *websocket.Conn) int {
 }
 
 func TestPublish_ReachesSocketsOfEveryHub(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	phone := openSocket(t, f.socketURL+"/account-1/phone")
 	tablet := openSocket(t, serveHub(t, eventstest.StartHub(t, f.redis.NewClient()))+"/account-1/tablet")
 
@@ -82,7 +82,7 @@ func TestPublish_ReachesSocketsOfEveryHub(t *testing.T) {
 }
 
 func TestPublish_SkipsOtherAccounts(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	socket := openSocket(t, f.socketURL+"/account-2/phone")
 
 	f.bus.Publish(t.Context(), "account-1", alertsEvent)
@@ -92,7 +92,7 @@ func TestPublish_SkipsOtherAccounts(t *testing.T) {
 }
 
 func TestPublish_IgnoresCanceledRequestContext(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	socket := openSocket(t, f.socketURL+"/account-1/phone")
 	ctx, cancel := context.WithCancel(t.Context())
 	cancel()
@@ -103,7 +103,7 @@ func TestPublish_IgnoresCanceledRequestContext(t *testing.T) {
 }
 
 func TestCloseSessionSockets_ClosesOnlyThatSession(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	phone := openSocket(t, f.socketURL+"/account-1/phone")
 	tablet := openSocket(t, f.socketURL+"/account-1/tablet")
 
@@ -115,7 +115,7 @@ func TestCloseSessionSockets_ClosesOnlyThatSession(t *testing.T) {
 }
 
 func TestCloseAccountSockets_ClosesEverySession(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	phone := openSocket(t, f.socketURL+"/account-1/phone")
 	tablet := openSocket(t, f.socketURL+"/account-1/tablet")
 
@@ -126,7 +126,7 @@ func TestCloseAccountSockets_ClosesEverySession(t *testing.T) {
 }
 
 func TestRun_SendsEveryTopicAfterRedisReconnect(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	socket := openSocket(t, f.socketURL+"/account-1/phone")
 
 	f.redis.Restart()
@@ -150,7 +150,7 @@ func TestRun_ClosesSocketsOnShutdown(t *testing.T) {
 }
 
 func TestServeSocket_RefusesAnotherOrigin(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 
 	_, response, err := websocket.DefaultDialer.Dial(f.socketURL+"/account-1/phone", http.Header{"Origin": {"https://other.example"}})
 
@@ -160,7 +160,7 @@ func TestServeSocket_RefusesAnotherOrigin(t *testing.T) {
 }
 
 func TestServeSocket_ClosesOnOversizedMessage(t *testing.T) {
-	socket := openSocket(t, createFixture(t).socketURL+"/account-1/phone")
+	socket := openSocket(t, newFixture(t).socketURL+"/account-1/phone")
 
 	require.NoError(t, socket.WriteMessage(websocket.TextMessage, make([]byte, 129)))
 

@@ -11,7 +11,7 @@ import (
 )
 
 func TestCheckEmail_GoesOnlyToOwner(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.executeSQL("UPDATE artists SET distributor_id = 'ditto'")
 	f.enqueueTakedown(model.PlatformDeezer)
 
@@ -19,7 +19,7 @@ func TestCheckEmail_GoesOnlyToOwner(t *testing.T) {
 }
 
 func TestCheckEmail_HasEvidenceAdviceAndLinkInBothParts(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.executeSQL("UPDATE artists SET distributor_id = 'distrokid'")
 	groupID := f.enqueueTakedown(model.PlatformDeezer)
 
@@ -34,7 +34,7 @@ func TestCheckEmail_HasEvidenceAdviceAndLinkInBothParts(t *testing.T) {
 }
 
 func TestCheckEmail_PrefersReleaseDistributor(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.executeSQL("UPDATE artists SET distributor_id = 'distrokid'; UPDATE releases SET distributor_id = 'cdbaby'")
 	f.enqueueTakedown(model.PlatformDeezer)
 
@@ -42,7 +42,7 @@ func TestCheckEmail_PrefersReleaseDistributor(t *testing.T) {
 }
 
 func TestCheckEmail_HasOneClickUnsubscribe(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.enqueueTakedown(model.PlatformDeezer)
 
 	message := f.deliverOneEmail()
@@ -55,7 +55,7 @@ func TestCheckEmail_HasOneClickUnsubscribe(t *testing.T) {
 }
 
 func TestCheckEmail_Summarizes160Alerts(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.addReleases(19)
 	f.enqueueTakedown(model.AllPlatforms...)
 
@@ -67,7 +67,7 @@ func TestCheckEmail_Summarizes160Alerts(t *testing.T) {
 }
 
 func TestCheckEmail_CombinesGroupsOfOneCheck(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	checkID := model.NewID()
 	for _, code := range model.AllPlatforms {
 		f.insertTakedownGroup(checkID, code)
@@ -81,7 +81,7 @@ func TestCheckEmail_CombinesGroupsOfOneCheck(t *testing.T) {
 }
 
 func TestCheckEmail_LeadsWithProblemBeforeRecovery(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.insertTakedownGroup(model.NewID(), model.PlatformSpotify)
 	checkID := model.NewID()
 	f.endTakedown(checkID, model.PlatformSpotify)
@@ -92,7 +92,7 @@ func TestCheckEmail_LeadsWithProblemBeforeRecovery(t *testing.T) {
 }
 
 func TestCheckEmail_AnnouncesRecovery(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.addReleases(19)
 	f.insertTakedownGroup(model.NewID(), model.AllPlatforms...)
 	f.enqueueRecovery(model.AllPlatforms...)
@@ -101,7 +101,7 @@ func TestCheckEmail_AnnouncesRecovery(t *testing.T) {
 }
 
 func TestCheckEmail_PartialRecoveryNamesRemainingProblem(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.insertTakedownGroup(model.NewID(), model.PlatformDeezer, model.PlatformTidal)
 	f.enqueueRecovery(model.PlatformDeezer)
 
@@ -109,7 +109,7 @@ func TestCheckEmail_PartialRecoveryNamesRemainingProblem(t *testing.T) {
 }
 
 func TestCheckEmail_OmitsRecoveryAfterNewTakedown(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.insertTakedownGroup(model.NewID(), model.PlatformDeezer)
 	f.enqueueRecovery(model.PlatformDeezer)
 	f.enqueueTakedown(model.PlatformDeezer)
@@ -118,21 +118,21 @@ func TestCheckEmail_OmitsRecoveryAfterNewTakedown(t *testing.T) {
 }
 
 func TestCheckEmail_AnnouncesLaunch(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.finishCheck(model.NewID(), f.release.ID)
 
 	assert.Equal(t, "Harbor Lanterns: Low Tide Radio is live everywhere", f.deliverOneEmail().Subject)
 }
 
 func TestCheckEmail_LinksLaunchToRelease(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.finishCheck(model.NewID(), f.release.ID)
 
 	assert.Contains(t, f.deliverOneEmail().Text, "/open/releases/"+f.release.ID)
 }
 
 func TestCheckEmail_EscapesMarkupInTitle(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.executeSQL("UPDATE releases SET title = $1", `<b>"Bold"</b>`)
 	f.enqueueTakedown(model.PlatformDeezer)
 
@@ -149,7 +149,7 @@ func TestCheckEmail_KeepsTitleAsTextInSubject(t *testing.T) {
 		"=?utf-8?q?Other?=":             "Harbor Lanterns: =\u2060?utf-8?q?Other?= is gone from Deezer",
 	} {
 		t.Run(title, func(t *testing.T) {
-			f := createFixture(t)
+			f := newFixture(t)
 			f.executeSQL("UPDATE releases SET title = $1", title)
 			f.enqueueTakedown(model.PlatformDeezer)
 
@@ -159,7 +159,7 @@ func TestCheckEmail_KeepsTitleAsTextInSubject(t *testing.T) {
 }
 
 func TestCheckEmail_SubjectStaysLeftToRightAfterArabicArtistName(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.executeSQL("UPDATE artists SET name = 'ليل'")
 	f.enqueueTakedown(model.PlatformDeezer)
 
@@ -174,7 +174,7 @@ func TestCheckEmail_IsDroppedAfterLaterChange(t *testing.T) {
 		"alert dismissed":    "UPDATE alerts SET state = 'dismissed', closed_at = now()",
 	} {
 		t.Run(name, func(t *testing.T) {
-			f := createFixture(t)
+			f := newFixture(t)
 			f.enqueueTakedown(model.PlatformDeezer)
 			f.executeSQL(statement)
 

@@ -33,7 +33,8 @@ type fixture struct {
 	now         time.Time
 }
 
-func createFixture(t *testing.T) *fixture {
+func newFixture(t *testing.T) *fixture {
+	t.Parallel()
 	f := &fixture{
 		t: t, databaseURL: storetest.AcquireSchema(t), events: eventstest.NewRecorder(t),
 		now: time.Date(2027, time.January, 8, 13, 15, 0, 0, time.UTC),

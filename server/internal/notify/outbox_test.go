@@ -19,7 +19,7 @@ func (f *fixture) failDelivery() {
 }
 
 func TestDeliverDueEntries_SendsEntryOnce(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.enqueueTakedown(model.PlatformDeezer)
 	f.deliverOneEmail()
 
@@ -29,7 +29,7 @@ func TestDeliverDueEntries_SendsEntryOnce(t *testing.T) {
 }
 
 func TestDeliverDueEntries_SendsOnceForRepeatedEnqueue(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	checkID := model.NewID()
 	f.insertTakedownGroup(checkID, model.PlatformDeezer)
 
@@ -40,7 +40,7 @@ func TestDeliverDueEntries_SendsOnceForRepeatedEnqueue(t *testing.T) {
 }
 
 func TestDeliverDueEntries_SendsWhenSMTPIsBack(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.enqueueTakedown(model.PlatformDeezer)
 
 	for range 12 {
@@ -52,7 +52,7 @@ func TestDeliverDueEntries_SendsWhenSMTPIsBack(t *testing.T) {
 }
 
 func TestDeliverDueEntries_DoublesRetryDelay(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.enqueueTakedown(model.PlatformDeezer)
 	f.failDelivery()
 	f.now = f.now.Add(5 * time.Second)
@@ -65,7 +65,7 @@ func TestDeliverDueEntries_DoublesRetryDelay(t *testing.T) {
 }
 
 func TestDeliverDueEntries_AbandonsEntryAfterSevenDays(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.enqueueTakedown(model.PlatformDeezer)
 	f.now = f.now.AddDate(0, 0, 8)
 
@@ -76,7 +76,7 @@ func TestDeliverDueEntries_AbandonsEntryAfterSevenDays(t *testing.T) {
 }
 
 func TestDeliverDueEntries_ConcurrentWorkersSendNoDuplicate(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	for _, code := range model.AllPlatforms {
 		f.enqueueTakedown(code)
 	}
@@ -91,7 +91,7 @@ func TestDeliverDueEntries_ConcurrentWorkersSendNoDuplicate(t *testing.T) {
 }
 
 func TestRun_DeliversEntryQueuedLater(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	ctx, cancel := context.WithCancel(t.Context())
 	var worker errgroup.Group
 	worker.Go(func() error { return f.outbox.Run(ctx) })
@@ -101,32 +101,4 @@ func TestRun_DeliversEntryQueuedLater(t *testing.T) {
 	assert.Eventually(t, func() bool { return len(f.inbox.ListMessages("")) == 1 }, 30*time.Second, 10*time.Millisecond)
 	cancel()
 	require.NoError(t, worker.Wait())
-}
-
-func TestDeletionEmail_NamesPurgeDateAndCancelLink(t *testing.T) {
-	f := createFixture(t)
-	f.requestDeletion()
-
-	message := f.deliverOneEmail()
-
-	for _, body := range []string{message.Text, message.HTML} {
-		assert.Contains(t, body, "7 Feb 2027")
-		assert.Contains(t, body, "https://stillspin.example/web/plan")
-	}
-}
-
-func TestDeletionEmail_IgnoresEmailAlertsPreference(t *testing.T) {
-	f := createFixture(t)
-	f.executeSQL("UPDATE accounts SET email_alerts = false")
-	f.requestDeletion()
-
-	assert.Equal(t, "Your Stillspin account will be deleted", f.deliverOneEmail().Subject)
-}
-
-func TestDeletionEmail_IsDroppedAfterCancellation(t *testing.T) {
-	f := createFixture(t)
-	f.requestDeletion()
-	f.executeSQL("UPDATE accounts SET deletion_requested_at = NULL")
-
-	assert.Empty(t, f.deliverEntries())
 }

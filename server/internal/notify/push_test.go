@@ -26,7 +26,7 @@ func (f *fixture) deliverPushMessages(sessionID string) []model.PushMessage {
 }
 
 func TestPush_CreatesOneMessagePerGroupAndDevice(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	sessionIDs := []string{f.enablePush("phone"), f.enablePush("tablet")}
 	groupID := f.enqueueTakedown(model.AllPlatforms...)
 
@@ -41,7 +41,7 @@ func TestPush_CreatesOneMessagePerGroupAndDevice(t *testing.T) {
 }
 
 func TestPush_BodyStaysLeftToRightAfterArabicArtistName(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	sessionID := f.enablePush("phone")
 	f.executeSQL("UPDATE artists SET name = 'ليل'")
 	f.enqueueTakedown(model.PlatformDeezer)
@@ -50,7 +50,7 @@ func TestPush_BodyStaysLeftToRightAfterArabicArtistName(t *testing.T) {
 }
 
 func TestPush_PublishesEvent(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	f.enablePush("phone")
 	f.enqueueTakedown(model.PlatformDeezer)
 
@@ -60,7 +60,7 @@ func TestPush_PublishesEvent(t *testing.T) {
 }
 
 func TestPush_CreatesNothingWhenOff(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	sessionID := f.enablePush("phone")
 	f.executeSQL("UPDATE accounts SET push_on = false")
 	f.enqueueTakedown(model.PlatformDeezer)
@@ -69,7 +69,7 @@ func TestPush_CreatesNothingWhenOff(t *testing.T) {
 }
 
 func TestPush_WorksWhileSMTPIsDown(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	sessionID := f.enablePush("phone")
 	f.inbox.SetAvailable(false)
 	f.enqueueTakedown(model.PlatformDeezer)
@@ -78,7 +78,7 @@ func TestPush_WorksWhileSMTPIsDown(t *testing.T) {
 }
 
 func TestPush_ReplacesUndisplayedMessageOfGroup(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	sessionID := f.enablePush("phone")
 	f.enqueueTakedown(model.PlatformDeezer)
 	f.deliverEntries()
@@ -91,7 +91,7 @@ func TestPush_ReplacesUndisplayedMessageOfGroup(t *testing.T) {
 }
 
 func TestPush_LaunchOpensRelease(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	sessionID := f.enablePush("phone")
 	f.finishCheck(model.NewID(), f.release.ID)
 
@@ -102,7 +102,7 @@ func TestPush_LaunchOpensRelease(t *testing.T) {
 }
 
 func TestRegisterDevice_UnbindsEarlierSession(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	earlierSessionID := f.enablePush("phone")
 	f.enablePush("phone")
 	f.enqueueTakedown(model.PlatformDeezer)
@@ -111,7 +111,7 @@ func TestRegisterDevice_UnbindsEarlierSession(t *testing.T) {
 }
 
 func TestRegisterDevice_RepeatKeepsMessages(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	sessionID := f.enablePush("phone")
 	f.enqueueTakedown(model.PlatformDeezer)
 	f.deliverEntries()
@@ -122,7 +122,7 @@ func TestRegisterDevice_RepeatKeepsMessages(t *testing.T) {
 }
 
 func TestDeletePushMessage_RefusesOtherSession(t *testing.T) {
-	f := createFixture(t)
+	f := newFixture(t)
 	phoneSessionID, tabletSessionID := f.enablePush("phone"), f.enablePush("tablet")
 	f.enqueueTakedown(model.PlatformDeezer)
 	message := f.deliverPushMessages(phoneSessionID)[0]
@@ -133,7 +133,7 @@ func TestDeletePushMessage_RefusesOtherSession(t *testing.T) {
 func TestPrunePushMessages_KeepsSevenDays(t *testing.T) {
 	for ageDays, expectedCount := range map[int]int{7: 1, 8: 0} {
 		t.Run(strconv.Itoa(ageDays), func(t *testing.T) {
-			f := createFixture(t)
+			f := newFixture(t)
 			sessionID := f.enablePush("phone")
 			f.enqueueTakedown(model.PlatformDeezer)
 			f.deliverEntries()
