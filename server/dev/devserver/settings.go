@@ -5,12 +5,11 @@ import (
 	"log/slog"
 	"math"
 	"net"
+	"time"
 
-	"stillspin.app/server/dev/fakestorage"
 	"stillspin.app/server/internal/auth"
 	"stillspin.app/server/internal/check"
 	"stillspin.app/server/internal/config"
-	"stillspin.app/server/internal/covers"
 )
 
 const (
@@ -18,6 +17,9 @@ const (
 	secretKey = "stillspin-development-only-secret-key" //nolint:gosec // It signs tokens only for the loopback dev server.
 	// maxConnectionCount lets several dev servers share PostgreSQL's default limit of 100.
 	maxConnectionCount = 8
+	// The poll intervals are longer than in production, because miniredis starts a Lua interpreter for each poll.
+	userPollInterval      = 200 * time.Millisecond
+	scheduledPollInterval = 2 * time.Second
 )
 
 // Settings are the only environment variables that the dev server reads, so real
@@ -50,6 +52,8 @@ func getPort(listener net.Listener) int {
 }
 
 func buildConfig(settings Settings, addresses Addresses, fakes *standIns) config.Config {
+	settings.Check.UserPollInterval = userPollInterval
+	settings.Check.ScheduledPollInterval = scheduledPollInterval
 	return config.Config{
 		PublicURL:    addresses.API,
 		SecretKey:    secretKey,
@@ -57,6 +61,7 @@ func buildConfig(settings Settings, addresses Addresses, fakes *standIns) config
 		RedisURL:     fakes.redisURL,
 		Database:     config.Database{URL: settings.DatabaseURL, MaxConnectionCount: maxConnectionCount},
 		SMTP:         fakes.inbox.GetSMTPConfig(),
+		Covers:       fakes.storage.GetCoversConfig(),
 		Check:        settings.Check,
 		Platforms:    fakes.platforms.Config(),
 		Auth: auth.Config{
@@ -65,13 +70,6 @@ func buildConfig(settings Settings, addresses Addresses, fakes *standIns) config
 			ExtraPasskeyOrigins: []string{addresses.Preview},
 			// Every request comes from the loopback address.
 			ClientRequestLimit: math.MaxInt32,
-		},
-		Covers: covers.Config{
-			Endpoint:        fakes.storage.URL,
-			Region:          fakestorage.Region,
-			BucketName:      fakestorage.Bucket,
-			AccessKeyID:     fakestorage.AccessKeyID,
-			SecretAccessKey: fakestorage.SecretAccessKey,
 		},
 	}
 }

@@ -11,6 +11,8 @@ import (
 	"github.com/johannesboyne/gofakes3"
 	"github.com/johannesboyne/gofakes3/backend/s3mem"
 	"github.com/samber/lo"
+
+	"stillspin.app/server/internal/covers"
 )
 
 // The settings that a client needs besides Storage.URL.
@@ -51,6 +53,11 @@ func StartWithUploadHook(onUpload func(key string, object Object) error) *Storag
 // Close stops the listener.
 func (storage *Storage) Close() {
 	storage.server.Close()
+}
+
+// GetCoversConfig returns the settings that make a covers.Bucket store here.
+func (storage *Storage) GetCoversConfig() covers.Config {
+	return covers.Config{Endpoint: storage.URL, Region: Region, BucketName: Bucket, AccessKeyID: AccessKeyID, SecretAccessKey: SecretAccessKey}
 }
 
 // ListKeys returns every object key in ascending order.

@@ -16,7 +16,7 @@ import (
 // unknownContentLength makes Gin omit the Content-Length header.
 const unknownContentLength = -1
 
-// keyPattern keeps other objects of a shared bucket out of reach.
+// keyPattern excludes the other objects of a shared bucket.
 var keyPattern = regexp.MustCompile(`^[0-9a-f-]{36}/[A-Z2-7]{26}$`)
 
 // RegisterRoutes serves the paths that model.GetCoverPath returns. They need no

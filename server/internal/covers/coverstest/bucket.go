@@ -22,14 +22,7 @@ const (
 func NewBucket(t testing.TB, imageHost http.Handler) (*covers.Bucket, *fakestorage.Storage) {
 	storage := fakestorage.Start()
 	t.Cleanup(storage.Close)
-	config := covers.Config{
-		Endpoint:        storage.URL,
-		Region:          fakestorage.Region,
-		BucketName:      fakestorage.Bucket,
-		AccessKeyID:     fakestorage.AccessKeyID,
-		SecretAccessKey: fakestorage.SecretAccessKey,
-	}
-	return covers.NewBucket(config, handlerTransport{imageHost}), storage
+	return covers.NewBucket(storage.GetCoversConfig(), handlerTransport{imageHost}), storage
 }
 
 // ServeContent returns an image host that answers with content.
