@@ -14,7 +14,7 @@ import (
 )
 
 const (
-	contentSecurityPolicy = "default-src 'none'; style-src 'self'; script-src 'self'; font-src 'self'; img-src 'self' data:; " +
+	contentSecurityPolicy = "default-src 'none'; style-src 'self'; script-src 'self'; img-src 'self' data:; " +
 		"form-action 'self'; base-uri 'none'"
 	// maxFormBytes fits the preview form of the largest import.
 	maxFormBytes = 1 << 20

@@ -24,7 +24,7 @@ func TestSessionCookie_IsSecureAndHiddenFromScripts(t *testing.T) {
 func TestPages_HaveContentSecurityPolicy(t *testing.T) {
 	policy := newFixture(t).openPage(t, "/web/plan").header.Get("Content-Security-Policy")
 
-	assert.Equal(t, "default-src 'none'; style-src 'self'; script-src 'self'; font-src 'self'; img-src 'self' data:; "+
+	assert.Equal(t, "default-src 'none'; style-src 'self'; script-src 'self'; img-src 'self' data:; "+
 		"form-action 'self'; base-uri 'none'; frame-ancestors 'none'", policy)
 }
 

@@ -19,26 +19,6 @@
   --vinyl-groove: #ffffff;
 }
 
-/* Downloaded only where no system font in the list below is installed */
-@font-face {
-  font-family: 'Roboto Latin';
-  font-weight: 300;
-  font-display: swap;
-  src: url('roboto-300.woff2');
-}
-@font-face {
-  font-family: 'Roboto Latin';
-  font-weight: 400;
-  font-display: swap;
-  src: url('roboto-400.woff2');
-}
-@font-face {
-  font-family: 'Roboto Latin';
-  font-weight: 500;
-  font-display: swap;
-  src: url('roboto-500.woff2');
-}
-
 /* Elements */
 *,
 ::before,
@@ -62,8 +42,7 @@ body {
     BlinkMacSystemFont,
     Roboto,
     'Segoe UI',
-    'Roboto Latin',
-    system-ui,
+    Arial,
     sans-serif;
   overflow-wrap: anywhere;
 }
