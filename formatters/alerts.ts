@@ -10,7 +10,7 @@ import type { Release } from '../model/release';
 import type { ColorName } from '../theme/palettes';
 import { formatDayAndTime } from './dates';
 import { formatPlatformSummary } from './platforms';
-import { formatLiveCount } from './releases';
+import { formatCoverage } from './releases';
 import { formatCount } from './text';
 
 export const ALERT_TYPE_LABELS: Record<AlertType, string> = {
@@ -90,7 +90,7 @@ export function formatRemainingCoverage(
     liveCount + missingCount === monitoredCount;
   return group.kind === 'release_removed' && isLiveElsewhere
     ? `Still live on the other ${liveCount} platforms`
-    : formatLiveCount(release);
+    : formatCoverage(release);
 }
 
 export function describeClosedGroup({ type, state, firstAlert }: AlertGroup): {

@@ -10,6 +10,8 @@ export type QueuedWrite =
       type: 'markGroupRead';
       group: Pick<AlertGroup, 'id' | 'artistId' | 'state'>;
       readAt: string;
+      /** Absent from writes stored by version 1.0.0. */
+      detectedUntil?: string;
     }
   | { type: 'markAllRead'; mark: Schemas['BulkReadMark'] }
   | { type: 'saveReport'; report: Report }

@@ -15,6 +15,7 @@ export function createGroupReadMark(
     type: 'markGroupRead',
     group: { id, artistId, state },
     readAt: getLaterTime(phoneTime, detectedAt),
+    detectedUntil: detectedAt,
   };
 }
 

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
+import { serveReports } from '../../test/fakes/serveReports';
 import { buildAlert, buildAlertGroup } from '../../test/fixtures/alerts';
 import { buildPage } from '../../test/fixtures/page';
+import { buildSentReport } from '../../test/fixtures/reports';
 import { NOW } from '../../test/fixtures/time';
 import { buildArtist, buildWorkspace } from '../../test/fixtures/workspace';
 import { renderAlert } from '../../test/renderAlert';
@@ -19,6 +21,14 @@ describe('opening an alert', () => {
         path: { id: 'group-1' },
         body: { readAt: expect.stringContaining('2027-01-08T14:12') },
       },
+    ]);
+  });
+
+  it('limits the read mark to the alerts that were on screen', async () => {
+    const { api } = await renderAlert(buildAlertGroup());
+
+    expect(api.getRequests('patch', GROUP_ROUTE)).toMatchObject([
+      { body: { detectedUntil: '2027-01-08T13:15:00Z' } },
     ]);
   });
 
@@ -137,6 +147,16 @@ describe('next steps', () => {
     ]);
   });
 
+  it('include the report that was already sent', async () => {
+    const services = createFakeServices();
+    serveReports(services.api, [buildSentReport({ alertGroupId: 'group-1' })]);
+    const { user } = await renderAlert(READ_TAKEDOWN, services);
+
+    await user.press(await screen.findByLabelText(/^You reported this/));
+
+    expect(await screen.findByText('What you sent')).toBeOnTheScreen();
+  });
+
   it('remain after a dismissal', async () => {
     await renderAlert({ ...READ_TAKEDOWN, state: 'dismissed' });
 
@@ -206,7 +226,7 @@ describe('closing an alert', () => {
 
     expect(screen.getByLabelText('Dismiss')).toBeDisabled();
     expect(
-      screen.getByText('Go online to act on this alert.'),
+      screen.getByText('Go online to close this alert.'),
     ).toBeOnTheScreen();
   });
 });

@@ -57,6 +57,13 @@ function AlertDetail({ group }: { group: AlertGroup }): ReactElement {
   const closeGroup = useCloseAlertGroup(group.id);
   useMarkGroupRead(group);
   const TitleText = group.title.length > MAX_HEADING_LENGTH ? Title : Heading;
+  // With several releases, the likely cause matters more than one release's evidence.
+  const isAdviceFirst = group.releaseCount > 1;
+  const advice = (
+    <Section title="Next step">
+      <Body>{group.advice}</Body>
+    </Section>
+  );
 
   return (
     <>
@@ -71,6 +78,8 @@ function AlertDetail({ group }: { group: AlertGroup }): ReactElement {
           <Body $color="textSecondary">{group.summary}</Body>
         </Column>
         {group.releaseCount === 1 && <AlertReleaseLink group={group} />}
+        <SentReportLink group={group} />
+        {isAdviceFirst && advice}
         {group.alertCount > 1 ? (
           <GroupEvidence group={group} />
         ) : (
@@ -81,10 +90,7 @@ function AlertDetail({ group }: { group: AlertGroup }): ReactElement {
         {group.kind === 'foreign_release' && group.state === 'open' && (
           <ClaimButtons group={group} closeGroup={closeGroup} />
         )}
-        <Section title="Next step">
-          <Body>{group.advice}</Body>
-          <SentReportLink group={group} />
-        </Section>
+        {!isAdviceFirst && advice}
       </ScrollContent>
       <AlertFooter group={group} closeGroup={closeGroup} />
     </>

@@ -9,6 +9,11 @@ import { ResultMessage, WriteError } from '../common/ResultMessage';
 import { ScreenFooter } from '../layout/ScreenContainer';
 import { NextStepButtons } from './NextStepButtons';
 
+const CLOSURE_OPTIONS = [
+  { state: 'resolved', label: 'Mark resolved' },
+  { state: 'dismissed', label: 'Dismiss' },
+] as const;
+
 interface AlertFooterProps {
   group: AlertGroup;
   closeGroup: CloseAlertGroup;
@@ -18,52 +23,52 @@ export function AlertFooter({
   group,
   closeGroup,
 }: AlertFooterProps): ReactElement {
-  return (
-    <ScreenFooter>
-      <NextStepButtons group={group} />
-      {group.state === 'open' ? (
-        <CloseButtons group={group} closeGroup={closeGroup} />
-      ) : (
+  const restriction = useWriteRestriction();
+
+  if (group.state !== 'open') {
+    // The message takes the position of the close buttons, so a second tap starts nothing.
+    return (
+      <ScreenFooter>
+        <NextStepButtons group={group} />
         <ResultMessage
           tone={hasEnded(group) ? 'success' : 'neutral'}
           {...describeClosedGroup(group)}
         />
-      )}
-    </ScreenFooter>
-  );
-}
-
-function CloseButtons({ group, closeGroup }: AlertFooterProps): ReactElement {
-  const restriction = useWriteRestriction();
-  const { isPending, data, variables, error, mutate } = closeGroup;
-  const detectedUntil = group.detectedAt;
-  const isDisabled = restriction !== undefined || isPending;
+      </ScreenFooter>
+    );
+  }
   return (
-    <>
-      <ButtonRow>
-        <Button
-          variant="subtle"
-          label="Mark resolved"
-          isBusy={isPending && variables.state === 'resolved'}
-          isDisabled={isDisabled}
-          onPress={() => mutate({ state: 'resolved', detectedUntil })}
-        />
-        <Button
-          variant="subtle"
-          label="Dismiss"
-          isBusy={isPending && variables.state === 'dismissed'}
-          isDisabled={isDisabled}
-          onPress={() => mutate({ state: 'dismissed', detectedUntil })}
-        />
-      </ButtonRow>
-      <RestrictionNote restriction={restriction} action="act on this alert" />
-      <WriteError action="close the alert" error={error} />
-      {data?.state === 'open' && (
+    <ScreenFooter>
+      <WriteError action="close the alert" error={closeGroup.error} />
+      {closeGroup.data?.state === 'open' && (
         <ResultMessage
           tone="warning"
           title="A check just found something new, so this alert stays open."
         />
       )}
-    </>
+      <RestrictionNote
+        restriction={restriction}
+        action={
+          restriction === 'offline' ? 'close this alert' : 'act on this alert'
+        }
+      />
+      <NextStepButtons group={group} />
+      <ButtonRow>
+        {CLOSURE_OPTIONS.map(({ state, label }) => (
+          <Button
+            key={state}
+            variant="subtle"
+            label={label}
+            isBusy={
+              closeGroup.isPending && closeGroup.variables.state === state
+            }
+            isDisabled={restriction !== undefined || closeGroup.isPending}
+            onPress={() =>
+              closeGroup.mutate({ state, detectedUntil: group.detectedAt })
+            }
+          />
+        ))}
+      </ButtonRow>
+    </ScreenFooter>
   );
 }

@@ -26,6 +26,7 @@ export function AlertReleaseLink({
     <ListPanel>
       <PressableRow
         title={releaseTitle}
+        titleLineCount={2}
         isTitleStrong
         subtitle={release && formatRemainingCoverage(group, release)}
         leading={<CoverArt coverUrl={coverUrl} size={48} />}

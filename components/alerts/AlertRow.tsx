@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { formatAlertLabel } from '../../formatters/alerts';
 import { formatAge } from '../../formatters/dates';
 import type { AlertClassification, AlertGroup } from '../../model/alert';
-import { Fill, Row } from '../../theme/layout';
+import { Fill, Row, WrappingRow } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { Body, BodyStrong, Caption } from '../../theme/typography';
 import { StatusDot } from '../common/StatusDot';
@@ -14,7 +14,7 @@ import { AlertLabel } from './AlertLabel';
 
 interface AlertRowProps {
   group: AlertGroup;
-  /** Shown in a list that covers several artists. */
+  /** Replaces the summary in a list that covers several artists. */
   artistName?: string;
 }
 
@@ -27,7 +27,7 @@ export function AlertRow({ group, artistName }: AlertRowProps): ReactElement {
       severity={group.severity}
       state={group.state}
       title={group.title}
-      summary={artistName ? `${artistName} · ${group.summary}` : group.summary}
+      subtitle={artistName ?? group.summary}
       coverUrl={group.firstAlert.coverUrl}
       age={formatAge(group.detectedAt)}
       isUnread={!group.readAt}
@@ -36,9 +36,8 @@ export function AlertRow({ group, artistName }: AlertRowProps): ReactElement {
 }
 
 interface RowContentProps
-  extends
-    AlertClassification,
-    Pick<AlertGroup, 'id' | 'kind' | 'title' | 'summary'> {
+  extends AlertClassification, Pick<AlertGroup, 'id' | 'kind' | 'title'> {
+  subtitle: string;
   coverUrl: string | undefined;
   age: string;
   isUnread: boolean;
@@ -48,7 +47,7 @@ function RowContent({
   id,
   kind,
   title,
-  summary,
+  subtitle,
   coverUrl,
   age,
   isUnread,
@@ -58,7 +57,7 @@ function RowContent({
   const TitleText = isUnread ? BodyStrong : Body;
   const label = [
     title,
-    summary,
+    subtitle,
     formatAlertLabel(classification),
     age,
     isUnread ? 'unread' : 'read',
@@ -71,15 +70,15 @@ function RowContent({
       <Layout $gap="md">
         <AlertArtwork kind={kind} coverUrl={coverUrl} size={56} />
         <Fill>
-          <Row $gap="sm">
-            <Fill>
-              <AlertLabel {...classification} />
-            </Fill>
-            <Caption>{age}</Caption>
-            {isUnread && <StatusDot $color="link" />}
-          </Row>
+          <FirstLine>
+            <AlertLabel {...classification} />
+            <Row $gap="sm">
+              <Caption>{age}</Caption>
+              {isUnread && <StatusDot $color="link" />}
+            </Row>
+          </FirstLine>
           <TitleText>{title}</TitleText>
-          <Caption>{summary}</Caption>
+          <Caption>{subtitle}</Caption>
         </Fill>
       </Layout>
     </Touchable>
@@ -92,4 +91,9 @@ const MemoizedRowContent = memo(RowContent);
 const Layout = styled(Row)`
   align-items: flex-start;
   padding: ${spacing.md}px 0;
+`;
+
+const FirstLine = styled(WrappingRow)`
+  justify-content: space-between;
+  column-gap: ${spacing.sm}px;
 `;

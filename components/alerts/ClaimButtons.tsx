@@ -52,7 +52,7 @@ export function ClaimButtons({
       <ConfirmSheet
         isVisible={unconfirmedClaim !== undefined}
         title="Stop alerts for this release?"
-        message="We'll dismiss it on every platform and remember its tracks, so you won't be warned about them again."
+        message="We'll dismiss it on every platform and won't warn you about its tracks again. To have it watched for takedowns, import it on the website."
         confirmLabel="Stop alerts"
         onClose={() => setUnconfirmedClaim(undefined)}
         onConfirm={() => unconfirmedClaim && mutate(unconfirmedClaim)}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
 import { formatDayAndTime } from '../../formatters/dates';
 import { capitalizeText } from '../../formatters/text';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import type { Alert } from '../../model/alert';
 import { Column } from '../../theme/layout';
 import { Caption } from '../../theme/typography';
@@ -20,17 +20,26 @@ export function EvidenceTimeline({ alert }: { alert: Alert }): ReactElement {
   const { url } = alert.evidence;
   return (
     <ListPanel>
-      {listSteps(alert).map(({ label, icon, color, time }) => (
-        <Column key={label} accessible>
-          <ListRow
-            title={label}
-            leading={<Icon name={icon} color={color} size={20} />}
-            trailing={<Time>{capitalizeText(formatDayAndTime(time))}</Time>}
-          />
-        </Column>
+      {listSteps(alert).map(step => (
+        <TimelineRow key={step.label} {...step} />
       ))}
       {url ? <PlatformLinkRow platform={alert.platform} url={url} /> : null}
     </ListPanel>
+  );
+}
+
+function TimelineRow({ label, icon, color, time }: TimelineStep): ReactElement {
+  const isNarrow = useIsNarrowLayout();
+  const formattedTime = capitalizeText(formatDayAndTime(time));
+  return (
+    <Column accessible>
+      <ListRow
+        title={label}
+        subtitle={isNarrow ? formattedTime : undefined}
+        leading={<Icon name={icon} color={color} size={20} />}
+        trailing={!isNarrow && <Caption>{formattedTime}</Caption>}
+      />
+    </Column>
   );
 }
 
@@ -75,8 +84,3 @@ function listDetectionSteps({
     },
   ];
 }
-
-const Time = styled(Caption)`
-  max-width: 40%;
-  text-align: right;
-`;

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import styled from 'styled-components/native';
 import { PLATFORM_NAMES } from '../../formatters/platforms';
 import { useGroupAlerts } from '../../hooks/useAlerts';
 import { listDescribedAlerts, type AlertGroup } from '../../model/alert';
 import { Row } from '../../theme/layout';
+import { SCREEN_MARGIN } from '../../theme/metrics';
 import { Caption } from '../../theme/typography';
 import { Chip } from '../common/Chip';
 import { QueryStatus } from '../common/QueryFallback';
@@ -22,6 +23,7 @@ export function GroupEvidence({ group }: { group: AlertGroup }): ReactElement {
   const platformAlerts = alerts.filter(
     ({ releaseId }) => releaseId === firstAlert.releaseId,
   );
+  const otherAlerts = alerts.filter(alert => !platformAlerts.includes(alert));
   const selectedAlert =
     platformAlerts.find(({ id }) => id === selectedId) ??
     platformAlerts[0] ??
@@ -32,7 +34,7 @@ export function GroupEvidence({ group }: { group: AlertGroup }): ReactElement {
       {group.releaseCount > 1 && (
         <Section title="Affected releases">
           {query.data ? (
-            <AffectedReleaseList alerts={alerts} />
+            <AffectedReleaseList alerts={[...platformAlerts, ...otherAlerts]} />
           ) : (
             <QueryStatus
               query={query}
@@ -45,13 +47,11 @@ export function GroupEvidence({ group }: { group: AlertGroup }): ReactElement {
       <Section title="Evidence">
         {group.releaseCount > 1 && (
           <Caption>
-            For {firstAlert.releaseTitle} on{' '}
-            {PLATFORM_NAMES[selectedAlert.platform]}. Open another release for
-            its own history.
+            {`For ${firstAlert.releaseTitle} on ${PLATFORM_NAMES[selectedAlert.platform]}. Open another release for its own history.`}
           </Caption>
         )}
         {platformAlerts.length > 1 && (
-          <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          <FullWidthScroller>
             <Row $gap="sm" role="radiogroup" aria-label="Platform">
               {platformAlerts.map(({ id, platform }) => (
                 <Chip
@@ -63,10 +63,18 @@ export function GroupEvidence({ group }: { group: AlertGroup }): ReactElement {
                 />
               ))}
             </Row>
-          </ScrollView>
+          </FullWidthScroller>
         )}
         <AlertEvidence alert={selectedAlert} />
       </Section>
     </>
   );
 }
+
+const FullWidthScroller = styled.ScrollView.attrs({
+  horizontal: true,
+  showsHorizontalScrollIndicator: false,
+  contentContainerStyle: { paddingHorizontal: SCREEN_MARGIN },
+})`
+  margin: 0 -${SCREEN_MARGIN}px;
+`;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { formatDayAndTime } from '../../formatters/dates';
 import { useReports } from '../../hooks/useReports';
 import type { AlertGroup } from '../../model/alert';
+import { Tile } from '../../theme/layout';
 import { Icon } from '../common/Icon';
 import { ListPanel } from '../common/ListPanel';
 import { PressableRow } from '../common/ListRow';
@@ -25,10 +26,14 @@ export function SentReportLink({
   return (
     <ListPanel>
       <PressableRow
-        title="Your report"
+        title="You reported this"
         isTitleStrong
         subtitle={`Sent ${formatDayAndTime(report.sentAt ?? report.updatedAt)}`}
-        leading={<Icon name="send-check-outline" color="link" />}
+        leading={
+          <Tile $size={48}>
+            <Icon name="send-check-outline" color="link" />
+          </Tile>
+        }
         onPress={() =>
           navigation.navigate('SentReport', { reportId: report.id })
         }

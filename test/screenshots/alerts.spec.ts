@@ -1,3 +1,4 @@
+import type { AlertGroup } from '../../model/alert';
 import { switchArtist } from '../e2e/support/app';
 import { captureScreen, type Step } from './support/captureScreen';
 import {
@@ -5,12 +6,17 @@ import {
   serveLargeRoster,
   serveLongAlert,
 } from './support/extremeData';
-import { failRequests } from './support/responses';
+import {
+  changeArtists,
+  changeResponses,
+  failRequests,
+} from './support/responses';
 import {
   UNKNOWN_ID,
   createContentStates,
   createFallbackStates,
   pressControl,
+  runScenario,
   signInAsArtist,
   signInAsLabel,
   takeDownArtistCatalog,
@@ -29,6 +35,23 @@ captureScreen('alerts', {
   ...createContentStates({ steps: [openAlerts], text: 'Midnight Drive' }),
   ...createFallbackStates('/alert-groups*', [openAlerts]),
   empty: { steps: [signInAsArtist, openAlerts], text: 'See past alerts' },
+  'monitoring-off': {
+    steps: [
+      signInAsArtist,
+      changeArtists({ monitoringOn: false, status: 'grey' }),
+      openAlerts,
+    ],
+    text: "Checks aren't running",
+  },
+  'no-match': {
+    steps: [
+      signInAsArtist,
+      openAlerts,
+      pressControl('Type:'),
+      pressControl('Move mismatch', 'radio'),
+    ],
+    text: 'No matching alerts',
+  },
   'filter-sheet': {
     steps: [signInAsLabel, openAlerts, pressControl('Type:')],
     text: 'Close sheet',
@@ -95,6 +118,25 @@ captureScreen('alert-detail', {
   dismissed: {
     steps: [...createAlertSteps('Low Tide Radio'), pressControl('Dismiss')],
     text: '· Dismissed',
+  },
+  ended: {
+    steps: [
+      signInAsArtist,
+      runScenario('takedown', 'Glasshouse', 'deezer'),
+      runScenario('restore', 'Glasshouse', 'deezer'),
+      openAlerts,
+      pressControl('See past alerts'),
+      pressControl('Glasshouse'),
+    ],
+    text: 'Problem ended',
+  },
+  'still-open': {
+    steps: [
+      changeResponses<AlertGroup>('/alert-groups/*', () => ({ state: 'open' })),
+      ...createAlertSteps('3 releases'),
+      pressControl('Dismiss'),
+    ],
+    text: 'this alert stays open',
   },
   'write-error': {
     steps: [
