@@ -55,6 +55,16 @@ it.each<[MoveOptions, string, string]>([
     'You canceled this move on 6\u00a0Jan.',
     'The release was left unchanged.',
   ],
+  [
+    { state: 'done', verdict: 'ready', endedAt: '2027-01-06T10:00:00Z' },
+    'You finished this move on 6\u00a0Jan.',
+    'Checks now follow the new version.',
+  ],
+  [
+    { state: 'done', verdict: 'mismatch', endedAt: '2027-01-06T10:00:00Z' },
+    'You finished this move on 6\u00a0Jan.',
+    "It wasn't complete then. Compare both versions on each platform before you take anything down.",
+  ],
 ])('formats the verdict of %j', (options, title, detail) => {
   expect(formatMoveVerdict(buildMove(options))).toEqual({ title, detail });
 });

@@ -1,4 +1,5 @@
 import {
+  isMoveComplete,
   listMovePlatforms,
   type Move,
   type MovePlatformState,
@@ -43,7 +44,9 @@ export function formatMoveVerdict(move: Move): VerdictText {
     case 'done':
       return {
         title: `You finished this move on ${formatDay(move.endedAt)}.`,
-        detail: 'Checks now follow the new version.',
+        detail: isMoveComplete(move)
+          ? 'Checks now follow the new version.'
+          : "It wasn't complete then. Compare both versions on each platform before you take anything down.",
       };
     default:
       return {

@@ -15,9 +15,9 @@ export const PLAN_STATUS_DESCRIPTIONS: Record<PlanStatus, string> = {
     'Everything works during your trial. When it ends, checks stop and your history stays.',
   active:
     'Stillspin checks your releases and tells you when something changes.',
-  past_due: 'Your last payment is late. Checks continue for now.',
-  canceled:
-    'Checks have stopped. You can still read your releases, alerts and reports.',
+  past_due:
+    'Everything still works. If the plan ends, checks stop and your history stays.',
+  canceled: 'You can still read your releases, alerts and reports.',
   none: 'Stillspin checks your releases only while you have a plan.',
 };
 

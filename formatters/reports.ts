@@ -70,7 +70,6 @@ export function formatReportProgress(report: Report): {
   detail: string;
 } {
   const dayCount = getWaitingDayCount(report);
-  const waitingTime = formatCount(dayCount, 'day');
   const problem =
     report.problemState === 'present'
       ? 'Our checks still see the problem.'
@@ -89,12 +88,11 @@ export function formatReportProgress(report: Report): {
     case 'follow_up_due':
       return {
         title: 'Time to follow up.',
-        detail: `You sent this ${waitingTime} ago. ${problem}`,
+        detail: `You sent this ${formatCount(dayCount, 'day')} ago. ${problem}`,
       };
     default:
       return {
-        title:
-          dayCount === 0 ? 'Marked as sent.' : `Waiting for ${waitingTime}.`,
+        title: dayCount === 0 ? 'Marked as sent.' : 'Waiting for a fix.',
         detail: `${problem} We'll offer a follow-up on ${formatDay(getFollowUpTime(report))}.`,
       };
   }

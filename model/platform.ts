@@ -15,3 +15,13 @@ export const PLATFORM_CODES: readonly PlatformCode[] = [
   'soundcloud',
   'pandora',
 ];
+
+/** Adds `platform` to `platforms` or removes it. The result is in display order. */
+export function togglePlatform(
+  platforms: readonly PlatformCode[],
+  platform: PlatformCode,
+): PlatformCode[] {
+  return PLATFORM_CODES.filter(code =>
+    code === platform ? !platforms.includes(code) : platforms.includes(code),
+  );
+}

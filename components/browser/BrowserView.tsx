@@ -6,13 +6,19 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBrowser, type UrlResolver } from '../../hooks/useBrowser';
 import { getHost, isGoogleSignInUrl, isSecureUrl } from '../../model/url';
 import { Fill, Row } from '../../theme/layout';
-import { radius, SCREEN_MARGIN, spacing } from '../../theme/metrics';
+import {
+  MAX_HEADER_FONT_SCALE,
+  radius,
+  SCREEN_MARGIN,
+  spacing,
+} from '../../theme/metrics';
 import { CaptionStrong } from '../../theme/typography';
 import { EmptyState } from '../common/EmptyState';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { ResultMessage } from '../common/ResultMessage';
 import { ScrollContent } from '../common/ScrollContent';
+import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { TextLink } from '../common/TextLink';
 import {
   HeaderBar,
@@ -45,6 +51,7 @@ export function BrowserView({
       </ProgressTrack>
       <Fill>
         {browser.webViewProps && <WebView {...browser.webViewProps} />}
+        {isLoading && !browser.webViewProps && <PageSkeleton />}
         {browser.hasLoadFailed && <LoadError onRetry={browser.retryLoad} />}
       </Fill>
       {isGoogleSignInUrl(browser.currentUrl) && (
@@ -89,6 +96,7 @@ function AddressBar({ url }: { url: string }): ReactElement {
       <CaptionStrong
         role="heading"
         $color="textPrimary"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         numberOfLines={1}
         ellipsizeMode="head"
       >
@@ -110,6 +118,18 @@ function LoadProgress({ progress }: { progress: number }): ReactElement {
       aria-valuenow={percent}
       $widthPercent={Math.max(percent, MIN_PROGRESS_PERCENT)}
     />
+  );
+}
+
+function PageSkeleton(): ReactElement {
+  return (
+    <PageMargin>
+      <Skeleton>
+        <SkeletonBlock $height={36} $widthPercent={60} />
+        <SkeletonBlock $height={16} $widthPercent={85} />
+        <SkeletonBlock $height={160} />
+      </Skeleton>
+    </PageMargin>
   );
 }
 
@@ -148,8 +168,13 @@ const ProgressFill = styled.View<{ $widthPercent: number }>`
   background-color: ${({ theme }) => theme.colors.accent};
 `;
 
-const Toolbar = styled(ScreenFooter)`
-  flex-direction: row;
+const PageMargin = styled.View`
+  padding: ${SCREEN_MARGIN}px;
+`;
+
+const Toolbar = styled(Row)`
   justify-content: space-between;
   padding: ${spacing.xs}px ${SCREEN_MARGIN}px;
+  border-top-width: 1px;
+  border-top-color: ${({ theme }) => theme.colors.border};
 `;

@@ -47,7 +47,7 @@ export function DashboardList({
       </ListPanel>
       <Footnote
         icon="lock-outline"
-        text="Each opens on the platform's own site. Stillspin never asks for or sees those passwords."
+        text="Each opens on the platform's own site. Stillspin never asks for or sees those passwords. To stay signed in between visits, use “Open in browser”."
       />
     </ScrollContent>
   );

@@ -22,10 +22,7 @@ export function MoveActions({ move }: { move: Move }): ReactElement {
     <ScreenFooter>
       <WriteError action="cancel the move" error={cancel.error} />
       <WriteError action="finish the move" error={finish.error} />
-      <RestrictionNote
-        restriction={restriction}
-        action="cancel or finish this move"
-      />
+      <RestrictionNote restriction={restriction} action="end this move" />
       <ButtonRow>
         <Button
           variant="subtle"

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { useCurrentArtist } from '../../contexts/WorkspaceContext';
 import { useOwningArtist } from '../../hooks/useArtist';
 import { useMove } from '../../hooks/useMoves';
@@ -42,13 +43,13 @@ export function MoveDetailScreen({
   return (
     <StackScreen title="Move Guard" query={query}>
       <ScrollContent isRefreshable>
-        <Row $gap="md">
+        <Header $gap="md">
           <CoverArt coverUrl={move.coverUrl} size={COVER_SIZE} />
           <Fill>
             <Title role="heading">{move.kit.title}</Title>
             <MoveProgress move={move} />
           </Fill>
-        </Row>
+        </Header>
         <MoveNotices move={move} />
         <MoveKitSection kit={move.kit} />
         <MovePlatformSection move={move} />
@@ -69,3 +70,7 @@ function MoveSkeleton(): ReactElement {
     </>
   );
 }
+
+const Header = styled(Row)`
+  align-items: flex-start;
+`;

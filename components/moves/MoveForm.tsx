@@ -12,9 +12,9 @@ import {
 } from '../../model/move';
 import { validateMoveForm, type MoveFormValues } from '../../model/moveForm';
 import type { Release } from '../../model/release';
-import { Heading } from '../../theme/typography';
+import { Column } from '../../theme/layout';
+import { Body, Heading } from '../../theme/typography';
 import { Button } from '../common/Button';
-import { Footnote } from '../common/Footnote';
 import { ListPanel } from '../common/ListPanel';
 import { RestrictionNote } from '../common/RestrictionNote';
 import { ResultMessage, WriteError } from '../common/ResultMessage';
@@ -25,6 +25,7 @@ import { FormField } from '../fields/FormField';
 import { PickerField } from '../fields/PickerField';
 import { ReleaseField } from '../fields/ReleaseField';
 import { ScreenFooter } from '../layout/ScreenContainer';
+import { FormErrorSummary } from '../tools/FormErrorSummary';
 
 const REASON_CHOICES: {
   reason: MoveReason;
@@ -93,7 +94,13 @@ export function MoveForm({
   return (
     <>
       <ScrollContent>
-        <Heading>Start a move</Heading>
+        <Column $gap="xs">
+          <Heading>Start a move</Heading>
+          <Body $color="textSecondary">
+            Do this before you upload, so that we can tell the new version from
+            the old one.
+          </Body>
+        </Column>
         <ReleaseField
           label="Release"
           error={shownErrors.releaseId}
@@ -144,9 +151,9 @@ export function MoveForm({
           minimumDate={getDateFromToday(0)}
           onChange={expectedDate => changeValues({ expectedDate })}
         />
-        <Footnote text="Start the move before you upload, so that we can tell the new version from the old one." />
       </ScrollContent>
       <ScreenFooter>
+        <FormErrorSummary errors={shownErrors} />
         <WriteError action="start the move" error={start.error} />
         <RestrictionNote restriction={restriction} action="start a move" />
         <Button

@@ -5,6 +5,7 @@ import { useReleases } from '../../hooks/useReleases';
 import type { AccountScreenProps } from '../../navigation/routes';
 import { QueryFallback } from '../common/QueryFallback';
 import { ModalScreen } from '../layout/ModalScreen';
+import { FormSkeleton } from '../tools/FormSkeleton';
 import { MoveForm } from './MoveForm';
 
 export function MoveFormScreen({
@@ -28,7 +29,8 @@ export function MoveFormScreen({
       ) : (
         <QueryFallback
           query={releasesQuery.data ? distributorsQuery : releasesQuery}
-          subject="your catalog"
+          subject="this form"
+          skeleton={<FormSkeleton />}
         />
       )}
     </ModalScreen>

@@ -70,8 +70,11 @@ function getVerdictStyle(move: Move): Pick<MessageProps, 'tone' | 'icon'> {
   if (move.state === 'canceled') {
     return { tone: 'neutral', icon: 'cancel' };
   }
-  if (move.state === 'done' || isMoveComplete(move)) {
+  if (isMoveComplete(move)) {
     return { tone: 'success' };
+  }
+  if (move.state === 'done') {
+    return { tone: 'neutral', icon: 'flag-checkered' };
   }
   if (move.reason === 'distributor_switch') {
     return { tone: 'warning', icon: 'hand-back-right-outline' };

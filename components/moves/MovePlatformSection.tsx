@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import styled from 'styled-components/native';
 import { describeMovePlatform } from '../../formatters/moves';
 import { PLATFORM_NAMES } from '../../formatters/platforms';
 import {
@@ -10,13 +9,11 @@ import {
   type MovePlatformState,
 } from '../../model/move';
 import type { PlatformCode } from '../../model/platform';
-import { Fill, Row, WrappingRow } from '../../theme/layout';
-import { spacing } from '../../theme/metrics';
-import { Body, Caption } from '../../theme/typography';
+import { Row } from '../../theme/layout';
 import { BottomSheet } from '../common/BottomSheet';
 import { Icon } from '../common/Icon';
 import { ListPanel } from '../common/ListPanel';
-import { PlatformTile } from '../common/PlatformMark';
+import { PlatformStatusRow } from '../common/PlatformStatusRow';
 import { Section } from '../common/Section';
 import { StateLabel, type StateLabelProps } from '../common/StateLabel';
 import { Touchable } from '../common/Touchable';
@@ -83,25 +80,18 @@ function PlatformRow({
   summary: string | undefined;
   onPress(): void;
 }): ReactElement {
-  const name = PLATFORM_NAMES[row.platform];
   const stateLabel = getStateLabel(row);
+  const notes = summary ? [summary] : [];
+  const labelParts = [PLATFORM_NAMES[row.platform], stateLabel.label, ...notes];
   return (
-    <RowTarget
-      aria-label={[name, stateLabel.label, summary].filter(Boolean).join(', ')}
-      onPress={onPress}
-    >
-      <PlatformTile platform={row.platform} />
-      <Fill>
-        <FirstLine>
-          <Body>{name}</Body>
-          <Row>
-            <StateLabel {...stateLabel} />
-            <Icon name="chevron-right" size={20} />
-          </Row>
-        </FirstLine>
-        {summary ? <Caption>{summary}</Caption> : null}
-      </Fill>
-    </RowTarget>
+    <Touchable aria-label={labelParts.join(', ')} onPress={onPress}>
+      <PlatformStatusRow
+        platform={row.platform}
+        state={stateLabel}
+        notes={notes}
+        trailing={<Icon name="chevron-right" size={20} />}
+      />
+    </Touchable>
   );
 }
 
@@ -113,15 +103,3 @@ function getStateLabel({
     ? { ...STATE_LABELS.matched, icon: 'alert-circle', color: 'warning' }
     : STATE_LABELS[state];
 }
-
-const RowTarget = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  gap: ${spacing.md}px;
-  padding: ${spacing.sm}px 0;
-`;
-
-const FirstLine = styled(WrappingRow)`
-  justify-content: space-between;
-  column-gap: ${spacing.xs}px;
-`;

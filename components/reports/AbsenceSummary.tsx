@@ -74,7 +74,7 @@ function describeAbsences(
   const { label } = ABSENCE_WORDING[first.type];
   return {
     subtitle: first.lastSeenAt
-      ? `${label} · last seen ${formatDayAndTime(first.lastSeenAt)}`
+      ? `${label}\nLast playable ${formatDayAndTime(first.lastSeenAt)}`
       : label,
   };
 }

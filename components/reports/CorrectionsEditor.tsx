@@ -18,8 +18,14 @@ const CORRECTABLE_FIELDS = [
   'upc',
   'isrcs',
 ] as const;
-/** The limit of `FieldChange` in server/openapi.yaml. */
-const MAX_VALUE_LENGTH = 10_000;
+
+const VALUE_INPUT_PROPS = {
+  multiline: true,
+  submitBehavior: 'blurAndSubmit',
+  autoCorrect: false,
+  // The limit of `FieldChange` in server/openapi.yaml.
+  maxLength: 10_000,
+} as const;
 
 interface CorrectionsEditorProps {
   addLabel: string;
@@ -105,18 +111,16 @@ function CorrectionPanel({
       </Row>
       <Column $gap="md">
         <TextField
+          {...VALUE_INPUT_PROPS}
           label="Shown now"
           aria-label={`${label} shown now`}
-          autoCorrect={false}
-          maxLength={MAX_VALUE_LENGTH}
           value={correction.after}
           onChangeText={after => onChange({ ...correction, after })}
         />
         <TextField
+          {...VALUE_INPUT_PROPS}
           label="Should be"
           aria-label={`${label} should be`}
-          autoCorrect={false}
-          maxLength={MAX_VALUE_LENGTH}
           value={correction.before}
           onChangeText={before => onChange({ ...correction, before })}
         />

@@ -8,7 +8,7 @@ import { CopyButton } from '../common/CopyButton';
 import { ListPanel } from '../common/ListPanel';
 import { TextLink } from '../common/TextLink';
 
-const COLLAPSED_LINE_COUNT = 6;
+const COLLAPSED_LINE_COUNT = 4;
 
 export function MessagePreview({
   message,
@@ -27,9 +27,7 @@ export function MessagePreview({
         <MessagePart
           label="Message"
           text={message.body}
-          lineCount={
-            isCollapsible && !isExpanded ? COLLAPSED_LINE_COUNT : undefined
-          }
+          isCollapsed={isCollapsible && !isExpanded}
         />
         {isCollapsible && (
           <TextLink
@@ -46,17 +44,23 @@ export function MessagePreview({
 function MessagePart({
   label,
   text,
-  lineCount,
+  isCollapsed,
 }: {
   label: string;
   text: string;
-  lineCount?: number;
+  isCollapsed?: boolean;
 }): ReactElement {
   return (
     <PartLayout $gap="lg">
       <Fill>
         <Caption>{label}</Caption>
-        <Body numberOfLines={lineCount}>{text}</Body>
+        {isCollapsed ? (
+          <Body numberOfLines={COLLAPSED_LINE_COUNT}>
+            {text.replace(/\n+/g, ' ')}
+          </Body>
+        ) : (
+          <Body>{text}</Body>
+        )}
       </Fill>
       <CopyButton subject={label} text={text} />
     </PartLayout>

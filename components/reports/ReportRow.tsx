@@ -14,19 +14,16 @@ import {
   isReportUnsent,
   type Report,
 } from '../../model/report';
-import { Fill, Row, Tile } from '../../theme/layout';
+import { Fill, Row } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { Caption, RowTitle } from '../../theme/typography';
-import { CoverArt } from '../common/CoverArt';
 import { Icon } from '../common/Icon';
 import { StateLabel } from '../common/StateLabel';
 import { Touchable } from '../common/Touchable';
-import { REPORT_KIND_ICONS, REPORT_STATUS_STYLES } from './reportAppearance';
+import { REPORT_STATUS_STYLES } from './reportAppearance';
+import { ReportArtwork } from './ReportArtwork';
 import { SAVE_STATE_LABELS } from './SaveStatus';
 import { SwipeToDelete } from './SwipeToDelete';
-
-const COVER_SIZE = 56;
-const NO_BREAK_SPACE = '\u00a0';
 
 export function ReportRow({
   report,
@@ -79,10 +76,7 @@ function ReportLink({
       : undefined;
   const title = formatReportTitle(report);
   const status = formatReportStatus(report);
-  const date = formatDay(report.sentAt ?? report.updatedAt).replace(
-    / /g,
-    NO_BREAK_SPACE,
-  );
+  const date = formatDay(report.sentAt ?? report.updatedAt);
   const summary = `${formatReportSummary(report)} · ${date}`;
 
   function openReport(): void {
@@ -99,13 +93,7 @@ function ReportLink({
         .join(', ')}
       onPress={isPressIgnored ? undefined : openReport}
     >
-      {report.coverUrl ? (
-        <CoverArt coverUrl={report.coverUrl} size={COVER_SIZE} />
-      ) : (
-        <Tile $size={COVER_SIZE}>
-          <Icon name={REPORT_KIND_ICONS[report.kind]} size={26} />
-        </Tile>
-      )}
+      <ReportArtwork report={report} size={56} />
       <Fill>
         <StateLabel
           label={status}
@@ -121,7 +109,6 @@ function ReportLink({
 
 const Link = styled(Touchable)`
   flex-direction: row;
-  align-items: center;
   gap: ${spacing.md}px;
   padding: ${spacing.md}px 0;
 `;

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { REPORT_KIND_LABELS } from '../../formatters/reports';
-import { formatCount } from '../../formatters/text';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useReportSyncState } from '../../hooks/useReports';
@@ -19,9 +18,9 @@ import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Notice, ResultMessage } from '../common/ResultMessage';
 import { ScrollContent } from '../common/ScrollContent';
 import { ProgressBar } from '../common/SegmentBar';
-import { StateLabel } from '../common/StateLabel';
 import { ModalScreen } from '../layout/ModalScreen';
 import { ScreenFooter } from '../layout/ScreenContainer';
+import { FormErrorSummary } from '../tools/FormErrorSummary';
 import { FactsStep } from './FactsStep';
 import { ReviewStep } from './ReviewStep';
 import { SaveStatus } from './SaveStatus';
@@ -54,19 +53,12 @@ export function ReportWizard({
   const syncState = useReportSyncState(report.id);
   const { title, Content } = STEPS[report.step - 1] ?? STEPS[0];
   const isLastStep = report.step === REPORT_STEPS.send;
-  const errorCount = Object.keys(wizard.stepProps.errors).length;
-
-  const errorSummary =
-    errorCount > 0
-      ? `Check ${formatCount(errorCount, 'field')} to continue`
-      : undefined;
   const leaveFirstStep = savedReport ? undefined : onChangeKind;
   const goBack =
     report.step === REPORT_STEPS.scope
       ? leaveFirstStep
       : wizard.goToPreviousStep;
   useAnnouncement(title);
-  useAnnouncement(errorSummary);
   useAndroidBack(goBack !== undefined, () => goBack?.());
 
   function finishReport(): void {
@@ -103,9 +95,7 @@ export function ReportWizard({
         <Content {...wizard.stepProps} />
       </ScrollContent>
       <ScreenFooter>
-        {errorSummary !== undefined && (
-          <StateLabel icon="alert-circle" color="danger" label={errorSummary} />
-        )}
+        <FormErrorSummary errors={wizard.stepProps.errors} />
         {/* Sending cannot be undone, so a second tap on Continue must not reach this button. */}
         {isLastStep && (
           <Button icon="check" label="I've sent it" onPress={finishReport} />

@@ -49,7 +49,7 @@ it("drafts a takedown's report with its evidence and no typing", async () => {
   await startReportAndReview();
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue(
-    /Last seen: 8 Jan 2027, 12:05 UTC/,
+    /Last seen playable: 8 Jan 2027, 12:05 UTC/,
   );
 });
 

@@ -21,6 +21,7 @@ import type {
 } from '../../navigation/routes';
 import { QueryFallback } from '../common/QueryFallback';
 import { ModalScreen } from '../layout/ModalScreen';
+import { FormSkeleton } from '../tools/FormSkeleton';
 import { KindPicker } from './KindPicker';
 import { ReadOnlyDraft } from './ReadOnlyDraft';
 import { ReportWizard } from './ReportWizard';
@@ -34,7 +35,11 @@ export function ReportWizardScreen({
   if (!catalog) {
     return (
       <ModalScreen title="Report">
-        <QueryFallback query={query} subject="your catalog" />
+        <QueryFallback
+          query={query}
+          subject="this report"
+          skeleton={<FormSkeleton />}
+        />
       </ModalScreen>
     );
   }
@@ -92,7 +97,11 @@ function ReportEntry({ catalog, params }: ReportEntryProps): ReactElement {
   return (
     <ModalScreen title="New report">
       {params.alertGroupId && !alertsQuery.data ? (
-        <QueryFallback query={alertsQuery} subject="this alert's releases" />
+        <QueryFallback
+          query={alertsQuery}
+          subject="this alert's releases"
+          skeleton={<FormSkeleton />}
+        />
       ) : (
         <KindPicker onSelect={startReport} />
       )}

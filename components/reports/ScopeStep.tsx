@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { PLATFORM_NAMES } from '../../formatters/platforms';
 import { formatDestinationName } from '../../formatters/reports';
 import type { StepProps } from '../../hooks/useReportWizard';
-import { PLATFORM_CODES, type PlatformCode } from '../../model/platform';
+import {
+  PLATFORM_CODES,
+  togglePlatform,
+  type PlatformCode,
+} from '../../model/platform';
 import type { Release } from '../../model/release';
 import type { ReportScope } from '../../model/report';
 import { isUnavailableOn } from '../../model/drafts/reportAbsences';
@@ -34,12 +38,11 @@ export function ScopeStep({
   }
 
   function selectPlatform(platform: PlatformCode): void {
-    const toggledPlatforms = PLATFORM_CODES.filter(code =>
-      code === platform
-        ? !report.platforms.includes(code)
-        : report.platforms.includes(code),
-    );
-    changeScope({ platforms: isCopy ? [platform] : toggledPlatforms });
+    changeScope({
+      platforms: isCopy
+        ? [platform]
+        : togglePlatform(report.platforms, platform),
+    });
   }
 
   const releaseProps = {

@@ -8,7 +8,7 @@ const overdueReport = buildSentReport({ sentAt: '2026-12-30T10:00:00Z' });
 it('says how long the report has waited', async () => {
   await renderReport(buildSentReport());
 
-  expect(screen.getByText('Waiting for 3 days.')).toBeVisible();
+  expect(screen.getByText('Sent · waiting 3 days')).toBeVisible();
 });
 
 it('offers no follow-up in the first seven days', async () => {

@@ -14,8 +14,8 @@ import {
   type ReportStatus,
 } from '../../model/report';
 import type { AccountScreenProps } from '../../navigation/routes';
-import { Column } from '../../theme/layout';
-import { Body, Heading } from '../../theme/typography';
+import { Fill, Row } from '../../theme/layout';
+import { Caption, Title } from '../../theme/typography';
 import { EmptyState } from '../common/EmptyState';
 import { ListPanel } from '../common/ListPanel';
 import { ListRow } from '../common/ListRow';
@@ -28,6 +28,7 @@ import { StackScreen } from '../layout/StackScreen';
 import { FollowUpDraft } from './FollowUpDraft';
 import { MessagePreview } from './MessagePreview';
 import { REPORT_STATUS_STYLES } from './reportAppearance';
+import { ReportArtwork } from './ReportArtwork';
 import { SentReportActions } from './SentReportActions';
 
 const TONES_BY_STATUS: Partial<Record<ReportStatus, MessageTone>> = {
@@ -91,11 +92,16 @@ function ReportDetails({ report }: { report: Report }): ReactElement {
   const statusStyle = REPORT_STATUS_STYLES[status];
   return (
     <ScrollContent isRefreshable>
-      <Column $gap="xs">
-        <StateLabel label={formatReportStatus(report)} {...statusStyle} />
-        <Heading>{formatReportTitle(report)}</Heading>
-        <Body $color="textSecondary">{formatReportSummary(report)}</Body>
-      </Column>
+      <Row $gap="md">
+        <ReportArtwork report={report} size={72} />
+        <Fill>
+          <StateLabel label={formatReportStatus(report)} {...statusStyle} />
+          <Title role="heading" numberOfLines={3}>
+            {formatReportTitle(report)}
+          </Title>
+          <Caption>{formatReportSummary(report)}</Caption>
+        </Fill>
+      </Row>
       <ResultMessage
         tone={TONES_BY_STATUS[status] ?? 'neutral'}
         {...formatReportProgress(report)}

@@ -27,7 +27,7 @@ export function ArtistSettings({ artist }: { artist: Artist }): ReactElement {
   const restriction = useWriteRestriction();
   const update = useUpdateArtist(artist.id);
   const pendingChanges = update.isPending ? update.variables : {};
-  const isDisabled = restriction !== undefined || update.isPending;
+  const isEditable = restriction === undefined;
 
   return (
     <Section title="Artist">
@@ -40,7 +40,8 @@ export function ArtistSettings({ artist }: { artist: Artist }): ReactElement {
             label: name,
           }))}
           value={pendingChanges.distributorId ?? artist.distributorId}
-          isDisabled={isDisabled}
+          isEditable={isEditable}
+          isDisabled={update.isPending}
           onChange={distributorId => update.mutate({ distributorId })}
         />
         <PressableRow
@@ -52,7 +53,8 @@ export function ArtistSettings({ artist }: { artist: Artist }): ReactElement {
           label="Market"
           options={MARKET_OPTIONS}
           value={pendingChanges.market ?? artist.market}
-          isDisabled={isDisabled}
+          isEditable={isEditable}
+          isDisabled={update.isPending}
           onChange={market => update.mutate({ market })}
         />
       </ListPanel>
@@ -75,11 +77,19 @@ export function ArtistSettings({ artist }: { artist: Artist }): ReactElement {
   );
 }
 
-function PickerRow(pickerProps: PickerTriggerProps): ReactElement {
+function PickerRow({
+  isEditable,
+  ...pickerProps
+}: PickerTriggerProps & { isEditable: boolean }): ReactElement {
   const { label, options, value } = pickerProps;
   const valueLabel = value
     ? options.find(option => option.value === value)?.label
     : 'Not set';
+
+  // A disabled picker is dimmed, which would make its value hard to read.
+  if (!isEditable) {
+    return <ListRow title={label} value={valueLabel} />;
+  }
   return (
     <PickerTrigger {...pickerProps}>
       <ListRow

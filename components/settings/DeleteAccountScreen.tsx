@@ -46,7 +46,7 @@ export function DeleteAccountScreen({
             subtitle="You can cancel the deletion on the website."
           />
           <ListRow
-            leading={<Icon name="delete-outline" color="danger" />}
+            leading={<Icon name="trash-can-outline" color="danger" />}
             title="After 30 days"
             subtitle="Your artists, releases, alerts and reports are erased for good."
           />

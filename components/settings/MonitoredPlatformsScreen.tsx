@@ -7,7 +7,11 @@ import {
 import { useUpdateArtist } from '../../hooks/useArtist';
 import { useWriteRestriction } from '../../hooks/usePlan';
 import { usePlatforms } from '../../hooks/useReferenceData';
-import { PLATFORM_CODES, type PlatformCode } from '../../model/platform';
+import {
+  PLATFORM_CODES,
+  togglePlatform,
+  type PlatformCode,
+} from '../../model/platform';
 import type { AccountScreenProps } from '../../navigation/routes';
 import { Button } from '../common/Button';
 import { Footnote } from '../common/Footnote';
@@ -17,6 +21,7 @@ import { RestrictionNote } from '../common/RestrictionNote';
 import { WriteError } from '../common/ResultMessage';
 import { ScrollContent } from '../common/ScrollContent';
 import { ToggleRow } from '../fields/ToggleRow';
+import { ScreenFooter } from '../layout/ScreenContainer';
 import { StackScreen } from '../layout/StackScreen';
 
 export function MonitoredPlatformsScreen({
@@ -29,16 +34,6 @@ export function MonitoredPlatformsScreen({
   const { monitoredPlatforms } = update.isPending
     ? { ...artist, ...update.variables }
     : artist;
-
-  function togglePlatform(toggledPlatform: PlatformCode, isOn: boolean): void {
-    update.mutate({
-      monitoredPlatforms: PLATFORM_CODES.filter(platform =>
-        platform === toggledPlatform
-          ? isOn
-          : monitoredPlatforms.includes(platform),
-      ),
-    });
-  }
 
   function isLastMonitored(platform: PlatformCode): boolean {
     return (
@@ -59,7 +54,6 @@ export function MonitoredPlatformsScreen({
   return (
     <StackScreen title="Platforms">
       <ScrollContent isRefreshable>
-        <WriteError action="change the platforms" error={update.error} />
         <RestrictionNote
           restriction={restriction}
           action="change the platforms"
@@ -77,7 +71,14 @@ export function MonitoredPlatformsScreen({
                 update.isPending ||
                 isLastMonitored(platform)
               }
-              onChange={isOn => togglePlatform(platform, isOn)}
+              onChange={() =>
+                update.mutate({
+                  monitoredPlatforms: togglePlatform(
+                    monitoredPlatforms,
+                    platform,
+                  ),
+                })
+              }
             />
           ))}
         </ListPanel>
@@ -94,6 +95,11 @@ export function MonitoredPlatformsScreen({
           }
         />
       </ScrollContent>
+      {update.isError && (
+        <ScreenFooter>
+          <WriteError action="change the platforms" error={update.error} />
+        </ScreenFooter>
+      )}
     </StackScreen>
   );
 }

@@ -49,7 +49,7 @@ export function PasskeyList({
             }
             trailing={
               <IconButton
-                icon="delete-outline"
+                icon="trash-can-outline"
                 color="textSecondary"
                 label={`Remove ${passkey.name}`}
                 isDisabled={isDisabled}

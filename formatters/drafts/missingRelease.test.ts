@@ -28,8 +28,8 @@ UPC: 198704112335
 Original release date: 18 Sep 2026
 
 Deezer: No longer available
-Last seen: 8 Jan 2027, 12:05 UTC
-First found missing: 8 Jan 2027, 13:05 UTC
+Last seen playable: 8 Jan 2027, 12:05 UTC
+First found unavailable: 8 Jan 2027, 13:05 UTC
 Link: https://music.example.test/deezer/release-1
 
 Tracks on the release:

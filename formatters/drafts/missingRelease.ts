@@ -159,8 +159,8 @@ function formatAbsence(absence: Absence): string {
       ABSENCE_WORDING[absence.type].label,
     ),
     formatFact("Doesn't play", formatRecordings(absence.recordings)),
-    formatFact('Last seen', formatUtcTime(absence.lastSeenAt)),
-    formatFact('First found missing', formatUtcTime(absence.firstMissedAt)),
+    formatFact('Last seen playable', formatUtcTime(absence.lastSeenAt)),
+    formatFact('First found unavailable', formatUtcTime(absence.firstMissedAt)),
     formatFact('Link', absence.url),
   );
 }
@@ -183,7 +183,7 @@ function formatReleaseSummary(release: Release, absences: Absence[]): string {
         formatRecordings(recordings),
       ),
     ),
-    formatFact('First found missing', formatUtcTime(firstMissedAt)),
+    formatFact('First found unavailable', formatUtcTime(firstMissedAt)),
   );
 }
 

@@ -1,6 +1,8 @@
+import type { Move, MovePlatform } from '../../model/move';
 import { goOffline } from '../e2e/support/app';
-import { captureScreen } from './support/captureScreen';
+import { captureScreen, type Step } from './support/captureScreen';
 import { serveLargeRoster, serveLongMove } from './support/extremeData';
+import { changeResponses, failRequests } from './support/responses';
 import {
   UNKNOWN_ID,
   createContentStates,
@@ -22,7 +24,24 @@ const formSteps = [
   startMove,
   waitForText('Expected date'),
 ];
+const chooseDistributor: Step = page =>
+  page.getByLabel('New distributor').selectOption('CD Baby');
 const detailSteps = [signInAsLabel, openMoves, openMove];
+
+function serveMatchedMove(
+  verdict: Move['verdict'],
+  spotifyChanges: Partial<MovePlatform> = {},
+): Step {
+  return changeResponses<Move>('/moves/*', ({ platforms }) => ({
+    state: 'matched',
+    verdict,
+    platforms: platforms.map(row => ({
+      ...row,
+      state: 'matched',
+      ...(row.platform === 'spotify' && spotifyChanges),
+    })),
+  }));
+}
 
 captureScreen('moves', {
   ...createContentStates({ steps: [openMoves], text: 'DistroKid to CD Baby' }),
@@ -53,6 +72,10 @@ captureScreen('move-form', {
     ],
     text: 'Open that move',
   },
+  'write-error': {
+    steps: [failRequests('/moves'), ...formSteps, chooseDistributor, startMove],
+    text: "Couldn't start the move",
+  },
   'date-sheet': {
     steps: [...formSteps, pressControl('Expected date')],
     text: 'Done',
@@ -66,6 +89,29 @@ captureScreen('move-form', {
 captureScreen('move-detail', {
   ...createContentStates({ steps: [openMoves, openMove], text: 'Move kit' }),
   ...createFallbackStates('/moves/*', [visitPath(`/moves/${UNKNOWN_ID}`)]),
+  started: {
+    steps: [...formSteps, chooseDistributor, startMove],
+    text: 'Move kit',
+  },
+  ready: {
+    steps: [serveMatchedMove('ready'), ...detailSteps],
+    text: 'Ready to take the old version down.',
+  },
+  'isrc-warning': {
+    steps: [
+      serveMatchedMove('isrc_warning', { hasIsrcWarning: true }),
+      ...detailSteps,
+    ],
+    text: 'Play counts may be lost.',
+  },
+  canceled: {
+    steps: [
+      ...detailSteps,
+      pressControl('Cancel move'),
+      pressControl('Stop watching'),
+    ],
+    text: 'You canceled this move',
+  },
   'mismatch-sheet': {
     steps: [...detailSteps, pressControl('TIDAL')],
     text: 'Open on TIDAL',

@@ -1,3 +1,4 @@
+import type { Report } from '../../model/report';
 import { goOffline, switchArtist } from '../e2e/support/app';
 import {
   continueToStep,
@@ -6,12 +7,14 @@ import {
   startCopyNotice,
 } from '../e2e/support/reports';
 import { captureScreen, type Step } from './support/captureScreen';
-import { serveExtremeReports } from './support/extremeData';
+import { LONG_TITLE, serveExtremeReports } from './support/extremeData';
+import { changeListItems } from './support/responses';
 import {
   createContentStates,
   createFallbackStates,
   fillField,
   pressControl,
+  runScenario,
   signInAsArtist,
   signInAsLabel,
   signInReadOnly,
@@ -111,6 +114,38 @@ captureScreen('report-wizard', {
     steps: createAlertReportSteps('Second Moon', 3),
     text: 'Draft saved',
   },
+  'review-takedown': {
+    steps: createAlertReportSteps('3 releases', 3),
+    text: 'Draft saved',
+    isLong: true,
+  },
+  'review-wrong-profile': {
+    steps: createAlertReportSteps('Midnight Drive', 3),
+    text: 'Draft saved',
+  },
+  'review-copy': {
+    steps: [...copySteps, fillCopyFacts, pressContinue],
+    text: 'Step 3',
+    isLong: true,
+  },
+  'rewrite-sheet': {
+    steps: [
+      ...reviewSteps,
+      fillField('Message', 'Please restore Glasshouse.'),
+      pressControl(/^Back$/),
+      pressContinue,
+    ],
+    text: 'Rewrite the draft?',
+  },
+  'problem-ended': {
+    steps: [
+      signInAsLabel,
+      runScenario('restore', 'Low Tide Radio', 'deezer'),
+      openReports,
+      pressControl('Low Tide Radio'),
+    ],
+    text: 'The problem has ended.',
+  },
   'review-invalid': {
     steps: [...reviewSteps, fillField('To', 'support'), pressContinue],
     text: 'to continue',
@@ -155,6 +190,27 @@ captureScreen('sent-report', {
       pressControl('Draft a follow-up'),
     ],
     text: 'Send a follow-up',
+  },
+  closed: {
+    steps: [
+      signInAsLabel,
+      ...sentReportSteps,
+      pressControl('Close report'),
+      pressControl('Close it'),
+    ],
+    text: 'You closed this report.',
+  },
+  extreme: {
+    steps: [
+      signInAsLabel,
+      changeListItems<Report>(REPORTS_GLOB, () => ({
+        releaseTitle: LONG_TITLE,
+        coverUrl: undefined,
+      })),
+      openReports,
+      pressControl('Follow up'),
+    ],
+    text: 'Time to follow up.',
   },
   'close-sheet': {
     steps: [signInAsLabel, ...sentReportSteps, pressControl('Close report')],
