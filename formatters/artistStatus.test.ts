@@ -5,12 +5,15 @@ import { formatArtistSummary, formatRosterSummary } from './artistStatus';
 describe('formatArtistSummary', () => {
   it.each<[string, Partial<Artist>]>([
     ['No open alerts', {}],
-    ['1 takedown', { status: 'red', openAlertCount: 1, openTakedownCount: 1 }],
     [
-      '1 takedown · 2 other alerts',
+      '1\u00a0takedown',
+      { status: 'red', openAlertCount: 1, openTakedownCount: 1 },
+    ],
+    [
+      '1\u00a0takedown · 2\u00a0other alerts',
       { status: 'red', openAlertCount: 3, openTakedownCount: 1 },
     ],
-    ['2 open alerts', { status: 'amber', openAlertCount: 2 }],
+    ['2\u00a0open alerts', { status: 'amber', openAlertCount: 2 }],
     ['No open alerts · 1\u00a0move', { activeMoveCount: 1 }],
     ['Checks are failing · no open alerts', { hasCheckFailed: true }],
     ['Checks are overdue · no open alerts', { isCheckOverdue: true }],

@@ -6,7 +6,7 @@ import {
   type CheckProblem,
 } from '../model/artist';
 import type { ColorName } from '../theme/palettes';
-import { formatCount, preventLineBreaks } from './text';
+import { formatCount, NO_BREAK_SPACE } from './text';
 
 export const STATUS_COLORS: Record<ArtistStatus, ColorName> = {
   green: 'success',
@@ -36,7 +36,7 @@ export function formatArtistStatus(artist: Artist): string {
 export function formatArtistSummary(artist: Artist): string {
   const summary = prependCheckProblem(artist, formatAlertSummary(artist));
   return artist.activeMoveCount > 0
-    ? `${summary} · ${preventLineBreaks(formatCount(artist.activeMoveCount, 'move'))}`
+    ? `${summary} · ${formatNonBreakingCount(artist.activeMoveCount, 'move')}`
     : summary;
 }
 
@@ -53,19 +53,23 @@ function formatAlertSummary(artist: Artist): string {
     return STATUS_LABELS.grey;
   }
   if (openTakedownCount > 0) {
-    const takedowns = formatCount(openTakedownCount, 'takedown');
+    const takedowns = formatNonBreakingCount(openTakedownCount, 'takedown');
     const otherCount = openAlertCount - openTakedownCount;
     return otherCount > 0
-      ? `${takedowns} · ${formatCount(otherCount, 'other alert')}`
+      ? `${takedowns} · ${formatNonBreakingCount(otherCount, 'other alert')}`
       : takedowns;
   }
   if (openAlertCount > 0) {
-    return formatCount(openAlertCount, 'open alert');
+    return formatNonBreakingCount(openAlertCount, 'open alert');
   }
   if (artist.releaseCount === 0) {
     return 'No releases yet';
   }
   return artist.lastCheckAt ? STATUS_LABELS.green : 'Not checked yet';
+}
+
+function formatNonBreakingCount(count: number, noun: string): string {
+  return formatCount(count, noun).replace(' ', NO_BREAK_SPACE);
 }
 
 /** "4 open across 2 artists" */

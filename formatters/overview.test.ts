@@ -2,7 +2,11 @@ import type { Artist } from '../model/artist';
 import { buildOverview, type OverviewOptions } from '../test/fixtures/overview';
 import { buildRelease, type ReleaseOptions } from '../test/fixtures/releases';
 import { buildArtist } from '../test/fixtures/workspace';
-import { describeOverview, formatCheckSchedule } from './overview';
+import {
+  describeOverview,
+  formatCheckSchedule,
+  formatPlatformNotes,
+} from './overview';
 
 interface HeadlineCase {
   name: string;
@@ -154,5 +158,21 @@ describe('formatCheckSchedule', () => {
     ['No check yet · next\u00a015:05', { lastCheckAt: undefined }],
   ])('returns "%s"', (expected, overrides) => {
     expect(formatCheckSchedule(buildArtist(overrides))).toBe(expected);
+  });
+});
+
+describe('formatPlatformNotes', () => {
+  it('does not call releases live on a platform that did not answer', () => {
+    const notes = formatPlatformNotes({
+      platform: 'tidal',
+      status: 'grey',
+      liveCount: 2,
+      missingCount: 0,
+      unknownCount: 0,
+      hasProfile: true,
+      unknownReason: 'unavailable',
+    });
+
+    expect(notes).toEqual(['2 releases last seen live', "It didn't answer"]);
   });
 });

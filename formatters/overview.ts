@@ -150,8 +150,9 @@ function formatNextCheck(artist: Artist): string | undefined {
 export function formatPlatformNotes(platform: PlatformOverview): string[] {
   const { liveCount, missingCount, unknownCount } = platform;
   const { unknownReason, scanFailureReason, hasProfile } = platform;
+  const liveLabel = unknownReason ? 'last seen live' : 'live';
   const counts = [
-    liveCount > 0 && `${formatCount(liveCount, 'release')} live`,
+    liveCount > 0 && `${formatCount(liveCount, 'release')} ${liveLabel}`,
     missingCount > 0 && `${missingCount} missing`,
     unknownCount > 0 && `${unknownCount} unknown`,
   ]

@@ -1,7 +1,9 @@
+import type { Artist } from '../model/artist';
 import { PLATFORM_CODES } from '../model/platform';
 import type { Listing } from '../model/release';
 import { buildRelease, type ReleaseOptions } from '../test/fixtures/releases';
-import { formatCoverage, formatLiveCount } from './releases';
+import { buildArtist } from '../test/fixtures/workspace';
+import { formatCoverage, formatShortCoverage } from './releases';
 
 const MISSING: Partial<Listing> = { state: 'missing' };
 const UNANSWERED: Partial<Listing> = {
@@ -64,12 +66,23 @@ describe('formatCoverage', () => {
   });
 });
 
-describe('formatLiveCount', () => {
-  it('gives no count before the first check', () => {
-    const release = buildRelease({
-      listingOverrides: overrideEveryListing(UNCHECKED),
-    });
+describe('formatShortCoverage', () => {
+  it.each<[string, ReleaseOptions['listingOverrides']]>([
+    ['Live on 7 of 8', { deezer: MISSING }],
+    ['Last known: 8 of 8', { tidal: { unknownReason: 'timeout' } }],
+    ['Not checked yet', overrideEveryListing(UNCHECKED)],
+  ])('returns "%s"', (expected, listingOverrides) => {
+    const release = buildRelease({ listingOverrides });
 
-    expect(formatLiveCount(release)).toBe('Not checked yet');
+    expect(formatShortCoverage(release, buildArtist())).toBe(expected);
+  });
+
+  it.each<[string, Partial<Artist>]>([
+    ['paused', { status: 'grey' }],
+    ['overdue', { isCheckOverdue: true }],
+  ])('gives the last known count while checks are %s', (_name, overrides) => {
+    expect(formatShortCoverage(buildRelease(), buildArtist(overrides))).toBe(
+      'Last known: 8 of 8',
+    );
   });
 });

@@ -1,7 +1,9 @@
+import { hasCurrentCheck, type Artist } from '../model/artist';
 import type { PlatformCode } from '../model/platform';
 import {
   hasUnplayableTracks,
   isAwaitingFirstCheck,
+  isLiveUnconfirmed,
   isPartlyUnavailable,
   listPlatforms,
   type ListingSummary,
@@ -63,7 +65,7 @@ export function formatTypeAndDate(release: Release): string {
 }
 
 /** "Live on 7 of 8" */
-export function formatLiveCount(release: Release): string {
+function formatLiveCount(release: Release): string {
   if (isAwaitingFirstCheck(release)) {
     return 'Not checked yet';
   }
@@ -74,6 +76,15 @@ export function formatLiveCount(release: Release): string {
   return release.liveCount > 0
     ? `Upcoming · already live on ${counts}`
     : 'Upcoming';
+}
+
+/** The count without notes: "Live on 7 of 8", or "Last known: 7 of 8" when it rests on earlier results. */
+export function formatShortCoverage(release: Release, artist: Artist): string {
+  const isCurrent =
+    hasCurrentCheck(artist) && !release.coverage.some(isLiveUnconfirmed);
+  return isCurrent || release.liveCount === 0
+    ? formatLiveCount(release)
+    : `Last known: ${release.liveCount} of ${release.monitoredCount}`;
 }
 
 /** "Live on 6 of 8 · missing on Deezer · couldn't check TIDAL" */

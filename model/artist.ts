@@ -25,13 +25,18 @@ export function getCheckProblem(artist: Artist): CheckProblem | undefined {
   return artist.isCheckOverdue ? 'check_overdue' : undefined;
 }
 
-/** Whether the light is green without a working check behind it. */
-export function isStatusUnconfirmed(artist: Artist): boolean {
-  const hasCurrentCheck =
+/** False before the first check, and while checks are paused, failing or overdue. */
+export function hasCurrentCheck(artist: Artist): boolean {
+  return (
+    artist.status !== 'grey' &&
     artist.releaseCount > 0 &&
     artist.lastCheckAt !== undefined &&
-    getCheckProblem(artist) === undefined;
-  return artist.status === 'green' && !hasCurrentCheck;
+    getCheckProblem(artist) === undefined
+  );
+}
+
+export function isStatusUnconfirmed(artist: Artist): boolean {
+  return artist.status === 'green' && !hasCurrentCheck(artist);
 }
 
 /** Artists of equal severity keep their order. */

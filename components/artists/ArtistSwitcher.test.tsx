@@ -158,8 +158,12 @@ it('opens the alerts of all artists, naming each artist', async () => {
     screen.getByLabelText('Alerts for all artists, 2 open across 2 artists'),
   );
 
-  expect(await screen.findByText(/^Vélvet Atlas · Missing/)).toBeOnTheScreen();
-  expect(screen.getByText(/^Harbor Lanterns · Missing/)).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText(/, Vélvet Atlas, Takedown/),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText(/, Harbor Lanterns, Takedown/),
+  ).toBeOnTheScreen();
 });
 
 it('offers no search for a single artist', async () => {

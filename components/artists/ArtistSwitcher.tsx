@@ -6,7 +6,7 @@ import { formatArtistStatus } from '../../formatters/artistStatus';
 import { useSelectArtist } from '../../hooks/useArtist';
 import { getCheckProblem } from '../../model/artist';
 import { Row } from '../../theme/layout';
-import { MAX_HEADER_FONT_SCALE } from '../../theme/metrics';
+import { MAX_HEADER_FONT_SCALE, spacing } from '../../theme/metrics';
 import { Caption, Title } from '../../theme/typography';
 import { BottomSheet } from '../common/BottomSheet';
 import { Icon } from '../common/Icon';
@@ -81,4 +81,5 @@ export function ArtistSwitcher({
 
 const Trigger = styled(Touchable)`
   flex-shrink: 1;
+  padding: ${spacing.xs}px 0;
 `;

@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
-import { formatLiveCount, getCoverageColor } from '../../formatters/releases';
+import {
+  formatShortCoverage,
+  getCoverageColor,
+} from '../../formatters/releases';
 import type { Artist } from '../../model/artist';
 import type { Release } from '../../model/release';
 import { Column } from '../../theme/layout';
@@ -16,6 +19,7 @@ import { CoverageBar } from '../releases/CoverageBar';
 
 const MAX_RELEASE_COUNT = 6;
 const COVER_SIZE = 132;
+const MAX_COVER_SIZE = 240;
 
 interface LatestReleasesProps {
   artist: Artist;
@@ -55,37 +59,45 @@ export function LatestReleases({
         contentContainerStyle={styles.content}
       >
         {releases.slice(0, MAX_RELEASE_COUNT).map(release => (
-          <ReleaseCard key={release.id} release={release} />
+          <ReleaseCard key={release.id} release={release} artist={artist} />
         ))}
       </ScrollView>
     </Section>
   );
 }
 
-function ReleaseCard({ release }: { release: Release }): ReactElement {
+interface ReleaseCardProps {
+  release: Release;
+  artist: Artist;
+}
+
+function ReleaseCard({ release, artist }: ReleaseCardProps): ReactElement {
   const navigation = useNavigation();
-  const liveCount = formatLiveCount(release);
+  const { fontScale } = useWindowDimensions();
+  const size = Math.min(COVER_SIZE * fontScale, MAX_COVER_SIZE);
+  const coverage = formatShortCoverage(release, artist);
   return (
     <Card
-      aria-label={`${release.title}, ${liveCount}`}
+      $width={size}
+      aria-label={`${release.title}, ${coverage}`}
       onPress={() =>
         navigation.navigate('ReleaseDetail', { releaseId: release.id })
       }
     >
-      <CoverArt coverUrl={release.coverUrl} size={COVER_SIZE} />
+      <CoverArt coverUrl={release.coverUrl} size={size} />
       <CoverageBar release={release} />
       <Column>
         <CaptionStrong $color="textPrimary" numberOfLines={1}>
           {release.title}
         </CaptionStrong>
-        <Caption $color={getCoverageColor(release)}>{liveCount}</Caption>
+        <Caption $color={getCoverageColor(release)}>{coverage}</Caption>
       </Column>
     </Card>
   );
 }
 
-const Card = styled(Touchable)`
-  width: ${COVER_SIZE}px;
+const Card = styled(Touchable)<{ $width: number }>`
+  width: ${({ $width }) => $width}px;
   justify-content: flex-start;
   gap: ${spacing.sm}px;
 `;
