@@ -64,7 +64,7 @@ export function FieldDiff({ change, variant }: FieldDiffProps): ReactElement {
   return (
     <Panel $gap="xs" accessible>
       <BodyStrong>{FIELD_LABELS[change.field]}</BodyStrong>
-      <WrappingRow $gap="sm">
+      <ValueRow $gap="sm">
         <WrappingCell minWidth={MIN_COLUMN_WIDTH}>
           <Fill>
             <Caption>{beforeLabel}</Caption>
@@ -84,10 +84,14 @@ export function FieldDiff({ change, variant }: FieldDiffProps): ReactElement {
             </Value>
           </Fill>
         </WrappingCell>
-      </WrappingRow>
+      </ValueRow>
     </Panel>
   );
 }
+
+const ValueRow = styled(WrappingRow)`
+  align-items: flex-start;
+`;
 
 // Skips the caption's line and spans the value's first line.
 const IconCell = styled(Row)<{ $fontScale: number }>`

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
+import { useIsTextOnlyLayout } from '../../hooks/useIsTextOnlyLayout';
 import { Fill, Row } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import type { ColorName } from '../../theme/palettes';
@@ -20,6 +21,7 @@ export interface ListRowProps {
   subtitleColor?: ColorName;
   /** Secondary text at the end of the row. */
   value?: string;
+  /** Decorative: very large text hides it. */
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -36,11 +38,12 @@ export function ListRow({
   trailing,
 }: ListRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const isTextOnly = useIsTextOnlyLayout();
   const isValueInline = fontScale <= MAX_INLINE_VALUE_FONT_SCALE;
   const TitleText = isTitleStrong ? BodyStrong : Body;
   return (
     <Layout $gap="md">
-      {leading}
+      {!isTextOnly && leading}
       <Fill>
         <TitleText $color={titleColor} numberOfLines={titleLineCount}>
           {title}

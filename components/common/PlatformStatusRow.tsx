@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { PLATFORM_NAMES } from '../../formatters/platforms';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { useIsTextOnlyLayout } from '../../hooks/useIsTextOnlyLayout';
 import type { PlatformCode } from '../../model/platform';
 import { Fill, Row } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
@@ -23,6 +24,7 @@ export function PlatformStatusRow({
   trailing,
 }: PlatformStatusRowProps): ReactElement {
   const isNarrow = useIsNarrowLayout();
+  const isTextOnly = useIsTextOnlyLayout();
   const stateLabel = <StateLabel {...state} />;
   // Below the name is the first note or, without room beside the name, the state.
   const firstNote = notes[0] ? <Caption>{notes[0]}</Caption> : null;
@@ -30,9 +32,11 @@ export function PlatformStatusRow({
   return (
     <Layout>
       <Summary $gap="md">
-        <SideCell>
-          <PlatformTile platform={platform} />
-        </SideCell>
+        {!isTextOnly && (
+          <SideCell>
+            <PlatformTile platform={platform} />
+          </SideCell>
+        )}
         <NameCell>
           <Body>{PLATFORM_NAMES[platform]}</Body>
           {isNarrow ? stateLabel : firstNote}
@@ -43,7 +47,12 @@ export function PlatformStatusRow({
         </SideCell>
       </Summary>
       {otherNotes.map(note => (
-        <Note key={note}>{note}</Note>
+        <Note
+          key={note}
+          $indent={isTextOnly ? 0 : PLATFORM_TILE_SIZE + spacing.md}
+        >
+          {note}
+        </Note>
       ))}
     </Layout>
   );
@@ -66,6 +75,6 @@ const NameCell = styled(Fill)`
   justify-content: center;
 `;
 
-const Note = styled(Caption)`
-  margin-left: ${PLATFORM_TILE_SIZE + spacing.md}px;
+const Note = styled(Caption)<{ $indent: number }>`
+  margin-left: ${({ $indent }) => $indent}px;
 `;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { formatCoverage, RELEASE_TYPE_LABELS } from '../../formatters/releases';
 import { formatCount } from '../../formatters/text';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
@@ -27,7 +28,9 @@ export function ReleaseHeader({ release }: { release: Release }): ReactElement {
   ];
   return (
     <WrappingRow $gap="lg">
-      <CoverArt coverUrl={release.coverUrl} size={isNarrow ? 88 : 120} />
+      <CoverCell>
+        <CoverArt coverUrl={release.coverUrl} size={isNarrow ? 88 : 120} />
+      </CoverCell>
       <WrappingCell minWidth={MIN_SUMMARY_WIDTH}>
         <Fill $gap="md">
           <Column>
@@ -43,3 +46,7 @@ export function ReleaseHeader({ release }: { release: Release }): ReactElement {
     </WrappingRow>
   );
 }
+
+const CoverCell = styled.View`
+  align-self: flex-start;
+`;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { formatPlatformNames } from '../../formatters/platforms';
+import { useIsTextOnlyLayout } from '../../hooks/useIsTextOnlyLayout';
 import type { Track } from '../../model/release';
 import { Fill, Row } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
@@ -45,11 +46,12 @@ export function TrackList({
 
 function TrackRow({ track }: { track: Track }): ReactElement {
   const { position, title, isrc, unplayableOn } = track;
+  const isTextOnly = useIsTextOnlyLayout();
   return (
     <Layout $gap="md">
-      <Position $isCentered>{position}</Position>
+      {!isTextOnly && <Position $isCentered>{position}</Position>}
       <Fill accessible>
-        <Body>{title}</Body>
+        <Body>{isTextOnly ? `${position}. ${title}` : title}</Body>
         <Caption>{isrc || 'No ISRC'}</Caption>
         {unplayableOn.length > 0 && (
           <StateLabel
