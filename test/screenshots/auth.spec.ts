@@ -46,6 +46,14 @@ captureScreen('sign-in', {
     steps: [launchApp, page => submitEmail(page, 'unknown@example.com')],
     text: 'No account found',
   },
+  error: {
+    steps: [
+      failRequests('/auth/code/request'),
+      launchApp,
+      page => submitEmail(page, ARTIST_EMAIL),
+    ],
+    text: "Couldn't send the code",
+  },
   offline: { steps: [launchApp, goOffline], text: 'Offline' },
   'session-ended': {
     steps: [signInAsLabel, resetServer, launchApp],
@@ -58,6 +66,10 @@ captureScreen('code-entry', {
   'wrong-code': {
     steps: [...codeEntrySteps, enterWrongCode],
     text: "Code didn't match",
+  },
+  resent: {
+    steps: [...codeEntrySteps, pressControl('Send a new code')],
+    text: 'We sent a new code',
   },
   locked: {
     steps: [...codeEntrySteps, enterWrongCode, exhaustAttempts],

@@ -19,6 +19,7 @@ import {
   runScenario,
   signInAsArtist,
   signInAsLabel,
+  UNKNOWN_ID,
   visitPath,
   visitRelease,
   waitForText,
@@ -64,6 +65,18 @@ captureScreen('releases', {
     ],
     text: 'No matching releases',
   },
+  'checks-failing': {
+    steps: [signInAsArtist, runScenario('outage', 'Glasshouse'), openReleases],
+    text: "couldn't check any platform",
+  },
+  'none-missing': {
+    steps: [
+      signInAsArtist,
+      openReleases,
+      pressControl('Missing somewhere', 'radio'),
+    ],
+    text: 'None known to be missing',
+  },
   'sort-sheet': {
     steps: [signInAsLabel, openReleases, pressControl('Sort by')],
     text: 'Close sheet',
@@ -83,6 +96,20 @@ captureScreen('release-detail', {
   ...createContentStates({ steps: [openDetail], text: 'Last seen' }),
   ...createFallbackStates('/{artists,releases}/**', [openDetail]),
   upcoming: { steps: [signInAsLabel, visitRelease('Thaw')], text: 'Upcoming' },
+  'not-found': {
+    steps: [signInAsLabel, visitPath(`/releases/${UNKNOWN_ID}`)],
+    text: 'It was removed',
+  },
+  'unplayable-track': {
+    steps: [
+      signInAsLabel,
+      visitRelease('Half Light'),
+      startCheck,
+      pressControl('About UPCs'),
+    ],
+    text: 'Check finished',
+    isLong: true,
+  },
   checking: {
     steps: [
       signInAsLabel,

@@ -47,6 +47,12 @@ export function changeAccount(changes: Partial<Schemas['Account']>): Step {
   }));
 }
 
+export function changeArtists(changes: Partial<Schemas['Artist']>): Step {
+  return changeResponses<Schemas['Workspace']>('/workspace', ({ artists }) => ({
+    artists: artists.map(artist => ({ ...artist, ...changes })),
+  }));
+}
+
 export const serveCanceledPlan = changeResponses<Schemas['Workspace']>(
   '/workspace',
   ({ account, artists }) => ({
