@@ -27,7 +27,7 @@ export function draftCopyNotice(
   const { artist, accountEmail } = sources;
   const originalUrls = listReleaseUrls(sources, release.id, platforms);
   return {
-    subject: `Copyright infringement notice: ${release.title} by ${artist.name}`,
+    subject: `Copyright infringement notice: unauthorized copy of ${release.title} by ${artist.name}`,
     body: joinParagraphs(
       `To the copyright agent of ${formatPlatformNames(platforms)},`,
       'This is a notice under 17 U.S.C. § 512(c)(3) (DMCA) and Article 16 of Regulation (EU) 2022/2065 (Digital Services Act). Please remove or disable access to the material in section 2, and confirm when you have done so.',

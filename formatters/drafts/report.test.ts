@@ -37,6 +37,12 @@ describe('a copy notice', () => {
     );
   });
 
+  it('does not name the original as the infringing material in its subject', () => {
+    expect(draftReport(report, buildReportSources()).subject).toBe(
+      'Copyright infringement notice: unauthorized copy of Low Tide Radio by Harbor Lanterns',
+    );
+  });
+
   it('omits a statement that the user has not ticked', () => {
     const facts = { ...COPY_FACTS, isAccurateAndAuthorized: false };
 

@@ -72,6 +72,14 @@ it('keeps a typed recipient while the destination is the same', () => {
   );
 });
 
+it('does not carry an ended problem over to another scope', () => {
+  const report = buildReport({ problemState: 'ended' });
+
+  expect(
+    changeScope(report, { platforms: ['tidal'] }, catalog).problemState,
+  ).toBe('unknown');
+});
+
 it('replaces the recipient when a copy notice changes platform', () => {
   const report = buildReport({ kind: 'copy' });
 

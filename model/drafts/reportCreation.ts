@@ -136,7 +136,7 @@ export function changeScope(
   changes: Partial<ReportScope>,
   catalog: ReportCatalog,
 ): Report {
-  const changed = { ...report, ...changes };
+  const changed: Report = { ...report, ...changes, problemState: 'unknown' };
   if (changes.releaseIds && report.platforms.length === 0) {
     changed.platforms = suggestPlatforms(
       report.kind,
