@@ -14,7 +14,6 @@ import {
   joinLines,
 } from './drafts/parts';
 import { PLATFORM_NAMES, UNKNOWN_REASON_LABELS } from './platforms';
-import { formatList } from './text';
 
 const DIFFERENCE_NAMES: Partial<Record<FieldChange['field'], string>> = {
   upc: 'UPC',
@@ -73,7 +72,7 @@ export function describeMovePlatform(row: MovePlatform): PlatformDescription {
       return describeMatchedPlatform(row, name);
     case 'mismatch':
       return {
-        summary: `Different ${formatList(row.differences.map(({ field }) => DIFFERENCE_NAMES[field] ?? field))}`,
+        summary: `Different ${row.differences.map(({ field }) => DIFFERENCE_NAMES[field] ?? field).join(', ')}`,
         explanation: `The new version on ${name} doesn't match your move kit, so it may lose its play counts.`,
         nextStep: 'Ask your new distributor to correct it.',
       };
@@ -92,9 +91,7 @@ function describeWaitingPlatform(
     };
   }
   return {
-    summary: row.isOldVersionLive
-      ? 'Only the old version seen'
-      : 'No new version yet',
+    summary: row.isOldVersionLive ? 'Old version only' : 'No new version yet',
     explanation: `We haven't seen the new version on ${name}.`,
     nextStep:
       'A platform can reuse the old page for it, so confirm it if that page already names your new distributor or label.',
@@ -130,7 +127,7 @@ function describeMatchedPlatform(
 ): PlatformDescription {
   if (row.hasIsrcWarning) {
     return {
-      summary: 'Same UPC, different ISRCs',
+      summary: 'Different ISRCs',
       explanation: `The new version on ${name} has your UPC but different ISRCs, so its play counts may be lost.`,
     };
   }

@@ -32,7 +32,7 @@ export function MoveActions({ move }: { move: Move }): ReactElement {
           onPress={() => setVisibleSheet('cancel')}
         />
         <Button
-          variant={isMoveComplete(move) ? 'filled' : 'outlined'}
+          variant={isMoveComplete(move) ? 'filled' : 'subtle'}
           label="Finish move"
           isDisabled={isDisabled}
           isBusy={finish.isPending}

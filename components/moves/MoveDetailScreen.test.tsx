@@ -123,7 +123,7 @@ describe('platform rows', () => {
 
     expect(
       screen.getByRole('button', {
-        name: 'TIDAL, Mismatch, Different UPC and ISRCs',
+        name: 'TIDAL, Mismatch, Different UPC, ISRCs',
       }),
     ).toBeVisible();
   });

@@ -46,7 +46,9 @@ export function MoveDetailScreen({
         <Header $gap="md">
           <CoverArt coverUrl={move.coverUrl} size={COVER_SIZE} />
           <Fill>
-            <Title role="heading">{move.kit.title}</Title>
+            <Title role="heading" numberOfLines={3}>
+              {move.kit.title}
+            </Title>
             <MoveProgress move={move} />
           </Fill>
         </Header>

@@ -7,6 +7,7 @@ import {
   isMoveActive,
   sortPlatformsByState,
   type Move,
+  type MovePlatform,
   type MovePlatformState,
 } from '../../model/move';
 import { Column } from '../../theme/layout';
@@ -41,13 +42,19 @@ export function MoveProgress({ move }: { move: Move }): ReactElement {
       <BarMargin>
         <SegmentBar
           colors={sortPlatformsByState(move, SEGMENT_ORDER).map(
-            row => SEGMENT_COLORS[row.state],
+            getSegmentColor,
           )}
         />
       </BarMargin>
       <Caption $color="textPrimary">{formatMatchCount(move)}</Caption>
     </Column>
   );
+}
+
+function getSegmentColor({ state, hasIsrcWarning }: MovePlatform): ColorName {
+  return state === 'matched' && hasIsrcWarning
+    ? 'warningFill'
+    : SEGMENT_COLORS[state];
 }
 
 const BarMargin = styled.View`

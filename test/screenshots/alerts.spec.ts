@@ -133,7 +133,7 @@ captureScreen('alert-detail', {
   'still-open': {
     steps: [
       changeResponses<AlertGroup>('/alert-groups/*', () => ({ state: 'open' })),
-      ...createAlertSteps('3 releases'),
+      ...createAlertSteps('Second Moon'),
       pressControl('Dismiss'),
     ],
     text: 'this alert stays open',
