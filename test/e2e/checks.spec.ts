@@ -68,7 +68,7 @@ test('an outage over three checks raises no alert and changes no listing', async
   await page.goto('/');
 
   await expect(getButton(page, '0 open alerts')).toBeVisible();
-  await expect(getButton(page, 'Glasshouse, Live on 8 of 8')).toBeVisible();
+  await expect(getButton(page, 'Glasshouse, Last known: 8 of 8')).toBeVisible();
 });
 
 test('Check now shows its result', async ({ page }) => {
