@@ -9,14 +9,14 @@ import { AppThemeProvider } from './components/root/AppThemeProvider';
 import { CrashScreen } from './components/root/CrashScreen';
 import { UnreadableWritesGate } from './components/storage/UnreadableWritesGate';
 import { RuntimeContext } from './contexts/RuntimeContext';
-import { createLinking } from './navigation/linking';
+import { useAccountLinking } from './navigation/linking';
 import { RootNavigator } from './navigation/RootNavigator';
 import { startRuntime, type Runtime } from './services/runtime';
 import type { Services } from './services/types';
 
 export function App({ services }: { services: Services }): ReactElement | null {
   const [runtime, setRuntime] = useState<Runtime>();
-  const [linking] = useState(() => createLinking(services.apiUrl));
+  const linking = useAccountLinking(services.apiUrl);
 
   useEffect(() => {
     const runtimePromise = startRuntime(services);

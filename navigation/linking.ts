@@ -1,25 +1,23 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { Linking } from 'react-native';
+import { useEffect, useMemo, useState } from 'react';
+import { LinkReceiver } from './LinkReceiver';
 import type { AccountParamList } from './routes';
 
 export type AccountLinking = LinkingOptions<AccountParamList>;
 
+/** Receives links for as long as the calling component is mounted. */
+export function useAccountLinking(apiUrl: string): AccountLinking {
+  const [receiver] = useState(() => new LinkReceiver());
+  useEffect(() => receiver.start(), [receiver]);
+  return useMemo(() => createLinking(apiUrl, receiver), [apiUrl, receiver]);
+}
+
 /** The in-app browser has no path, so that a link cannot make it show an arbitrary site. */
-export function createLinking(apiUrl: string): AccountLinking {
-  let isLaunchUrlHandled = false;
-
-  // The system returns the launch URL for the life of the process, and each navigation container asks for it.
-  async function getInitialURL(): Promise<string | null> {
-    if (isLaunchUrlHandled) {
-      return null;
-    }
-    isLaunchUrlHandled = true;
-    return Linking.getInitialURL();
-  }
-
+function createLinking(apiUrl: string, receiver: LinkReceiver): AccountLinking {
   return {
     prefixes: ['stillspin://', `${apiUrl}/open`],
-    getInitialURL,
+    getInitialURL: () => receiver.takePendingUrl(),
+    subscribe: listener => receiver.subscribe(listener),
     config: {
       initialRouteName: 'Home',
       screens: {

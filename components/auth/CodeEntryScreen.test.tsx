@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { pressButton } from '../../test/pressButton';
 import { advanceTime } from '../../test/renderApp';
 import {
@@ -38,6 +39,18 @@ describe('CodeEntryScreen', () => {
     await enterCode();
 
     expect(await screen.findByText('Monitoring is on')).toBeOnTheScreen();
+  });
+
+  it('opens a link that arrived during sign-in', async () => {
+    const addEventListener = jest.mocked(Linking.addEventListener).mockClear();
+    await renderAndRequestCode(createSignedOutServices());
+    for (const [, listener] of addEventListener.mock.calls) {
+      listener({ url: 'stillspin://plan' });
+    }
+
+    fireEvent.changeText(screen.getByLabelText('Sign-in code'), '482913');
+
+    expect(await screen.findByText('Manage on website')).toBeOnTheScreen();
   });
 
   it('says when to try again after the last wrong code', async () => {
