@@ -1,6 +1,6 @@
 import { buildCheck } from '../test/fixtures/checks';
 import { buildRelease } from '../test/fixtures/releases';
-import { describeCheckResult } from './checks';
+import { describeCheckResult, formatCheckCooldown } from './checks';
 
 const ABSENT = { foundCount: 0, absentCount: 1 };
 
@@ -73,5 +73,16 @@ describe('describeCheckResult', () => {
     },
   ])('describes a release $name', ({ check, release, expected }) => {
     expect(describeCheckResult(check, release)).toMatchObject(expected);
+  });
+});
+
+describe('formatCheckCooldown', () => {
+  it.each([
+    ['2027-01-08T14:22:00Z', '14:22'],
+    ['2027-01-08T14:22:01Z', '14:23'],
+  ])('shows %s as %s', (nextAllowedAt, expectedTime) => {
+    expect(formatCheckCooldown(nextAllowedAt)).toBe(
+      `Checked recently — next allowed at ${expectedTime}`,
+    );
   });
 });

@@ -1,9 +1,11 @@
+import moment, { type MomentInput } from 'moment';
 import { listPlatformsByOutcome, type Check } from '../model/check';
 import {
   hasUnplayableTracks,
   listPlatforms,
   type Release,
 } from '../model/release';
+import { formatClockTime } from './dates';
 import { formatPlatformNames } from './platforms';
 
 interface CheckResultText {
@@ -48,4 +50,10 @@ export function describeCheckResult(
       ...problems,
     ].join(' '),
   };
+}
+
+/** Rounds up to a whole minute, so that a tap at the time shown is allowed. */
+export function formatCheckCooldown(nextAllowedAt: MomentInput): string {
+  const time = moment(nextAllowedAt).add({ minutes: 1, milliseconds: -1 });
+  return `Checked recently — next allowed at ${formatClockTime(time)}`;
 }

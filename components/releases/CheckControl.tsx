@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import { describeCheckResult } from '../../formatters/checks';
-import { formatClockTime } from '../../formatters/dates';
+import {
+  describeCheckResult,
+  formatCheckCooldown,
+} from '../../formatters/checks';
 import { useReleaseCheck } from '../../hooks/useReleaseCheck';
 import { isInProgress } from '../../model/check';
 import type { PartialReleaseDetail } from '../../model/release';
@@ -51,7 +53,7 @@ function StartError({ error }: { error: Error | null }): ReactElement {
       <ResultMessage
         tone="warning"
         icon="clock-outline"
-        title={`Checked recently — next allowed at ${formatClockTime(body.nextAllowedAt)}`}
+        title={formatCheckCooldown(body.nextAllowedAt)}
       />
     );
   }

@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { formatCheckCooldown } from '../../formatters/checks';
 import { PLATFORM_NAMES } from '../../formatters/platforms';
 import { PLATFORM_CODES } from '../../model/platform';
 import {
@@ -93,12 +94,9 @@ test('Check now within 15 minutes is blocked and creates no check', async ({
 
   await getButton(page, 'Check now').click();
 
-  const expectedTime = moment
-    .utc(firstCheck.startedAt)
-    .add(15, 'minutes')
-    .format('HH:mm');
+  const nextAllowedAt = moment.utc(firstCheck.startedAt).add(15, 'minutes');
   await expect(page.getByRole('alert')).toContainText(
-    `Checked recently — next allowed at ${expectedTime}`,
+    formatCheckCooldown(nextAllowedAt),
   );
   const { lastUserCheck } = await api.get('/releases/{id}', { path: { id } });
   expect(lastUserCheck?.id).toBe(firstCheck.id);
