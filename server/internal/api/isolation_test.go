@@ -28,6 +28,7 @@ func TestReadOperations_ShowNothingOfAnotherAccount(t *testing.T) {
 	other := f.addAccount("other@example.test", "Static Orchard")
 	other.runCheck()
 	other.createResources()
+	other.insertAlert(other.release, "tidal")
 
 	assert.Equal(t, expected, f.readAllResources(ids))
 }

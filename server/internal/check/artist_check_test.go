@@ -31,3 +31,12 @@ func TestRunArtistCheck_RefusesArtistWithMonitoringOff(t *testing.T) {
 
 	assert.ErrorIs(t, err, model.ErrInvalidState)
 }
+
+func TestStartArtistCheck_UsesPlatformsScheduledQueue(t *testing.T) {
+	t.Parallel()
+	f := checktest.NewFixture(t)
+
+	require.NoError(t, f.Checks.StartArtistCheck(t.Context(), f.Artist.ID))
+
+	assert.Len(t, listPendingTasks(t, f, "check:scheduled:spotify"), 1)
+}

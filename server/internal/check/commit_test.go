@@ -34,6 +34,8 @@ func TestCommit_PartlyAnsweredPlatformIsDoneWithMostFrequentReason(t *testing.T)
 	f.Clients[model.PlatformSpotify] = failingClient{Client: f.Clients[model.PlatformSpotify], reasons: map[string]model.UnknownReason{
 		f.AddRelease(2).ID: "timeout", f.AddRelease(3).ID: "rate_limited", f.AddRelease(4).ID: "rate_limited",
 	}}
+	f.AddRelease(5)
+	f.AddRelease(6)
 
 	result := f.RunChecks(1).Platforms[0]
 

@@ -135,3 +135,24 @@ func TestDeferral_PostponesStalenessOfOnlyItsArtistAndPlatform(t *testing.T) {
 
 	assert.Equal(t, 1, storetest.CountRows(t, f.DatabaseURL, "listings WHERE stale_at > $1", staleAt))
 }
+
+func TestDeferral_DoesNotDelayFirstScheduledCheck(t *testing.T) {
+	t.Parallel()
+	f, _ := newPacedFixture(t)
+	storetest.ExecuteSQL(t, f.DatabaseURL, "UPDATE artist_platforms SET observed_at = NULL")
+
+	result := runScheduledCheckAfter(t, f, 2*time.Hour)
+
+	assert.Equal(t, 1, result.FoundCount)
+}
+
+func TestDeferral_BesideUnconfiguredPlatformIsNoFailure(t *testing.T) {
+	t.Parallel()
+	f, _ := newPacedFixture(t)
+	f.SetMonitoredPlatforms(model.PlatformYouTubeMusic, model.PlatformPandora)
+	delete(f.Clients, model.PlatformPandora)
+
+	runScheduledCheckAfter(t, f, 2*time.Hour)
+
+	assert.False(t, f.GetArtistSummary().HasCheckFailed)
+}

@@ -54,3 +54,22 @@ func TestRunJob_PublishesEndOfScheduledCheck(t *testing.T) {
 
 	requireCheckEvent(t, f, func(checks *check.Service) error { return checks.RunJob(t.Context(), checkID, model.PlatformSpotify) })
 }
+
+func TestRequestReleaseCheck_PublishesStart(t *testing.T) {
+	t.Parallel()
+	f := checktest.NewFixture(t)
+
+	requireCheckEvent(t, f, func(checks *check.Service) error {
+		_, err := checks.RequestReleaseCheck(t.Context(), f.Artist.AccountID, f.AddRelease(1).ID)
+		return err
+	})
+}
+
+func TestSetNotDelivered_PublishesChange(t *testing.T) {
+	t.Parallel()
+	f := checktest.NewFixture(t)
+
+	requireCheckEvent(t, f, func(checks *check.Service) error {
+		return checks.SetNotDelivered(t.Context(), f.Artist.AccountID, f.AddRelease(1).ID, model.PlatformPandora, true)
+	})
+}

@@ -19,3 +19,5 @@ func (s *Service) RecoverChecks(ctx context.Context) error {
 func (s *Service) PruneOldData(ctx context.Context) error {
 	return s.pruneOldData(ctx)
 }
+
+var FinishCompletedCheck = finishCompletedCheck

@@ -9,8 +9,10 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"stillspin.app/server/dev/fakeplatform"
+	"stillspin.app/server/internal/check"
 	"stillspin.app/server/internal/check/checktest"
 	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/store/storetest"
 )
 
 const timeUntilAfterLaunch = 5 * 24 * time.Hour
@@ -157,4 +159,43 @@ func TestFinish_NotifiesOnceWhenReleaseIsLiveEverywhere(t *testing.T) {
 	assert.False(t, f.GetRelease(release).IsAwaitingLaunch)
 	assert.Empty(t, f.ListAlerts())
 	assert.Equal(t, 1, f.CountNotifications())
+}
+
+func TestFinish_LikelyCauseFollowsEachGroupsOwnReleases(t *testing.T) {
+	t.Parallel()
+	f, release := checktest.NewLiveFixture(t, model.PlatformSpotify, model.PlatformDeezer)
+	laterRelease := f.AddRelease(2)
+	f.Apply(fakeplatform.ScenarioTakedown, fakeplatform.AllPlatforms, release)
+	f.RunChecks(3)
+	f.Apply(fakeplatform.ScenarioTitleChange, model.PlatformDeezer, laterRelease)
+	f.Apply(fakeplatform.ScenarioTakedown, model.PlatformSpotify, laterRelease)
+
+	f.RunChecks(2)
+
+	causes := lo.Map(f.ListAlertGroups(), func(group model.AlertGroup, _ int) model.LikelyCause { return group.LikelyCause })
+	assert.Equal(t, []model.LikelyCause{"delivery", "none", "release_claim"}, causes)
+}
+
+func TestFinish_LikelyCauseIgnoresAnotherArtistsCatalog(t *testing.T) {
+	t.Parallel()
+	f, release := checktest.NewLiveFixture(t, model.PlatformSpotify, model.PlatformDeezer)
+	addOtherLiveAccount(f)
+	f.Apply(fakeplatform.ScenarioTakedown, fakeplatform.AllPlatforms, release)
+
+	f.RunChecks(2)
+
+	assert.Equal(t, model.CauseDistributorAccount, f.ListAlertGroups()[0].LikelyCause)
+}
+
+// The recovery sweep can reach a check just after its last job has finished it.
+func TestFinish_FinishedCheckIsNotNotifiedAgain(t *testing.T) {
+	t.Parallel()
+	f := newFixtureWithFirstMiss(t)
+	checkID := f.RunChecks(1).ID
+	storetest.ExecuteSQL(t, f.DatabaseURL, "DELETE FROM outbox_entries")
+
+	_, err := check.FinishCompletedCheck(t.Context(), f.Store, f.Artist, checkID, f.Now())
+
+	require.NoError(t, err)
+	assert.Zero(t, f.CountNotifications())
 }

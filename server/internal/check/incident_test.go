@@ -16,7 +16,7 @@ import (
 )
 
 // removeReleasesFromDeezer gives accountCount accounts a live release each, removes those of the
-// first affectedCount, and runs a check and its confirmation. It returns the first account.
+// first affectedCount, and runs a check and its confirmation. It returns the account checked last.
 func removeReleasesFromDeezer(t *testing.T, accountCount, affectedCount int) (*checktest.Fixture, model.Release) {
 	server := checktest.NewFixture(t)
 	accounts := lo.Times(accountCount, func(index int) *checktest.Fixture { return server.WithNewAccount(fmt.Sprintf("Artist %d", index)) })
@@ -43,6 +43,7 @@ func TestIncident_SuppressesTakedownsOnlyWhenMostListingsOfFiveAccountsAreAbsent
 	testCases := map[string]struct{ accountCount, affectedCount, expectedAlertCount int }{
 		"five of six":  {6, 5, 0},
 		"four of four": {4, 4, 4},
+		"four of six":  {6, 4, 4},
 		"five of ten":  {10, 5, 5},
 	}
 	for name, testCase := range testCases {
@@ -94,4 +95,23 @@ func TestIncident_CountsOnlyRecentAbsencesOfOtherAccountsOnThePlatform(t *testin
 			assert.Len(t, f.ListAlerts(), testCase.expectedAlertCount)
 		})
 	}
+}
+
+func TestIncident_CheckOfOneReleaseAddsNoSample(t *testing.T) {
+	t.Parallel()
+	f, release := checktest.NewLiveFixture(t, model.PlatformDeezer)
+	f.Apply(fakeplatform.ScenarioTakedown, model.PlatformDeezer, release)
+
+	requestCheck(t, f, release)
+	runQueuedJobs(t, f)
+
+	assert.Zero(t, storetest.CountRows(t, f.DatabaseURL, "artist_platforms WHERE absent_listing_count > 0"))
+}
+
+func TestIncident_IncludesTheCheckThatRevealsIt(t *testing.T) {
+	t.Parallel()
+
+	f, release := removeReleasesFromDeezer(t, 5, 5)
+
+	assert.Zero(t, f.GetListing(release, model.PlatformDeezer).Misses.MissCount)
 }

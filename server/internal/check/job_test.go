@@ -1,6 +1,7 @@
 package check_test
 
 import (
+	"context"
 	"testing"
 	"time"
 
@@ -91,6 +92,7 @@ func TestRunJob_IgnoresScanOfProfileRemovedMeanwhile(t *testing.T) {
 	runQueuedJobs(t, f)
 
 	assert.Empty(t, f.ListAlerts())
+	assert.Zero(t, countStoredScans(t, f))
 }
 
 func TestRunJob_PlatformWithoutClientIsNotConfigured(t *testing.T) {
@@ -127,4 +129,14 @@ func TestRunJob_SendsNoRequestToPlatformTurnedOffWhileQueued(t *testing.T) {
 	runQueuedJobs(t, f)
 
 	assert.Zero(t, f.Platforms.GetRequestCounts()[model.PlatformSpotify])
+}
+
+func TestRunJob_FailsWhenCanceled(t *testing.T) {
+	t.Parallel()
+	f := checktest.NewFixture(t)
+	checkID := requestCheck(t, f, f.AddRelease(1)).ID
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	assert.ErrorIs(t, f.Checks.RunJob(ctx, checkID, model.PlatformSpotify), context.Canceled)
 }

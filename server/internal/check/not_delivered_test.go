@@ -45,6 +45,7 @@ func TestSetNotDelivered_ClosesNoShowAlert(t *testing.T) {
 	f.RunChecks(1)
 
 	assert.Equal(t, buildAlertKinds(model.KindReleaseNoShow, platformsWithoutSpotify...), f.GetOpenAlertKinds())
+	assert.Len(t, f.ListAlerts(), 8)
 }
 
 func TestSetNotDelivered_KeepsAlertOfAnotherRelease(t *testing.T) {

@@ -14,8 +14,8 @@ import (
 	"stillspin.app/server/internal/store/storetest"
 )
 
-func listUserTasks(t *testing.T, f *checktest.Fixture) []*asynq.TaskInfo {
-	tasks, err := asynq.NewInspectorFromRedisClient(f.Redis).ListPendingTasks("check:user")
+func listPendingTasks(t *testing.T, f *checktest.Fixture, queue string) []*asynq.TaskInfo {
+	tasks, err := asynq.NewInspectorFromRedisClient(f.Redis).ListPendingTasks(queue)
 	require.NoError(t, err)
 	return tasks
 }
@@ -84,7 +84,7 @@ func TestRecoverChecks_EnqueuesJobOfDeadWorkerButNotJobsThatWait(t *testing.T) {
 
 	require.NoError(t, f.Checks.RecoverChecks(t.Context()))
 
-	tasks := listUserTasks(t, f)
+	tasks := listPendingTasks(t, f, "check:user")
 	require.Len(t, tasks, 9)
 	assert.Equal(t, userCheck.ID+":spotify:1", tasks[8].ID)
 }
@@ -101,6 +101,7 @@ func TestRecoverChecks_FinishesTimedOutCheckWithItsAlerts(t *testing.T) {
 
 	result := f.GetCheck(userCheck.ID)
 	assert.Equal(t, model.CheckDone, result.State)
+	assert.Equal(t, model.CheckDone, getPlatformResult(result, model.PlatformSpotify).State)
 	assert.Equal(t, model.ReasonTimeout, getPlatformResult(result, model.PlatformDeezer).UnknownReason)
 	assert.Equal(t, 1, f.CountNotifications())
 }
@@ -116,7 +117,7 @@ func TestRecoverChecks_EnqueuesNeitherRunningNorFinishedJob(t *testing.T) {
 
 	require.NoError(t, f.Checks.RecoverChecks(t.Context()))
 
-	assert.Len(t, listUserTasks(t, f), 8)
+	assert.Len(t, listPendingTasks(t, f, "check:user"), 8)
 }
 
 func TestRecoverChecks_GivesScheduledCheckAnHour(t *testing.T) {
@@ -128,4 +129,18 @@ func TestRecoverChecks_GivesScheduledCheckAnHour(t *testing.T) {
 	require.NoError(t, f.Checks.RecoverChecks(t.Context()))
 
 	assert.Len(t, f.ListUnfinishedChecks(), 1)
+}
+
+func TestRecoverChecks_TimeoutMarksOnlyItsArtistAndPlatform(t *testing.T) {
+	t.Parallel()
+	f, _ := checktest.NewLiveFixture(t, model.PlatformSpotify, model.PlatformDeezer)
+	addOtherLiveAccount(f)
+	f.SetMonitoredPlatforms(model.PlatformSpotify)
+	f.Clock.Advance(time.Minute)
+	require.NoError(t, f.Checks.StartArtistCheck(t.Context(), f.Artist.ID))
+	f.Clock.Advance(61 * time.Minute)
+
+	require.NoError(t, f.Checks.RecoverChecks(t.Context()))
+
+	assert.Equal(t, 1, storetest.CountRows(t, f.DatabaseURL, "listings WHERE unknown_reason = 'timeout'"))
 }

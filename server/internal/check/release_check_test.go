@@ -13,6 +13,7 @@ import (
 	"stillspin.app/server/internal/check"
 	"stillspin.app/server/internal/check/checktest"
 	"stillspin.app/server/internal/model"
+	"stillspin.app/server/internal/platform"
 )
 
 func TestRequestReleaseCheck_FiftySimultaneousRequestsCreateOneRecord(t *testing.T) {
@@ -130,4 +131,17 @@ func TestRequestReleaseCheck_CooldownRunsFromNewestCheck(t *testing.T) {
 	_, err := f.Checks.RequestReleaseCheck(t.Context(), f.Artist.AccountID, release.ID)
 
 	assert.ErrorAs(t, err, new(*check.CooldownError))
+}
+
+func TestRequestReleaseCheck_AsksPlatformWithoutUPCsAboutOneRelease(t *testing.T) {
+	t.Parallel()
+	f, release := checktest.NewLiveFixture(t, model.PlatformYouTubeMusic)
+	f.AddRelease(2)
+	var request platform.Request
+	runAfterNextObservation(f, model.PlatformYouTubeMusic, func(sentRequest platform.Request) { request = sentRequest })
+
+	requestCheck(t, f, release)
+	runQueuedJobs(t, f)
+
+	assert.Len(t, request.Releases, 1)
 }

@@ -1,6 +1,7 @@
 package check_test
 
 import (
+	"context"
 	"errors"
 	"fmt"
 	"testing"
@@ -15,6 +16,7 @@ import (
 	"stillspin.app/server/internal/check/checktest"
 	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/platform"
+	"stillspin.app/server/internal/store"
 	"stillspin.app/server/internal/store/storetest"
 )
 
@@ -82,9 +84,7 @@ func TestQueueDueChecks_ConfirmationCoversOnlyFirstMisses(t *testing.T) {
 
 func TestQueueDueChecks_ConfirmationWaitsForItsDelay(t *testing.T) {
 	t.Parallel()
-	f, release := checktest.NewLiveFixture(t, model.PlatformSpotify)
-	f.Apply(fakeplatform.ScenarioTakedown, model.PlatformSpotify, release)
-	f.RunChecks(1)
+	f := newFixtureWithFirstMiss(t)
 	f.Clock.Advance(9 * time.Minute)
 
 	require.NoError(t, f.Checks.QueueDueChecks(t.Context()))
@@ -118,6 +118,7 @@ func TestQueueDueChecks_FollowsPlanAndSettings(t *testing.T) {
 		"running trial":  {"UPDATE accounts SET plan_status = 'trial', trial_ends_at = now() + interval '1 day'", 1},
 		"ended trial":    {"UPDATE accounts SET plan_status = 'trial', trial_ends_at = now() - interval '1 day'", 0},
 		"canceled plan":  {"UPDATE accounts SET plan_status = 'canceled'", 0},
+		"canceled trial": {"UPDATE accounts SET plan_status = 'canceled', trial_ends_at = now() + interval '1 day'", 0},
 		"no plan":        {"UPDATE accounts SET plan_status = 'none'", 0},
 		"deletion":       {"UPDATE accounts SET deletion_requested_at = now()", 0},
 		"monitoring off": {"UPDATE artists SET monitoring_on = false", 0},
@@ -148,4 +149,55 @@ func TestQueueDueChecks_TwoSchedulersQueueEachArtistOnce(t *testing.T) {
 	artistIDs := lo.Map(f.ListUnfinishedChecks(), func(queuedCheck model.Check, _ int) string { return queuedCheck.ArtistID })
 	assert.Len(t, artistIDs, 70)
 	assert.Empty(t, lo.FindDuplicates(artistIDs))
+}
+
+func TestQueueDueChecks_ConfirmationHasItsOwnQueue(t *testing.T) {
+	t.Parallel()
+	f := newFixtureWithFirstMiss(t)
+	f.Clock.Advance(10 * time.Minute)
+
+	queueDueCheck(t, f)
+
+	assert.Len(t, listPendingTasks(t, f, "check:confirmation:spotify"), 1)
+}
+
+func TestQueueDueChecks_ConfirmsMissOfArtistWithoutNextCheck(t *testing.T) {
+	t.Parallel()
+	f := newFixtureWithFirstMiss(t)
+	storetest.ExecuteSQL(t, f.DatabaseURL, "UPDATE artists SET next_check_at = NULL")
+	f.Clock.Advance(10 * time.Minute)
+
+	assert.True(t, queueDueCheck(t, f).IsConfirmation)
+}
+
+func TestQueueDueChecks_SkipsLockedArtist(t *testing.T) {
+	t.Parallel()
+	f, _ := checktest.NewLiveFixture(t, model.PlatformSpotify)
+	f.Clock.Advance(2 * time.Hour)
+
+	f.RunLocked(func(ctx context.Context, _ *store.Store, _ model.Artist) error { return f.Checks.QueueDueChecks(ctx) })
+
+	assert.Empty(t, f.ListUnfinishedChecks())
+}
+
+func TestRunScheduler_EndsTimedOutCheck(t *testing.T) {
+	t.Parallel()
+	f := checktest.NewFixture(t)
+	checkID := requestCheck(t, f, f.AddRelease(1)).ID
+	f.Clock.Advance(4 * time.Minute)
+
+	startScheduler(t, f)
+
+	f.WaitUntil(func() bool { return f.GetCheck(checkID).State == model.CheckFailed })
+}
+
+func TestRunScheduler_PrunesOldChecks(t *testing.T) {
+	t.Parallel()
+	f, _ := checktest.NewLiveFixture(t, model.PlatformSpotify)
+	turnMonitoringOff(f)
+	f.Clock.Advance(thirtyDays)
+
+	startScheduler(t, f)
+
+	f.WaitUntil(func() bool { return f.CountChecks() == 0 })
 }

@@ -123,11 +123,28 @@ func TestApplyArtistSettings_AdvancesNextCheckToEndOfCooldown(t *testing.T) {
 
 func TestApplyArtistSettings_MonitoringOffCancelsConfirmation(t *testing.T) {
 	t.Parallel()
-	f, release := checktest.NewLiveFixture(t, model.PlatformSpotify)
-	f.Apply(fakeplatform.ScenarioTakedown, model.PlatformSpotify, release)
-	f.RunChecks(1)
+	f := newFixtureWithFirstMiss(t)
 
 	turnMonitoringOff(f)
 
 	assert.Nil(t, f.GetArtistSummary().ConfirmationAt)
+}
+
+func TestApplyArtistSettings_NewMarketDiscardsProfileScan(t *testing.T) {
+	t.Parallel()
+	f, _ := checktest.NewLiveFixture(t, model.PlatformSoundCloud)
+	require.Equal(t, 1, countStoredScans(t, f))
+
+	setMarket(f, "DE")
+
+	assert.Zero(t, countStoredScans(t, f))
+}
+
+func TestApplyArtistSettings_NewNameKeepsConfirmation(t *testing.T) {
+	t.Parallel()
+	f := newFixtureWithFirstMiss(t)
+
+	f.UpdateSettings(func(artist *model.Artist) { artist.Name = "Lanterns" })
+
+	assert.NotNil(t, f.GetArtistSummary().ConfirmationAt)
 }

@@ -8,6 +8,7 @@ import (
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
 
+	"stillspin.app/server/dev/fakeplatform"
 	"stillspin.app/server/internal/check"
 	"stillspin.app/server/internal/check/checktest"
 	"stillspin.app/server/internal/model"
@@ -80,6 +81,13 @@ func dismissAlerts(t testing.TB, f *checktest.Fixture) {
 	}
 }
 
+func newFixtureWithFirstMiss(t *testing.T) *checktest.Fixture {
+	f, release := checktest.NewLiveFixture(t, model.PlatformSpotify)
+	f.Apply(fakeplatform.ScenarioTakedown, model.PlatformSpotify, release)
+	f.RunChecks(1)
+	return f
+}
+
 // addOtherLiveAccount returns a second account with a release that a check has found on Spotify.
 func addOtherLiveAccount(f *checktest.Fixture) (*checktest.Fixture, model.Release) {
 	other := f.WithNewAccount("Other Artist")
@@ -87,6 +95,10 @@ func addOtherLiveAccount(f *checktest.Fixture) (*checktest.Fixture, model.Releas
 	release := other.AddRelease(100)
 	other.RunCheckNow()
 	return other, release
+}
+
+func countStoredScans(t testing.TB, f *checktest.Fixture) int {
+	return storetest.CountRows(t, f.DatabaseURL, "artist_platforms WHERE scanned_at IS NOT NULL")
 }
 
 func startMove(t testing.TB, f *checktest.Fixture, release model.Release) {
