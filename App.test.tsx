@@ -28,6 +28,22 @@ describe('App', () => {
     expect(services.splashScreen.hide).toHaveBeenCalledTimes(1);
   });
 
+  // React Native raises an error for such text, and the test renderer does not.
+  it.each(['overview', 'releases', 'alerts', 'tools', 'settings'])(
+    'renders no text directly in a View on %s',
+    async path => {
+      await renderApp(createFakeServices(), path);
+
+      const viewChildren = screen.root
+        .findAll(({ type }) => String(type) === 'View')
+        .flatMap(view => view.children);
+
+      expect(viewChildren.filter(child => typeof child === 'string')).toEqual(
+        [],
+      );
+    },
+  );
+
   it('reports a render error', async () => {
     const { crashReporter } = await renderCrashedApp();
 

@@ -49,7 +49,6 @@ export function ReleaseFilters({
     <Frame $gap="xs">
       <Row $gap="xs">
         <Fill>
-          {' '}
           <SearchInput
             label="Search title, track, UPC, ISRC"
             value={selection.searchText}
