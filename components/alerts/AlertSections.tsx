@@ -13,6 +13,7 @@ import {
 import { Divider, listContentStyle } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { SectionLabel } from '../../theme/typography';
+import { ListCell } from '../common/ListCell';
 import { AlertRow } from './AlertRow';
 
 type ListItem = AlertSection | AlertGroup;
@@ -55,6 +56,7 @@ export function AlertSections({
       keyExtractor={item => (isSection(item) ? item : item.id)}
       getItemType={item => (isSection(item) ? 'section' : 'group')}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={RowSeparator}
       contentContainerStyle={listContentStyle}
       refreshControl={refreshControl}

@@ -12,6 +12,7 @@ import { Divider, Tile } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { Body } from '../../theme/typography';
 import { Icon, type IconName } from '../common/Icon';
+import { ListCell } from '../common/ListCell';
 import { PressableRow, type PressableRowProps } from '../common/ListRow';
 import { SearchInput } from '../fields/SearchInput';
 import { ARTIST_COVER_SIZE, ARTIST_ROW_HEIGHT, ArtistRow } from './ArtistRow';
@@ -77,6 +78,7 @@ export function ArtistList({
               onSelect={onSelect}
             />
           )}
+          CellRendererComponent={ListCell}
           ItemSeparatorComponent={Divider}
           ListHeaderComponent={searchText === '' ? rosterAlertsRow : null}
           ListEmptyComponent={

@@ -5,6 +5,7 @@ import { useReleaseSearch } from '../../hooks/useReleaseSearch';
 import type { Release } from '../../model/release';
 import { Button } from '../common/Button';
 import { CoverArt } from '../common/CoverArt';
+import { ListCell } from '../common/ListCell';
 import { ListRow } from '../common/ListRow';
 import { ChoiceRow } from './ChoiceRow';
 import { SearchInput } from './SearchInput';
@@ -57,6 +58,7 @@ export function ReleaseChoices({
             subtitle="Try its title, UPC or an ISRC."
           />
         }
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => (
           <ChoiceRow
             role={isMultiple ? 'checkbox' : 'radio'}

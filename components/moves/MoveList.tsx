@@ -8,6 +8,7 @@ import { sortActiveMovesFirst, type Move } from '../../model/move';
 import { Divider, listContentStyle } from '../../theme/layout';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
+import { ListCell } from '../common/ListCell';
 import { QueryFallback } from '../common/QueryFallback';
 import { RestrictionNote } from '../common/RestrictionNote';
 import { ScreenFooter } from '../layout/ScreenContainer';
@@ -31,6 +32,7 @@ export function MoveList({
         data={sortActiveMovesFirst(query.data)}
         keyExtractor={move => move.id}
         renderItem={({ item }) => <MoveRow move={item} />}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           <EmptyState

@@ -11,6 +11,7 @@ import {
 } from '../../model/release';
 import { Divider, listContentStyle } from '../../theme/layout';
 import { EmptyState } from '../common/EmptyState';
+import { ListCell } from '../common/ListCell';
 import { ReleaseFilters, type ReleaseSelection } from './ReleaseFilters';
 import { ReleaseRow } from './ReleaseRow';
 
@@ -54,6 +55,7 @@ export function ReleaseList({
       data={shownReleases}
       keyExtractor={release => release.id}
       renderItem={renderRelease}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={
         <ReleaseFilters

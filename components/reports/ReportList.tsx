@@ -9,6 +9,7 @@ import { sortOpenReportsFirst, type Report } from '../../model/report';
 import { Divider, listContentStyle } from '../../theme/layout';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
+import { ListCell } from '../common/ListCell';
 import { QueryFallback } from '../common/QueryFallback';
 import { RestrictionNote } from '../common/RestrictionNote';
 import { ResultMessage } from '../common/ResultMessage';
@@ -36,6 +37,7 @@ export function ReportList({
         renderItem={({ item }) => (
           <ReportRow report={item} onDelete={() => deleteDraft(item)} />
         )}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           <EmptyState
