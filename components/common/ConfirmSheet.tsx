@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { Column } from '../../theme/layout';
 import { Body } from '../../theme/typography';
 import { BottomSheet, type SheetProps } from './BottomSheet';
-import { Button, ButtonRow } from './Button';
+import { Button } from './Button';
 
 interface ConfirmSheetProps extends SheetProps {
   message: string;
@@ -32,18 +32,19 @@ export function ConfirmSheet({
       <ScrollView>
         <Column $gap="xl">
           <Body $color="textSecondary">{message}</Body>
-          <ButtonRow>
-            <Button
-              variant="subtle"
-              label={cancelLabel}
-              onPress={sheetProps.onClose}
-            />
+          {/* Cancel is last, because the second tap of a double tap on a footer button lands there. */}
+          <Column $gap="sm">
             <Button
               variant={isDestructive ? 'danger' : 'filled'}
               label={confirmLabel}
               onPress={confirmAction}
             />
-          </ButtonRow>
+            <Button
+              variant="subtle"
+              label={cancelLabel}
+              onPress={sheetProps.onClose}
+            />
+          </Column>
         </Column>
       </ScrollView>
     </BottomSheet>

@@ -232,6 +232,17 @@ describe('ending the move', () => {
     },
   );
 
+  it('puts the harmless answer last, where a double tap lands', async () => {
+    await renderMove();
+
+    await pressButton('Finish move');
+
+    const answers = screen.getAllByRole('button', {
+      name: /Finish anyway|Keep watching/,
+    });
+    expect(answers.at(-1)).toHaveAccessibleName('Keep watching');
+  });
+
   it('finishes an unmatched move after a confirmation', async () => {
     const { api } = await renderMove();
     await pressButton('Finish move');
