@@ -4,7 +4,7 @@ import { createPersistedStore } from './createPersistedStore';
 
 /** One account's choices on this phone. */
 export interface UiState {
-  /** Until the user picks an artist here, the account's pref applies. */
+  /** Starts as the account's pref, once the workspace has loaded. */
   currentArtistId: string | null;
   /** The user chose the read-only tabs over Finish setup. */
   hasChosenReadOnly: boolean;

@@ -28,19 +28,26 @@ export function WorkspaceProvider({
   children,
 }: PropsWithChildren): ReactElement {
   const { themeStore } = useRuntime();
-  const selectedArtistId = useStore(
-    useSession().uiStore,
-    state => state.currentArtistId,
-  );
+  const { uiStore } = useSession();
+  const selectedArtistId = useStore(uiStore, state => state.currentArtistId);
   const query = useWorkspaceQuery();
   const workspace = query.data;
   const preference = workspace?.prefs.theme;
+  const artist = workspace && findCurrentArtist(workspace, selectedArtistId);
+  const artistId = artist?.id;
 
   useEffect(() => {
     if (preference) {
       themeStore.setState({ preference });
     }
   }, [preference, themeStore]);
+
+  // The account's pref applies once, so that a switch on another device changes no open screen.
+  useEffect(() => {
+    if (artistId && !uiStore.getState().currentArtistId) {
+      uiStore.setState({ currentArtistId: artistId });
+    }
+  }, [artistId, uiStore]);
 
   if (!workspace) {
     return (
@@ -59,11 +66,7 @@ export function WorkspaceProvider({
   }
   return (
     <WorkspaceContext value={workspace}>
-      <CurrentArtistContext
-        value={findCurrentArtist(workspace, selectedArtistId)}
-      >
-        {children}
-      </CurrentArtistContext>
+      <CurrentArtistContext value={artist}>{children}</CurrentArtistContext>
     </WorkspaceContext>
   );
 }
