@@ -27,6 +27,7 @@ import { useWrite, type Write } from './useWrite';
 
 export function useAlertGroups(
   filter: AlertFilter,
+  { isSubscribed = true } = {},
 ): UseInfiniteQueryResult<AlertGroup[]> {
   const { api, writeQueue } = useSession();
   return useInfiniteQuery({
@@ -46,6 +47,7 @@ export function useAlertGroups(
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
     select: flattenPages,
+    subscribed: isSubscribed,
   });
 }
 

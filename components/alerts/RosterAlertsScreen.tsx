@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useWorkspace } from '../../contexts/WorkspaceContext';
 import { useAlertGroups } from '../../hooks/useAlerts';
@@ -11,7 +12,8 @@ export function RosterAlertsScreen(): ReactElement {
   const { artists } = useWorkspace();
   const [selection, setSelection] = useState(DEFAULT_ALERT_SELECTION);
   const filter = createAlertFilter(selection, undefined);
-  const query = useAlertGroups(filter);
+  // A refetch requests every loaded page, so the changes behind an open alert share one.
+  const query = useAlertGroups(filter, { isSubscribed: useIsFocused() });
 
   return (
     <StackScreen title="All artists" query={query}>

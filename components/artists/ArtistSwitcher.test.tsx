@@ -6,6 +6,7 @@ import { buildOverview } from '../../test/fixtures/overview';
 import { buildPage } from '../../test/fixtures/page';
 import { buildRelease } from '../../test/fixtures/releases';
 import { buildArtist, buildWorkspace } from '../../test/fixtures/workspace';
+import { pressButton } from '../../test/pressButton';
 import { advanceTime, renderApp } from '../../test/renderApp';
 
 const ARTISTS = [
@@ -54,7 +55,7 @@ async function openSwitcher(path?: string, artists: Artist[] = ARTISTS) {
   );
   const user = await renderApp(services, path);
   await user.press(await screen.findByLabelText(/^Switch artist/));
-  return { api, user };
+  return { ...services, user };
 }
 
 async function switchToSecondArtist(path: string) {
@@ -117,6 +118,18 @@ it('stays on a pushed screen when the current artist is chosen', async () => {
   expect(screen.getByLabelText('Check now')).toBeOnTheScreen();
 });
 
+it('keeps its artist when another device switches', async () => {
+  const { api, eventSocket } = await openSwitcher();
+  const workspace = buildWorkspace({ artists: ARTISTS });
+  workspace.prefs.currentArtistId = 'artist-2';
+  api.respond('get', '/workspace', workspace);
+
+  eventSocket.sendEvent({ topic: 'workspace' });
+  await advanceTime();
+
+  expect(screen.getByRole('radio', { name: /^Harbor Lanterns/ })).toBeChecked();
+});
+
 it('warns in the header while checks are failing', async () => {
   await openSwitcher('releases', [buildArtist({ hasCheckFailed: true })]);
 
@@ -164,6 +177,37 @@ it('opens the alerts of all artists, naming each artist', async () => {
   expect(
     screen.getByLabelText(/, Harbor Lanterns, Takedown/),
   ).toBeOnTheScreen();
+});
+
+describe('the alerts of all artists, when they change behind an open alert', () => {
+  async function changeAlertsBehindDetail() {
+    const { api, eventSocket } = await openSwitcher();
+    api.withholdResponse('get', '/alert-groups/{id}');
+    api.withholdResponse('patch', '/alert-groups/{id}');
+    await pressButton(/^Alerts for all artists/);
+    await pressButton(/, Harbor Lanterns, Takedown/);
+    eventSocket.sendEvent({ topic: 'alerts' });
+    await advanceTime();
+    const countListRequests = () =>
+      api
+        .getRequests('get', '/alert-groups')
+        .filter(({ query }) => !query?.artistId).length;
+    return { countListRequests };
+  }
+
+  it('are not fetched again while hidden', async () => {
+    const { countListRequests } = await changeAlertsBehindDetail();
+
+    expect(countListRequests()).toBe(1);
+  });
+
+  it('are fetched again on return', async () => {
+    const { countListRequests } = await changeAlertsBehindDetail();
+
+    await pressButton('Go back');
+
+    expect(countListRequests()).toBe(2);
+  });
 });
 
 it('offers no search for a single artist', async () => {

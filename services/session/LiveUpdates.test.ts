@@ -1,4 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, QueryObserver } from '@tanstack/react-query';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { createQueryClient } from '../cache/queryClient';
 import { queryKeys } from '../cache/queryKeys';
@@ -15,10 +15,15 @@ function startLiveUpdates() {
   const services = createFakeServices();
   const queryClient = createQueryClient();
   queryClient.setQueryData(queryKeys.releases('artist-1'), []);
-  stopLiveUpdates = new LiveUpdates(services, 'token-1', queryClient).start();
+  stopLiveUpdates = new LiveUpdates(
+    services,
+    'token-1',
+    queryClient,
+    () => 'artist-1',
+  ).start();
   const areReleasesStale = () =>
     queryClient.getQueryState(queryKeys.releases('artist-1'))?.isInvalidated;
-  return { socket: services.eventSocket, areReleasesStale };
+  return { socket: services.eventSocket, queryClient, areReleasesStale };
 }
 
 describe('LiveUpdates', () => {
@@ -43,8 +48,32 @@ describe('LiveUpdates', () => {
       const { socket, areReleasesStale } = startLiveUpdates();
 
       socket.sendEvent(event);
+      jest.runOnlyPendingTimers();
 
       expect(areReleasesStale()).toBe(expected);
+    },
+  );
+
+  it.each([
+    { artistId: 'artist-1', expectedCount: 5 },
+    { artistId: 'artist-2', expectedCount: 1 },
+  ])(
+    'makes $expectedCount workspace requests for five seconds of check events of $artistId',
+    async ({ artistId, expectedCount }) => {
+      const { socket, queryClient } = startLiveUpdates();
+      const queryFn = jest.fn().mockResolvedValue('fetched');
+      new QueryObserver(queryClient, {
+        queryKey: queryKeys.workspace(),
+        queryFn,
+        initialData: 'cached',
+      }).subscribe(jest.fn());
+
+      for (let second = 0; second < 5; second++) {
+        socket.sendEvent({ topic: 'check', artistId });
+        await jest.advanceTimersByTimeAsync(1_000);
+      }
+
+      expect(queryFn).toHaveBeenCalledTimes(expectedCount);
     },
   );
 

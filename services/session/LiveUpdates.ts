@@ -16,6 +16,9 @@ const CHANGES_AFTER_CONNECT: DataChange[] = [
   { topic: 'push' },
 ];
 
+/** A large roster is being checked at all times, and each event would refetch all of its artists. */
+const OTHER_ARTIST_CHECK_DELAY_MS = 5_000;
+
 /** Holds a WebSocket while the app is online and in the foreground, and refetches what its events name. */
 export class LiveUpdates {
   private readonly listeners = new Set<(change: DataChange) => void>();
@@ -24,11 +27,14 @@ export class LiveUpdates {
   private reconnectTimer?: ReturnType<typeof setTimeout>;
   private pendingChanges: DataChange[] = [];
   private isRefetching = false;
+  private deferredChanges: DataChange[] = [];
+  private deferralTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
     private readonly services: Pick<Services, 'apiUrl' | 'openEventSocket'>,
     private readonly token: string,
     private readonly queryClient: QueryClient,
+    private readonly getCurrentArtistId: () => string | null,
   ) {}
 
   start(): Unsubscribe {
@@ -39,6 +45,7 @@ export class LiveUpdates {
       unsubscribeOnline();
       unsubscribeFocus();
       this.disconnect();
+      clearTimeout(this.deferralTimer);
     };
   }
 
@@ -60,7 +67,7 @@ export class LiveUpdates {
         this.failureCount = 0;
         this.handleChanges(CHANGES_AFTER_CONNECT);
       },
-      onMessage: text => this.handleChanges([JSON.parse(text)]),
+      onMessage: text => this.handleEvent(JSON.parse(text)),
       onClose: () => this.handleClose(),
     });
   }
@@ -82,6 +89,28 @@ export class LiveUpdates {
       { queryKey: ['workspace'] },
       { cancelRefetch: false },
     );
+  }
+
+  private handleEvent(change: DataChange): void {
+    const isOtherArtistCheck =
+      change.topic === 'check' &&
+      change.artistId !== undefined &&
+      change.artistId !== this.getCurrentArtistId();
+    if (isOtherArtistCheck) {
+      this.deferChange(change);
+    } else {
+      this.handleChanges([change]);
+    }
+  }
+
+  private deferChange(change: DataChange): void {
+    if (this.deferredChanges.length === 0) {
+      this.deferralTimer = setTimeout(
+        () => this.handleChanges(this.deferredChanges.splice(0)),
+        OTHER_ARTIST_CHECK_DELAY_MS,
+      );
+    }
+    this.deferredChanges.push(change);
   }
 
   private handleChanges(changes: DataChange[]): void {

@@ -66,7 +66,12 @@ export async function openSession(
     .filter(write => getWrittenReportId(write) !== undefined)
     .forEach(write => applyWriteToCache(queryClient, write));
 
-  const liveUpdates = new LiveUpdates(services, token, queryClient);
+  const liveUpdates = new LiveUpdates(
+    services,
+    token,
+    queryClient,
+    () => uiStore.getState().currentArtistId,
+  );
   const stopCallbacks = [
     persister.start(),
     writeQueue.start(),
