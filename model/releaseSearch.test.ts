@@ -27,6 +27,11 @@ describe('createReleaseSearch', () => {
     ['a UPC as printed', 'UPC: 1 98704 11233 5', ['Low Tide Radio']],
     ['an ISRC with hyphens', 'ISRC ZZ-TST-25-00009', ["Don't Wait, Zoë"]],
     ['an ISRC with a line break', 'zztst2600002\n', ['Low Tide Radio']],
+    [
+      'an ISRC in direction marks',
+      '\u202aZZTST2600002\u202c',
+      ['Low Tide Radio'],
+    ],
     ['an ISRC that differs by one digit', 'ZZTST2600003', []],
     ['an unrelated word', 'xylophone', []],
     ['regular expression syntax', '.*(', []],

@@ -1,10 +1,12 @@
+import { removeInvisibleCharacters } from './pastedText';
+
 const DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
 // The iOS keyboard types curly quotes, and catalogs have either form.
 const QUOTE_PATTERN = /['"‘’“”]/g;
 
 /** Removes case, diacritics and quotes, which users do not type consistently. */
 export function normalizeSearchText(text: string): string {
-  return text
+  return removeInvisibleCharacters(text)
     .normalize('NFKD')
     .replace(DIACRITIC_PATTERN, '')
     .replace(QUOTE_PATTERN, '')

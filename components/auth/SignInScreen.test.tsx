@@ -20,6 +20,19 @@ describe('SignInScreen', () => {
     ).toMatchObject([{ body: { email: 'owner@example.test' } }]);
   });
 
+  it('removes invisible characters from a pasted address', async () => {
+    const services = createSignedOutServices();
+
+    await renderAndRequestCode(
+      services,
+      '\u202aowner@example.test\u202c\u200b',
+    );
+
+    expect(
+      services.api.getRequests('post', '/auth/code/request'),
+    ).toMatchObject([{ body: { email: 'owner@example.test' } }]);
+  });
+
   it('rejects text that is not an address', async () => {
     await renderAndRequestCode(createSignedOutServices(), 'owner');
 
