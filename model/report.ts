@@ -19,6 +19,10 @@ const FOLLOW_UP_DELAY_DAYS = 7;
 export type ReportStatus =
   'draft' | 'ready' | 'waiting' | 'follow_up_due' | 'fixed' | 'closed';
 
+export function isReportOpen({ state }: Report): boolean {
+  return state !== 'closed';
+}
+
 export function isReportUnsent({ state }: Report): boolean {
   return state === 'draft' || state === 'ready';
 }
@@ -55,6 +59,6 @@ export function getReportStatus(report: Report): ReportStatus {
 
 export function sortOpenReportsFirst(reports: Report[]): Report[] {
   return [...reports].sort(
-    (a, b) => Number(a.state === 'closed') - Number(b.state === 'closed'),
+    (a, b) => Number(isReportOpen(b)) - Number(isReportOpen(a)),
   );
 }

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
+import { useReports } from '../../hooks/useReports';
 import { DEFAULT_ALERT_SELECTION } from '../../model/alert';
 import type { Artist, ArtistStatus } from '../../model/artist';
+import { isReportOpen } from '../../model/report';
 import type { ToolsSection } from '../../navigation/routes';
 import { Row, WrappingRow } from '../../theme/layout';
 import { radius, spacing } from '../../theme/metrics';
@@ -21,6 +23,8 @@ const ALERT_COUNT_COLORS: Partial<Record<ArtistStatus, ColorName>> = {
 
 export function CountTiles({ artist }: { artist: Artist }): ReactElement {
   const navigation = useNavigation();
+  // Unlike the server's count, the list includes drafts that are waiting to sync.
+  const openReports = useReports(artist.id).data?.filter(isReportOpen);
 
   function openAlerts(): void {
     navigation.navigate('Home', {
@@ -42,7 +46,7 @@ export function CountTiles({ artist }: { artist: Artist }): ReactElement {
         onPress={openAlerts}
       />
       <CountTile
-        count={artist.openReportCount}
+        count={openReports?.length ?? artist.openReportCount}
         noun="Open report"
         onPress={() => openTools('reports')}
       />

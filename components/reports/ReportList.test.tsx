@@ -3,7 +3,7 @@ import { createGestureController } from 'react-native-gesture-handler/jest-utils
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { buildReport, buildSentReport } from '../../test/fixtures/reports';
 import { pressButton } from '../../test/pressButton';
-import { advanceTime, renderApp } from '../../test/renderApp';
+import { advanceTime, renderApp, setHasNetwork } from '../../test/renderApp';
 import { renderReportList } from '../../test/renderReports';
 
 async function swipeDraft(translationX: number) {
@@ -89,4 +89,18 @@ it('offers no deletion of a sent report', async () => {
   await screen.findByText('Low Tide Radio');
 
   expect(screen.queryByRole('button', { name: /^Delete/ })).toBeNull();
+});
+
+it("leaves a draft that was deleted offline out of Overview's count", async () => {
+  const { services, user } = await renderReportList([
+    buildReport(),
+    buildSentReport({ id: 'report-2' }),
+  ]);
+  await setHasNetwork(services, false);
+  await pressButton(/^Delete draft/);
+
+  await user.press(screen.getByLabelText('Overview'));
+  await advanceTime(10_000);
+
+  expect(screen.getByLabelText('1 open report')).toBeOnTheScreen();
 });
