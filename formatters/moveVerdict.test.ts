@@ -65,6 +65,11 @@ it.each<[MoveOptions, string, string]>([
     'You finished this move on 6\u00a0Jan.',
     "It wasn't complete then. Compare both versions on each platform before you take anything down.",
   ],
+  [
+    { reason: 'reupload', state: 'done', endedAt: '2027-01-06T10:00:00Z' },
+    'You finished this move on 6\u00a0Jan.',
+    "It wasn't complete then. Check the re-upload yourself on the platforms that didn't fully match.",
+  ],
 ])('formats the verdict of %j', (options, title, detail) => {
   expect(formatMoveVerdict(buildMove(options))).toEqual({ title, detail });
 });

@@ -34,6 +34,13 @@ const TITLES: Record<Move['reason'], Record<Move['verdict'], string>> = {
   },
 };
 
+const EARLY_FINISH_ADVICE: Record<Move['reason'], string> = {
+  distributor_switch:
+    'Compare both versions on each platform before you take anything down.',
+  reupload:
+    "Check the re-upload yourself on the platforms that didn't fully match.",
+};
+
 export function formatMoveVerdict(move: Move): VerdictText {
   switch (move.state) {
     case 'canceled':
@@ -46,7 +53,7 @@ export function formatMoveVerdict(move: Move): VerdictText {
         title: `You finished this move on ${formatDay(move.endedAt)}.`,
         detail: isMoveComplete(move)
           ? 'Checks now follow the new version.'
-          : "It wasn't complete then. Compare both versions on each platform before you take anything down.",
+          : `It wasn't complete then. ${EARLY_FINISH_ADVICE[move.reason]}`,
       };
     default:
       return {
