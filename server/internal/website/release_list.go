@@ -12,22 +12,35 @@ import (
 	"stillspin.app/server/internal/model"
 )
 
-// coverageNotes are the listing states that a row names, from the most to the least severe.
+// listingCondition is a displayed listing state or one of the constants below. It selects the color of a bar segment.
+type listingCondition string
+
+const (
+	conditionMissing    = listingCondition(model.ListingMissing)
+	conditionChanged    = listingCondition(model.ListingChanged)
+	conditionPartlyLive = listingCondition("partly-live")
+	conditionConfirming = listingCondition("confirming")
+	conditionNoResult   = listingCondition("no-result")
+)
+
+// coverageNotes are the conditions that a row names, from the most to the least severe.
 var coverageNotes = []struct {
-	state  model.ListingState
-	prefix string
-	tone   tone
+	condition listingCondition
+	format    string
+	tone      tone
 }{
-	{model.ListingMissing, "missing on", toneRed},
-	{model.ListingChanged, "changed on", toneAmber},
-	{model.ListingUnknown, "no result from", ""},
+	{conditionMissing, "missing on %s", toneRed},
+	{conditionPartlyLive, "not every track plays on %s", toneRed},
+	{conditionChanged, "changed on %s", toneAmber},
+	{conditionConfirming, "checking %s again", ""},
+	{conditionNoResult, "no result from %s", ""},
 }
 
 type releaseRow struct {
 	model.Release
-	ListingStates []model.ListingState
-	CoverageText  string
-	Tone          tone
+	Conditions   []listingCondition
+	CoverageText string
+	Tone         tone
 }
 
 type releaseListView struct {
@@ -62,8 +75,8 @@ func (s *server) listReleases(c *gin.Context, artist model.Artist) error {
 func buildReleaseRow(release model.Release, artist model.Artist, now time.Time) releaseRow {
 	coverage := release.GetCoverage(artist, now)
 	row := releaseRow{
-		Release:       release,
-		ListingStates: lo.Map(coverage.Listings, func(listing model.DisplayedListing, _ int) model.ListingState { return listing.State }),
+		Release:    release,
+		Conditions: lo.Map(coverage.Listings, func(listing model.DisplayedListing, _ int) listingCondition { return classifyListing(listing) }),
 	}
 	isUnchecked := func(listing model.DisplayedListing) bool { return listing.UnknownReason == model.ReasonNotCheckedYet }
 	switch {
@@ -77,18 +90,32 @@ func buildReleaseRow(release model.Release, artist model.Artist, now time.Time) 
 	return row
 }
 
+func classifyListing(listing model.DisplayedListing) listingCondition {
+	switch {
+	case listing.State.IsLive() && len(listing.Listing.ListUnplayableTrackIDs()) > 0:
+		return conditionPartlyLive
+	case listing.UnknownReason == model.ReasonConfirming:
+		return conditionConfirming
+	// A listing stays live when its lookup is inconclusive.
+	case listing.State == model.ListingUnknown, listing.State == model.ListingLive && listing.UnknownReason != "":
+		return conditionNoResult
+	default:
+		return listingCondition(listing.State)
+	}
+}
+
 func describeCoverage(coverage model.Coverage) (string, tone) {
 	text := fmt.Sprintf("Live on %d of %d", coverage.LiveCount, coverage.MonitoredCount)
 	var textTone tone
 	for _, note := range coverageNotes {
 		var platforms []model.PlatformCode
 		for _, listing := range coverage.Listings {
-			if listing.State == note.state {
+			if classifyListing(listing) == note.condition {
 				platforms = append(platforms, listing.Listing.Platform)
 			}
 		}
 		if len(platforms) > 0 {
-			text += fmt.Sprintf(" · %s %s", note.prefix, alerttext.FormatPlatforms(platforms))
+			text += " · " + fmt.Sprintf(note.format, alerttext.FormatPlatforms(platforms))
 			textTone = cmp.Or(textTone, note.tone)
 		}
 	}

@@ -6,7 +6,9 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
+	"stillspin.app/server/dev/fakeplatform"
 	"stillspin.app/server/internal/model"
 	"stillspin.app/server/internal/store/storetest"
 )
@@ -16,6 +18,31 @@ func TestReleases_NameWhereTheyAreMissing(t *testing.T) {
 	f.raiseTakedown(t)
 
 	assert.Contains(t, f.openPage(t, "/web/releases").getText("main li"), "Live on 2 of 3 · missing on Deezer")
+}
+
+func TestReleases_NameWhereATrackDoesNotPlay(t *testing.T) {
+	f := newFixture(t)
+	release := f.CreateRelease(t, f.PublishRelease(1, 2))
+	f.RaiseAlert(t, fakeplatform.ScenarioTrackUnplayable, model.PlatformDeezer, release.UPC)
+
+	assert.Contains(t, f.openPage(t, "/web/releases").getText("main li"), "Live on 3 of 3 · not every track plays on Deezer")
+}
+
+func TestReleases_NameAPlatformWithoutACurrentResult(t *testing.T) {
+	for scenario, expectedText := range map[fakeplatform.Scenario]string{
+		fakeplatform.ScenarioOutage:   "Live on 3 of 3 · no result from Deezer",
+		fakeplatform.ScenarioTakedown: "Live on 2 of 3 · checking Deezer again",
+	} {
+		t.Run(string(scenario), func(t *testing.T) {
+			f := newFixture(t)
+			release := f.CreateRelease(t, f.PublishRelease(1, 1))
+			f.RunCheck(t)
+			require.NoError(t, f.Platforms.Apply(scenario, model.PlatformDeezer, release.UPC))
+			f.RunCheck(t)
+
+			assert.Contains(t, f.openPage(t, "/web/releases").getText("main li"), expectedText)
+		})
+	}
 }
 
 func TestReleases_SearchTitlesAndCodes(t *testing.T) {

@@ -879,7 +879,7 @@ label.row {
 .bar > .is-changed {
   background: var(--warning-fill);
 }
-.bar > .is-missing {
+.bar > :is(.is-missing, .is-partly-live) {
   background: var(--danger);
 }
 progress {

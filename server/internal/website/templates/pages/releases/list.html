@@ -26,7 +26,7 @@
         <span class="row-body">
           <span class="row-title"><bdi>{{.Title}}</bdi></span>
           <span class="caption">{{getReleaseTypeLabel .Type}} · {{formatReleaseDate .OriginalDate}}</span>
-          <span class="bar">{{range .ListingStates}}<span class="is-{{.}}"></span>{{end}}</span>
+          <span class="bar">{{range .Conditions}}<span class="is-{{.}}"></span>{{end}}</span>
           <span class="status {{with .Tone}}tone-{{.}}{{end}}">{{.CoverageText}}</span>
         </span>
       </a>
