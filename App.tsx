@@ -7,7 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 import { AppThemeProvider } from './components/root/AppThemeProvider';
 import { CrashScreen } from './components/root/CrashScreen';
-import { UnreadableWritesGate } from './components/storage/UnreadableWritesGate';
+import { UnreadableWritesGate } from './components/root/UnreadableWritesGate';
 import { RuntimeContext } from './contexts/RuntimeContext';
 import { useAccountLinking } from './navigation/linking';
 import { RootNavigator } from './navigation/RootNavigator';

@@ -21,11 +21,11 @@ import { ResultMessage, WriteError } from '../common/ResultMessage';
 import { ScrollContent } from '../common/ScrollContent';
 import { ChoiceRow } from '../fields/ChoiceRow';
 import { DateInput } from '../fields/DateInput';
+import { FormErrorSummary } from '../fields/FormErrorSummary';
 import { FormField } from '../fields/FormField';
 import { PickerField } from '../fields/PickerField';
 import { ReleaseField } from '../fields/ReleaseField';
 import { ScreenFooter } from '../layout/ScreenContainer';
-import { FormErrorSummary } from '../tools/FormErrorSummary';
 
 const REASON_CHOICES: {
   reason: MoveReason;

@@ -4,8 +4,8 @@ import { useDistributors } from '../../hooks/useReferenceData';
 import { useReleases } from '../../hooks/useReleases';
 import type { AccountScreenProps } from '../../navigation/routes';
 import { QueryFallback } from '../common/QueryFallback';
+import { FormSkeleton } from '../fields/FormSkeleton';
 import { ModalScreen } from '../layout/ModalScreen';
-import { FormSkeleton } from '../tools/FormSkeleton';
 import { MoveForm } from './MoveForm';
 
 export function MoveFormScreen({

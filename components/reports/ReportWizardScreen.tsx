@@ -20,8 +20,8 @@ import type {
   AccountScreenProps,
 } from '../../navigation/routes';
 import { QueryFallback } from '../common/QueryFallback';
+import { FormSkeleton } from '../fields/FormSkeleton';
 import { ModalScreen } from '../layout/ModalScreen';
-import { FormSkeleton } from '../tools/FormSkeleton';
 import { KindPicker } from './KindPicker';
 import { ReadOnlyDraft } from './ReadOnlyDraft';
 import { ReportWizard } from './ReportWizard';
