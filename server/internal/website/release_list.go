@@ -16,11 +16,12 @@ import (
 type listingCondition string
 
 const (
-	conditionMissing    = listingCondition(model.ListingMissing)
-	conditionChanged    = listingCondition(model.ListingChanged)
-	conditionPartlyLive = listingCondition("partly-live")
-	conditionConfirming = listingCondition("confirming")
-	conditionNoResult   = listingCondition("no-result")
+	conditionMissing      = listingCondition(model.ListingMissing)
+	conditionChanged      = listingCondition(model.ListingChanged)
+	conditionPartlyLive   = listingCondition("partly-live")
+	conditionConfirming   = listingCondition("confirming")
+	conditionUnchecked    = listingCondition("unchecked")
+	conditionInconclusive = listingCondition("inconclusive")
 )
 
 // coverageNotes are the conditions that a row names, from the most to the least severe.
@@ -33,7 +34,8 @@ var coverageNotes = []struct {
 	{conditionPartlyLive, "not every track plays on %s", toneRed},
 	{conditionChanged, "changed on %s", toneAmber},
 	{conditionConfirming, "checking %s again", ""},
-	{conditionNoResult, "no result from %s", ""},
+	{conditionUnchecked, "not checked yet on %s", ""},
+	{conditionInconclusive, "couldn’t check %s", ""},
 }
 
 type releaseRow struct {
@@ -96,9 +98,11 @@ func classifyListing(listing model.DisplayedListing) listingCondition {
 		return conditionPartlyLive
 	case listing.UnknownReason == model.ReasonConfirming:
 		return conditionConfirming
+	case listing.State == model.ListingUnknown && listing.UnknownReason == model.ReasonNotCheckedYet:
+		return conditionUnchecked
 	// A listing stays live when its lookup is inconclusive.
 	case listing.State == model.ListingUnknown, listing.State == model.ListingLive && listing.UnknownReason != "":
-		return conditionNoResult
+		return conditionInconclusive
 	default:
 		return listingCondition(listing.State)
 	}

@@ -30,7 +30,7 @@ func TestReleases_NameWhereATrackDoesNotPlay(t *testing.T) {
 
 func TestReleases_NameAPlatformWithoutACurrentResult(t *testing.T) {
 	for scenario, expectedText := range map[fakeplatform.Scenario]string{
-		fakeplatform.ScenarioOutage:   "Live on 3 of 3 · no result from Deezer",
+		fakeplatform.ScenarioOutage:   "Live on 3 of 3 · couldn’t check Deezer",
 		fakeplatform.ScenarioTakedown: "Live on 2 of 3 · checking Deezer again",
 	} {
 		t.Run(string(scenario), func(t *testing.T) {
