@@ -210,6 +210,24 @@ describe('the alerts of all artists, when they change behind an open alert', () 
   });
 });
 
+it('reopens the alerts of all artists with only their first page', async () => {
+  const { api } = await openSwitcher();
+  api.respond('get', '/alert-groups', ({ query }) =>
+    query?.cursor
+      ? buildPage(GROUPS.slice(1))
+      : { items: GROUPS.slice(0, 1), nextCursor: 'page-2' },
+  );
+  await pressButton(/^Alerts for all artists/);
+  await screen.findByText('Half Light is gone from TIDAL');
+  await pressButton('Go back');
+  api.withholdResponse('get', '/alert-groups');
+
+  await pressButton(/^Switch artist/);
+  await pressButton(/^Alerts for all artists/);
+
+  expect(screen.getByText(/is gone from/)).toHaveTextContent(/^Low Tide Radio/);
+});
+
 it('offers no search for a single artist', async () => {
   await openSwitcher(undefined, [buildArtist()]);
 

@@ -5,6 +5,7 @@ import {
   type AlertGroup,
   type AlertGroupPage,
 } from '../../model/alert';
+import { queryKeys } from './queryKeys';
 
 interface CachedAlertList {
   filter: AlertFilter;
@@ -51,6 +52,26 @@ export function listCachedGroups(
     groups = [...groups.filter(group => !isOutdated(group)), ...list.groups];
   }
   return groups.filter(group => matchesFilter(group, filter));
+}
+
+/** Keeps the first page of a list that has left the screen, because a refetch requests every cached page. */
+export function discardLaterPages(
+  queryClient: QueryClient,
+  filter: AlertFilter,
+): void {
+  const queryKey = queryKeys.alertGroups(filter);
+  const { data, dataUpdatedAt } =
+    queryClient.getQueryState<InfiniteData<AlertGroupPage>>(queryKey) ?? {};
+  if (!data || data.pages.length === 1) {
+    return;
+  }
+  queryClient.setQueryData(
+    queryKey,
+    { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
+    { updatedAt: dataUpdatedAt },
+  );
+  // `setQueryData` clears an earlier invalidation.
+  queryClient.invalidateQueries({ queryKey, exact: true, refetchType: 'none' });
 }
 
 function readListsOldestFirst(queryClient: QueryClient): CachedAlertList[] {
