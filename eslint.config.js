@@ -18,6 +18,21 @@ const NATIVE_ONLY_PACKAGES = [
   'react-native-webview',
 ];
 
+const TEXT_COMPONENTS = [
+  'Body',
+  'BodyStrong',
+  'Caption',
+  'CaptionStrong',
+  'Heading',
+  'RowTitle',
+  'SectionLabel',
+  'Title',
+  'NoMatch',
+  'ScreenHeading',
+  'Tagline',
+  'Wordmark',
+];
+
 /** Forbids `files` to import from `directories`, `packages`, dev/ or test/. */
 function restrictImports(files, directories, packages = NATIVE_ONLY_PACKAGES) {
   const patterns = [...directories, 'dev', 'test'].map(name => `**/${name}/**`);
@@ -51,6 +66,11 @@ module.exports = [
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+  {
+    // Text outside a text component is an error on a phone, but not in Jest or the preview.
+    files: ['components/**'],
+    rules: { 'react-native/no-raw-text': ['error', { skip: TEXT_COMPONENTS }] },
   },
   {
     // The website's and the dev console's scripts run in a browser.
