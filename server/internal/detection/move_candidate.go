@@ -78,7 +78,8 @@ func isFaultyDelivery(row model.MovePlatform) bool {
 
 // isKnownVersion treats a matched version as the same one when the platform replaces its ID.
 func isKnownVersion(row model.MovePlatform, edition model.Edition) bool {
-	return row.NewEdition != nil && (row.State == model.MovePlatformMatched || isSameEdition(row.NewEdition, edition))
+	hasMatch := row.NewEdition != nil && row.State == model.MovePlatformMatched
+	return isSameEdition(row.NewEdition, edition) || (hasMatch && isSameDelivery(*row.NewEdition, edition))
 }
 
 func clearNewVersion(row model.MovePlatform) model.MovePlatform {

@@ -125,3 +125,31 @@ func TestApplyObservation_NewVersionOnNamesakeProfileStopsAtFound(t *testing.T) 
 	assert.Equal(t, model.MovePlatformFound, row.State)
 	assert.Equal(t, model.UnverifiedWrongProfile, row.UnverifiedReason)
 }
+
+func TestApplyObservation_OldVersionWithReplacedIDTakesOverNoMatch(t *testing.T) {
+	newVersion, oldVersion := buildNewVersion(setNewISRCs), buildEdition(setID("replaced"))
+	testCases := map[string][]model.Lookup{
+		"between two checks": {buildFoundLookup(newVersion, oldVersion)},
+		"after an absence":   {buildFoundLookup(newVersion), buildFoundLookup(newVersion, oldVersion)},
+	}
+	for name, lookups := range testCases {
+		t.Run(name, func(t *testing.T) {
+			simulator := startMove(model.MoveDistributorSwitch, foundLookup)
+			simulator.applyLookups(buildOverlapLookup(newVersion))
+
+			simulator.applyLookups(lookups...)
+
+			assert.Equal(t, "new", simulator.getMovePlatform().NewEdition.ID)
+		})
+	}
+}
+
+func TestApplyObservation_OldVersionWithReplacedIDHidesNoLossOfTheNewVersion(t *testing.T) {
+	oldVersion := buildEdition(setID("replaced"))
+	simulator := startMove(model.MoveDistributorSwitch, foundLookup)
+	simulator.applyLookups(buildOverlapLookup(buildNewVersion()), buildFoundLookup(oldVersion, buildNewVersion()))
+
+	simulator.applyLookups(buildFoundLookup(oldVersion))
+
+	assert.Equal(t, model.MovePlatformWaiting, simulator.getMovePlatform().State)
+}

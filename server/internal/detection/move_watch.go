@@ -59,17 +59,25 @@ func (evaluator *evaluator) listVersions(release model.Release, lookup model.Loo
 		versions = append(versions, *lookup.Edition)
 	}
 	for _, edition := range lookup.OtherEditions {
-		isOtherRelease := slices.ContainsFunc(evaluator.state.Releases, func(other model.Release) bool {
-			return other.ID != release.ID && (other.UPC == edition.UPC || isSameEdition(evaluator.state.Listings[other.ID].Edition, edition))
-		})
-		if !isOtherRelease && isVersionOf(release, edition) {
+		if isVersionOf(release, edition) && !evaluator.belongsToOtherRelease(release, edition) {
 			versions = append(versions, edition)
 		}
 	}
 	return versions
 }
 
-// reviseOldEditions handles the two cases in which the IDs recorded at the start are not the old version's.
+// belongsToOtherRelease recognizes a deluxe or clean edition in the catalog, also under a new ID or UPC.
+func (evaluator *evaluator) belongsToOtherRelease(release model.Release, edition model.Edition) bool {
+	hasReleaseIdentifiers := edition.UPC == release.UPC || compareISRCs(release.Recordings(), edition).isEqual
+	return slices.ContainsFunc(evaluator.state.Releases, func(other model.Release) bool {
+		isOtherListing := isSameEdition(evaluator.state.Listings[other.ID].Edition, edition) ||
+			isSameEdition(evaluator.input.Observation.Lookups[other.ID].Edition, edition)
+		hasOtherISRCs := !hasReleaseIdentifiers && compareISRCs(other.Recordings(), edition).isEqual
+		return other.ID != release.ID && (other.UPC == edition.UPC || isOtherListing || hasOtherISRCs)
+	})
+}
+
+// reviseOldEditions handles the cases in which the IDs recorded at the start are not the old version's.
 func reviseOldEditions(
 	reason model.MoveReason, row model.MovePlatform, listing model.Listing, found *model.Edition, versions []model.Edition,
 ) model.MovePlatform {
@@ -81,7 +89,20 @@ func reviseOldEditions(
 	if wasAbsent && reason == model.MoveReupload && found != nil {
 		row.OldEditionIDs = slices.DeleteFunc(slices.Clone(row.OldEditionIDs), found.HasID)
 	}
-	return row
+	return recordOldEditions(row, nil, listOldVersionReplacements(row, listing, versions))
+}
+
+// listOldVersionReplacements returns the old version under a new ID. After a match, that is an
+// equal delivery which is live beside the matched version in the check that loses the old ID.
+func listOldVersionReplacements(row model.MovePlatform, listing model.Listing, versions []model.Edition) []model.Edition {
+	if row.State != model.MovePlatformMatched || listing.Edition == nil || !isOldEdition(row, *listing.Edition) {
+		return nil
+	}
+	matched, others := lo.FilterReject(versions, func(edition model.Edition, _ int) bool { return isSameEdition(row.NewEdition, edition) })
+	if len(matched) == 0 || slices.ContainsFunc(others, func(edition model.Edition) bool { return isSameEdition(listing.Edition, edition) }) {
+		return nil
+	}
+	return lo.Filter(others, func(edition model.Edition, _ int) bool { return isSameDelivery(*listing.Edition, edition) })
 }
 
 // substituteNewVersion returns the lookup for a release whose listing is gone and whose new version is known.
@@ -148,4 +169,9 @@ func isOldEdition(row model.MovePlatform, edition model.Edition) bool {
 
 func isSameEdition(stored *model.Edition, edition model.Edition) bool {
 	return stored != nil && edition.HasID(stored.ID)
+}
+
+// isSameDelivery reports whether a and b can be one edition whose ID the platform replaced.
+func isSameDelivery(a, b model.Edition) bool {
+	return a.UPC == b.UPC && a.Provider == b.Provider && lo.ElementsMatch(a.ISRCs(), b.ISRCs())
 }

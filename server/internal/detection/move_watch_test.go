@@ -185,3 +185,37 @@ func TestApplyObservation_FirstListingOnAPlatformHasNotMoved(t *testing.T) {
 
 	assert.Equal(t, []model.ListingEventType{"first_seen"}, simulator.eventTypes)
 }
+
+func TestApplyObservation_AnotherCatalogReleaseIsNoCandidateUnderANewID(t *testing.T) {
+	cleanTracks := buildRelease().Tracks
+	cleanTracks[0].ISRC = "QZNEW2700001"
+	cleanEdition := buildNewVersion(setNewUPC, setISRCs("QZNEW2700001"))
+	testCases := map[string]struct {
+		otherTracks []model.Track
+		otherLookup model.Lookup
+	}{
+		"its ISRCs":                 {cleanTracks, absentLookup},
+		"its listing in this check": {nil, buildFoundLookup(cleanEdition)},
+	}
+	for name, testCase := range testCases {
+		t.Run(name, func(t *testing.T) {
+			simulator := startMove(model.MoveDistributorSwitch, foundLookup)
+			simulator.state.Releases = append(simulator.state.Releases, model.Release{ID: "clean", Tracks: testCase.otherTracks})
+			input := simulator.buildNextInput(buildOverlapLookup(cleanEdition))
+			input.Observation.Lookups["clean"] = testCase.otherLookup
+
+			simulator.applyInput(input)
+
+			assert.Equal(t, model.MovePlatformWaiting, simulator.getMovePlatform().State)
+		})
+	}
+}
+
+func TestApplyObservation_AnotherReleaseWithTheSameISRCsHidesNoCandidate(t *testing.T) {
+	simulator := startMove(model.MoveDistributorSwitch, foundLookup)
+	simulator.state.Releases = append(simulator.state.Releases, model.Release{ID: "reissue", Tracks: buildRelease().Tracks})
+
+	simulator.applyLookups(buildOverlapLookup(buildNewVersion(setNewUPC)))
+
+	assert.Equal(t, model.MovePlatformMatched, simulator.getMovePlatform().State)
+}
