@@ -43,6 +43,11 @@ func (album *Album) creditsAny(profileIDs []string) bool {
 	return lo.Some(album.ProfileIDs(), profileIDs)
 }
 
+// hasISRCs reports whether the album shows all of its tracks, and they have exactly isrcs.
+func (album *Album) hasISRCs(isrcs []model.ISRC) bool {
+	return !album.IsPartial && lo.ElementsMatch(album.ISRCs(), isrcs)
+}
+
 func (album *Album) hasSameProfiles(previous model.Edition) bool {
 	return lo.ElementsMatch(album.ProfileIDs(), previous.ProfileIDs())
 }

@@ -100,16 +100,6 @@ func (client *Client) listBarcodes(upc model.UPC) []string {
 	return client.barcodeFinder.ListBarcodes(upc)
 }
 
-// filterByRelease returns the albums that are, or may be, editions of the queried release.
-func (client *Client) filterByRelease(albums []*Album, query platform.ReleaseQuery) []*Album {
-	if client.barcodeFinder != nil {
-		return filterByUPC(albums, query.UPC)
-	}
-	return lo.Filter(albums, func(album *Album, _ int) bool {
-		return album.isUnverified() || client.settings.MatchRelease(album, query)
-	})
-}
-
 func (client *Client) completeTracks(ctx context.Context, market string, albums []*Album) error {
 	completer, isNeeded := client.source.(TrackCompleter)
 	if !isNeeded {

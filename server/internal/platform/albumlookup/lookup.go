@@ -69,6 +69,8 @@ func (observer *observer) lookUp(ctx context.Context, query platform.ReleaseQuer
 	for _, search := range searches {
 		albums, err := search(ctx, query)
 		if album := observer.selectLiveAlbum(albums); album != nil {
+			// The reader compares albums by ID, so it has not compared a replacement with the stored edition.
+			album.addOmittedTracks(lo.FromPtr(query.StoredEdition))
 			method, _ := matchAlbum(album, query)
 			return model.Lookup{Outcome: model.OutcomeFound, Edition: new(album.toEdition(method))}
 		}
@@ -110,7 +112,7 @@ func (observer *observer) searchIdentifier(ctx context.Context, query platform.R
 		return nil, errNoIdentifier
 	}
 	albums, err := observer.findByISRC(ctx, isrc)
-	return observer.client.filterByRelease(albums, query), err
+	return observer.filterByRelease(albums, query), err
 }
 
 func (observer *observer) searchUPC(ctx context.Context, query platform.ReleaseQuery) ([]*Album, error) {
@@ -131,5 +133,5 @@ func (observer *observer) searchUPC(ctx context.Context, query platform.ReleaseQ
 // searchProfiles leaves a failure to list the profiles to lookUp, so that the identifier search still runs.
 func (observer *observer) searchProfiles(ctx context.Context, query platform.ReleaseQuery) ([]*Album, error) {
 	albums, err := observer.getAlbums(ctx, observer.listProfiles(ctx).findIDs(query.Title))
-	return observer.client.filterByRelease(albums, query), err
+	return observer.filterByRelease(albums, query), err
 }

@@ -83,6 +83,19 @@ func TestObserve_LongerEditionDoesNotReplaceARemovedAlbum(t *testing.T) {
 	platformtest.RequireAbsent(t, fixture.LookUp(request))
 }
 
+func TestObserve_SingleDoesNotReplaceARemovedAlbumThatListedOnlyItsTrack(t *testing.T) {
+	fixture := platformtest.NewFixture(t, platformCode)
+	album := fixture.PublishRelease(2)
+	fixture.Apply(fakeplatform.ScenarioTrackUnplayable, album)
+	request := fixture.NewRepeatRequest(album)
+	single := fakeplatform.GenerateRelease(platformtest.ArtistName, 77, 1)
+	single.Tracks = album.Tracks[:1]
+	fixture.Platforms.Publish(single)
+	fixture.Apply(fakeplatform.ScenarioTakedown, album)
+
+	platformtest.RequireAbsent(t, fixture.LookUp(request))
+}
+
 func TestObserve_FirstLookupAcceptsABonusTrack(t *testing.T) {
 	fixture := platformtest.NewFixture(t, platformCode)
 	fixture.PublishRelease(5)

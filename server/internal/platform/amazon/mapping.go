@@ -81,17 +81,17 @@ func addTrackDetails(item *albumlookup.Album, tracksByID map[string]track) {
 // imported track list can lack a bonus track.
 func matchRelease(item *albumlookup.Album, query platform.ReleaseQuery) bool {
 	isrcs := query.ListISRCs()
-	if hasOnlyISRCs(item, isrcs) {
+	if hasOnlyISRCs(item, isrcs, len(isrcs)) {
 		return true
 	}
 	if query.StoredEdition != nil {
-		return hasOnlyISRCs(item, query.StoredEdition.ISRCs())
+		return hasOnlyISRCs(item, query.StoredEdition.ISRCs(), query.StoredEdition.TrackCount)
 	}
 	commonCount := len(lo.Intersect(item.ISRCs(), isrcs))
 	return titlematch.IsSameTitle(item.Title, query.Title) && titlematch.IsSameTrackList(commonCount, item.TrackCount, len(isrcs))
 }
 
-func hasOnlyISRCs(item *albumlookup.Album, isrcs []model.ISRC) bool {
+func hasOnlyISRCs(item *albumlookup.Album, isrcs []model.ISRC, trackCount int) bool {
 	knownISRCs := item.ISRCs()
-	return item.TrackCount == len(isrcs) && len(knownISRCs) > 0 && lo.Every(isrcs, knownISRCs)
+	return item.TrackCount == trackCount && len(knownISRCs) > 0 && lo.Every(isrcs, knownISRCs)
 }

@@ -16,7 +16,8 @@ import (
 func (observer *observer) selectMatches(albums []*entity, query platform.ReleaseQuery) []*entity {
 	trackCount := cmp.Or(lo.FromPtr(query.StoredEdition).TrackCount, len(query.Recordings))
 	matches := lo.Filter(albums, func(album *entity, _ int) bool {
-		hasSameLength := trackCount == 0 || titlematch.IsSimilarLength(album.TrackCount, trackCount)
+		hasSameLength := trackCount == 0 || titlematch.IsSimilarLength(album.TrackCount, trackCount) ||
+			titlematch.IsSimilarLength(album.TrackCount, len(query.Recordings))
 		return hasSameLength && hasReleaseTitle(album, query) &&
 			!slices.Contains(observer.claimedIDs, album.ID) && !observer.isNamesakeSingle(album)
 	})

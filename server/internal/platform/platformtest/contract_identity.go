@@ -50,6 +50,40 @@ func (contract contract) testTakedownBesideCleanEdition(t *testing.T) {
 	RequireAbsent(t, fixture.LookUp(request))
 }
 
+func (contract contract) testAlbumBesideCleanEdition(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
+	_, album := fixture.PublishCleanEditionAndAlbum()
+
+	edition := RequireFound(t, fixture.LookUp(fixture.NewRequest(album)))
+
+	assert.Equal(t, fixture.Catalog.FindAlbumsByUPC(album.UPC)[0].ID, edition.ID)
+}
+
+func (contract contract) testUnknownCleanEdition(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
+	_, album := fixture.PublishCleanEditionAndAlbum()
+	request := fixture.NewRepeatRequest(album)
+	fixture.Apply(fakeplatform.ScenarioTakedown, album)
+
+	RequireAbsent(t, fixture.LookUp(request))
+}
+
+func (contract contract) testUndeliveredCleanEdition(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
+	cleanEdition, album := fixture.PublishCleanEditionAndAlbum()
+	fixture.Apply(fakeplatform.ScenarioTakedown, cleanEdition)
+
+	t.Run("whole catalog", func(t *testing.T) {
+		RequireAbsent(t, fixture.LookUp(fixture.NewRequest(cleanEdition, album)))
+	})
+	t.Run("one release", func(t *testing.T) {
+		request := fixture.NewRequest(cleanEdition)
+		request.CatalogEditions = fixture.NewRepeatRequest(album).ListStoredEditions()
+
+		RequireAbsent(t, fixture.LookUp(request))
+	})
+}
+
 func (contract contract) testForeignSingleWithSameTitle(t *testing.T) {
 	for _, artistName := range []string{"Other Artist", ArtistName} {
 		t.Run(artistName, func(t *testing.T) {

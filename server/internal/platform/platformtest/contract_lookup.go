@@ -98,6 +98,19 @@ func (contract contract) testReplacedID(t *testing.T) {
 	assert.NotContains(t, ListPlayabilities(edition), model.Unplayable)
 }
 
+func (contract contract) testCompleteRedelivery(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
+	release := fixture.PublishRelease(2)
+	request := fixture.NewRepeatRequest(release)
+	fixture.Apply(fakeplatform.ScenarioTrackRemoved, release)
+	request.Releases[0].StoredEdition = new(RequireFound(t, fixture.LookUp(request)))
+	fixture.Platforms.Publish(release, contract.code)
+
+	edition := RequireFound(t, fixture.LookUp(request))
+
+	assert.Equal(t, 2, edition.TrackCount)
+}
+
 func (contract contract) testTitleChange(t *testing.T) {
 	fixture := NewFixture(t, contract.code)
 	release := fixture.PublishRelease(2)
@@ -135,6 +148,18 @@ func (contract contract) testUnplayableTrack(t *testing.T) {
 	require.Equal(t, []model.Playability{model.Playable, model.Unplayable}, ListPlayabilities(edition))
 	assert.Equal(t, "Song 1.2", edition.Tracks[1].Title)
 	assert.Equal(t, 2, edition.TrackCount)
+}
+
+func (contract contract) testUnplayableTrackWithReplacedID(t *testing.T) {
+	fixture := NewFixture(t, contract.code)
+	release := fixture.PublishRelease(2)
+	request := fixture.NewRepeatRequest(release)
+	fixture.Apply(fakeplatform.ScenarioIDReplaced, release)
+	fixture.Apply(fakeplatform.ScenarioTrackUnplayable, release)
+
+	edition := RequireFound(t, fixture.LookUp(request))
+
+	assert.Equal(t, []model.Playability{model.Playable, model.Unplayable}, ListPlayabilities(edition))
 }
 
 func (contract contract) testMarketBlock(t *testing.T) {

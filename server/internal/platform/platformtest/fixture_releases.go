@@ -31,6 +31,15 @@ func (fixture *Fixture) PublishSingleAndAlbum() (single, album fakeplatform.Rele
 	return single, album
 }
 
+// PublishCleanEditionAndAlbum publishes two four-track releases that differ only in their UPC and their last ISRC.
+func (fixture *Fixture) PublishCleanEditionAndAlbum() (cleanEdition, album fakeplatform.Release) {
+	cleanEdition, album = fixture.PublishRelease(4), fixture.PublishRelease(4)
+	album.Title, album.Tracks[3].Title = cleanEdition.Title, cleanEdition.Tracks[3].Title
+	copy(album.Tracks, cleanEdition.Tracks[:3])
+	fixture.Platforms.Publish(album, fixture.code)
+	return cleanEdition, album
+}
+
 // Apply runs scenario on the release.
 func (fixture *Fixture) Apply(scenario fakeplatform.Scenario, release fakeplatform.Release) {
 	fixture.t.Helper()

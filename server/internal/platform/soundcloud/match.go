@@ -41,13 +41,23 @@ func (matcher matcher) matchesPlaylist(list playlist) bool {
 	case query.UPC != "" && list.getUPC() == query.UPC:
 		return true
 	case matcher.isSameTitle(list.Title, query.Title):
-		commonCount := lo.CountBy(query.Recordings, func(recording model.Recording) bool {
-			return len(matcher.findIndexes(list.Tracks, recording)) > 0
-		})
-		return len(query.Recordings) == 0 || titlematch.IsSameTrackList(commonCount, len(list.Tracks), len(query.Recordings))
+		return len(query.Recordings) == 0 || matcher.hasReleaseTracks(list)
 	default:
 		return list.TrackCount == len(query.Recordings) && len(list.Tracks) == list.TrackCount && matcher.hasOnlyReleaseISRCs(list.Tracks)
 	}
+}
+
+// hasReleaseTracks accepts a few other tracks, except under another barcode, which marks a clean or deluxe edition.
+func (matcher matcher) hasReleaseTracks(list playlist) bool {
+	query := matcher.query
+	commonCount := lo.CountBy(query.Recordings, func(recording model.Recording) bool {
+		return len(matcher.findIndexes(list.Tracks, recording)) > 0
+	})
+	hasOtherUPC := list.getUPC() != "" && list.getUPC() != query.UPC
+	if hasOtherUPC && commonCount < len(list.Tracks) && !matcher.acceptsOtherISRCs {
+		return false
+	}
+	return titlematch.IsSameTrackList(commonCount, len(list.Tracks), len(query.Recordings))
 }
 
 // selectTracks returns one track for every recording, or nil. Where a recording was
