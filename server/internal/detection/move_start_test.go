@@ -3,6 +3,7 @@ package detection_test
 import (
 	"slices"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -68,4 +69,29 @@ func TestApplyObservation_KnownNewVersionSurvivesChangeOfMarket(t *testing.T) {
 	simulator.applyLookups(buildOverlapLookup(buildNewVersion()))
 
 	assert.Equal(t, model.MovePlatformMatched, simulator.getMovePlatform().State)
+}
+
+func TestApplyObservation_DuplicateInTheFirstSearchIsNewOnlyAfterAProfileScan(t *testing.T) {
+	duplicateLookup := buildOverlapLookup(buildNewVersion())
+	testCases := map[string]struct {
+		scannedAt     *time.Time
+		lookups       []model.Lookup
+		expectedState model.MovePlatformState
+	}{
+		"scanned":                     {&startTime, []model.Lookup{duplicateLookup}, "matched"},
+		"never scanned":               {nil, []model.Lookup{duplicateLookup, duplicateLookup}, "waiting"},
+		"never scanned, later search": {nil, []model.Lookup{foundLookup, duplicateLookup}, "matched"},
+	}
+	for name, testCase := range testCases {
+		t.Run(name, func(t *testing.T) {
+			simulator := startMove(model.MoveDistributorSwitch, foundLookup)
+			move := simulator.state.Moves[releaseID]
+			move.CreatedAt = simulator.now.Add(time.Minute)
+			simulator.state.Moves[releaseID], simulator.state.ArtistPlatform.ScannedAt = move, testCase.scannedAt
+
+			simulator.applyLookups(testCase.lookups...)
+
+			assert.Equal(t, testCase.expectedState, simulator.getMovePlatform().State)
+		})
+	}
 }

@@ -18,7 +18,7 @@ func (evaluator *evaluator) applyMove(
 	}
 	previous := evaluator.state.getMovePlatform(release.ID)
 	versions := evaluator.listVersions(release, lookup)
-	row := reviseOldEditions(move.Reason, previous, listing, lookup.Edition, versions)
+	row := evaluator.reviseOldEditions(move, previous, listing, lookup.Edition, versions)
 	oldVersions, candidates := lo.FilterReject(versions, func(edition model.Edition, _ int) bool { return isOldEdition(row, edition) })
 
 	// A duplicate with another UPC, such as a clean edition, is not the version being replaced.
@@ -78,15 +78,17 @@ func (evaluator *evaluator) belongsToOtherRelease(release model.Release, edition
 }
 
 // reviseOldEditions handles the cases in which the IDs recorded at the start are not the old version's.
-func reviseOldEditions(
-	reason model.MoveReason, row model.MovePlatform, listing model.Listing, found *model.Edition, versions []model.Edition,
+func (evaluator *evaluator) reviseOldEditions(
+	move model.Move, row model.MovePlatform, listing model.Listing, found *model.Edition, versions []model.Edition,
 ) model.MovePlatform {
 	wasAbsent := listing.State == model.ListingMissing
-	if !wasAbsent && row.NewEdition == nil && (listing.Edition == nil || !listing.HasBeenLive()) {
-		// This is the platform's first answer, so whatever it shows can predate the move.
+	isFirstAnswer := listing.Edition == nil || !listing.HasBeenLive()
+	isFirstSearch := evaluator.state.ArtistPlatform.ScannedAt == nil && lo.FromPtr(listing.ObservedAt).Before(move.CreatedAt)
+	if !wasAbsent && row.NewEdition == nil && (isFirstAnswer || isFirstSearch) {
+		// No earlier check could have seen the listing or its duplicates, so they can predate the move.
 		return recordOldEditions(row, found, versions)
 	}
-	if wasAbsent && reason == model.MoveReupload && found != nil {
+	if wasAbsent && move.Reason == model.MoveReupload && found != nil {
 		row.OldEditionIDs = slices.DeleteFunc(slices.Clone(row.OldEditionIDs), found.HasID)
 	}
 	return recordOldEditions(row, nil, listOldVersionReplacements(row, listing, versions))
