@@ -30,7 +30,7 @@ func DescribeGroup(group model.AlertGroup) Text {
 // SummarizeAlerts returns a group that holds only alerts, which share one stored
 // group and have either all ended or all not ended.
 func SummarizeAlerts(alerts []model.Alert) model.AlertGroup {
-	first := alerts[0]
+	first := lo.MaxBy(alerts, func(a, b model.Alert) bool { return len(a.Evidence.Recordings) > len(b.Evidence.Recordings) })
 	releaseIDs := lo.UniqMap(alerts, func(alert model.Alert, _ int) string { return lo.FromPtr(alert.ReleaseID) })
 	alertsByPlatform := lo.KeyBy(alerts, func(alert model.Alert) model.PlatformCode { return alert.Platform })
 	return model.AlertGroup{

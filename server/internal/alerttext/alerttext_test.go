@@ -121,3 +121,12 @@ func TestDescribeGroup_CountsReleasesAndPlatforms(t *testing.T) {
 		assert.Equal(t, expected, DescribeGroup(group).Title)
 	}
 }
+
+func TestSummarizeAlerts_NamesTheLongestTrackList(t *testing.T) {
+	deezerAlert, tidalAlert := buildAlert(model.KindTrackUnplayable), buildAlert(model.KindTrackUnplayable)
+	tidalAlert.Platform, tidalAlert.Evidence.Recordings = model.PlatformTidal, threeTracks
+
+	group := SummarizeAlerts([]model.Alert{deezerAlert, tidalAlert})
+
+	assert.Equal(t, "“Undertow” and 2 other tracks won’t play on Deezer and TIDAL", DescribeGroup(group).Title)
+}

@@ -44,7 +44,7 @@ func formatReleases(group model.AlertGroup, singularSuffix, pluralSuffix string)
 	return CollapseWhitespace(group.FirstAlert.Release.Title) + singularSuffix
 }
 
-// formatTracks relies on every alert of a group having the same tracks.
+// formatTracks relies on FirstAlert having the most tracks of the group's alerts.
 func formatTracks(group model.AlertGroup, singularSuffix, pluralSuffix string) string {
 	recordings := group.FirstAlert.Evidence.Recordings
 	switch len(recordings) {

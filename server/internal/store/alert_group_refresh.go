@@ -7,11 +7,13 @@ import (
 
 // While a group has open alerts, its summary describes only those; otherwise it
 // describes all of them. A group without visible alerts gets an alert_count of 0.
-// The first alert's cause has ended only if that of every described alert has.
+// The first alert's cause has ended only if that of every described alert has. It
+// gives the group its title, so it is the one with the most unplayable tracks.
 const refreshAlertGroupsSQL = `
 WITH visible_alerts AS (
     SELECT alerts.id, group_id, release_id, platform, alerts.state, alerts.severity,
            alerts.detected_at, alerts.read_at, cause_ended_at,
+           CASE WHEN alerts.kind = 'track_unplayable' THEN jsonb_array_length(evidence -> 'recordings') END AS track_count,
            bool_or(alerts.state = 'open') OVER (PARTITION BY group_id) AS is_group_open
     FROM alert_groups
     JOIN artists ON artists.id = alert_groups.artist_id
@@ -28,8 +30,8 @@ WITH visible_alerts AS (
            CASE WHEN bool_or(alerts.state = 'open') THEN 'open'
                 WHEN bool_or(alerts.state = 'dismissed') THEN 'dismissed'
                 ELSE 'resolved' END AS state,
-           (array_agg(alerts.id ORDER BY alerts.cause_ended_at IS NOT NULL, alerts.platform, alerts.id))[1]
-               AS first_alert_id
+           (array_agg(alerts.id ORDER BY alerts.cause_ended_at IS NOT NULL, alerts.track_count DESC NULLS LAST,
+                                        alerts.platform, alerts.id))[1] AS first_alert_id
     FROM alert_groups
     LEFT JOIN visible_alerts AS alerts
         ON alerts.group_id = alert_groups.id AND (alerts.state = 'open') = alerts.is_group_open

@@ -97,6 +97,15 @@ func TestRefreshAlertGroups_PrefersFirstAlertWhoseCauseContinues(t *testing.T) {
 	assert.Equal(t, f.deezerAlert.ID, f.insertAndRefresh(t).FirstAlert.ID)
 }
 
+func TestRefreshAlertGroups_PrefersFirstAlertWithMostUnplayableTracks(t *testing.T) {
+	f := newAlertGroupFixture(t)
+	f.spotifyAlert.Kind, f.deezerAlert.Kind = model.KindTrackUnplayable, model.KindTrackUnplayable
+	f.spotifyAlert.Evidence.Recordings = []model.Recording{{Title: "Riptide"}}
+	f.deezerAlert.Evidence.Recordings = []model.Recording{{Title: "Riptide"}, {Title: "Landfall"}}
+
+	assert.Equal(t, f.deezerAlert.ID, f.insertAndRefresh(t).FirstAlert.ID)
+}
+
 func TestRefreshAlertGroups_IsUnreadWhileAnyAlertIs(t *testing.T) {
 	f := newAlertGroupFixture(t)
 	f.spotifyAlert.ReadAt = &secondDetectionTime
