@@ -978,7 +978,7 @@ components:
       properties:
         topic:
           type: string
-          enum: [check, alerts, reports, moves, workspace, push]
+          enum: [check, alerts, reports, moves, workspace, prefs, push]
         artistId: { $ref: '#/components/schemas/Uuid' }
 
     ArtistStatus:

@@ -25,6 +25,7 @@ const RESOURCES_BY_TOPIC: Partial<Record<Topic, ResourceName[]>> = {
   alerts: MONITORING_RESOURCES,
   moves: MONITORING_RESOURCES,
   workspace: ['passkeys', ...MONITORING_RESOURCES],
+  prefs: ['workspace'],
   reports: ['workspace', 'reports'],
 };
 

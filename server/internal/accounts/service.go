@@ -39,7 +39,7 @@ func (s *Service) UpdatePrefs(ctx context.Context, accountID string, update mode
 	if err := s.store.UpdatePrefs(ctx, accountID, update); err != nil {
 		return model.Prefs{}, err
 	}
-	s.events.Publish(ctx, accountID, model.Event{Topic: model.TopicWorkspace})
+	s.events.Publish(ctx, accountID, model.Event{Topic: model.TopicPrefs})
 	account, err := s.store.GetAccount(ctx, accountID)
 	return account.Prefs, err
 }

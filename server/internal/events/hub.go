@@ -15,7 +15,7 @@ import (
 )
 
 var allTopics = []model.EventTopic{
-	model.TopicWorkspace, model.TopicCheck, model.TopicAlerts, model.TopicReports, model.TopicMoves, model.TopicPush,
+	model.TopicWorkspace, model.TopicPrefs, model.TopicCheck, model.TopicAlerts, model.TopicReports, model.TopicMoves, model.TopicPush,
 }
 
 // Hub holds one process's WebSockets.

@@ -132,10 +132,10 @@ func TestRun_SendsEveryTopicAfterRedisReconnect(t *testing.T) {
 	f.redis.Restart()
 
 	var topics []model.EventTopic
-	for range 6 {
+	for range 7 {
 		topics = append(topics, readEvent(t, socket).Topic)
 	}
-	assert.Equal(t, []model.EventTopic{"workspace", "check", "alerts", "reports", "moves", "push"}, topics)
+	assert.Equal(t, []model.EventTopic{"workspace", "prefs", "check", "alerts", "reports", "moves", "push"}, topics)
 }
 
 func TestRun_ClosesSocketsOnShutdown(t *testing.T) {

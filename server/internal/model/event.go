@@ -9,8 +9,9 @@ const (
 	TopicAlerts  EventTopic = "alerts"
 	TopicReports EventTopic = "reports"
 	TopicMoves   EventTopic = "moves"
-	// TopicWorkspace covers the plan, prefs, artists and the catalog.
+	// TopicWorkspace covers the plan, artists and the catalog.
 	TopicWorkspace EventTopic = "workspace"
+	TopicPrefs     EventTopic = "prefs"
 	TopicPush      EventTopic = "push"
 )
 
