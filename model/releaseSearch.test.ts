@@ -17,6 +17,7 @@ describe('createReleaseSearch', () => {
     ['part of a title', 'TIDE', ['Low Tide Radio']],
     ['words in another order', 'radio low', ['Low Tide Radio']],
     ['a misspelled title', 'low tdie radio', ['Low Tide Radio']],
+    ['a typo in every word', 'lew tode rodia', ['Low Tide Radio']],
     ['a curly apostrophe', 'don’t', ["Don't Wait, Zoë"]],
     ['a title without its diacritic', 'zoe', ["Don't Wait, Zoë"]],
     ['a non-Latin title', '海', ['夜の海']],

@@ -7,6 +7,7 @@ const PADDED_UPC_LENGTH = 14;
 const MIN_CODE_LENGTH = 4;
 /** Fuse splits a longer pattern and searches once for each part. */
 const MAX_FUZZY_PATTERN_LENGTH = 32;
+const MAX_ERRORS_PER_CHARACTER = 0.3;
 
 const CODE_LABEL_PATTERN = /^(upc|ean|isrc|barcode)/;
 const CODE_SEPARATOR_PATTERN = /[\s.:#\u2010-\u2015-]/g;
@@ -30,11 +31,6 @@ export function createReleaseSearch(
   releases: readonly Release[],
 ): ReleaseSearch {
   const entries = releases.map(createIndexEntry);
-  const titleIndex = new Fuse(entries, {
-    keys: ['title'],
-    threshold: 0.3,
-    ignoreLocation: true,
-  });
 
   function findEntries(searchText: string): IndexEntry[] {
     const text = normalizeSearchText(searchText);
@@ -48,12 +44,36 @@ export function createReleaseSearch(
     if (matches.length > 0 || DIGIT_RUN_PATTERN.test(code)) {
       return matches;
     }
-    return titleIndex
-      .search(text.slice(0, MAX_FUZZY_PATTERN_LENGTH))
-      .map(({ item }) => item);
+    return findSimilarTitles(entries, text.slice(0, MAX_FUZZY_PATTERN_LENGTH));
   }
 
   return searchText => findEntries(searchText).map(({ release }) => release);
+}
+
+/** A title with n errors contains one of n + 1 parts of `pattern` unchanged, so Fuse scores only those titles. */
+function findSimilarTitles(
+  entries: IndexEntry[],
+  pattern: string,
+): IndexEntry[] {
+  const maxErrorCount = Math.floor(pattern.length * MAX_ERRORS_PER_CHARACTER);
+  const parts = splitText(pattern, maxErrorCount + 1);
+  const candidates = entries.filter(({ title }) =>
+    parts.some(part => title.includes(part)),
+  );
+  const fuse = new Fuse(candidates, {
+    keys: ['title'],
+    threshold: MAX_ERRORS_PER_CHARACTER,
+    ignoreLocation: true,
+  });
+  return fuse.search(pattern).map(({ item }) => item);
+}
+
+function splitText(text: string, partCount: number): string[] {
+  const getOffset = (index: number): number =>
+    Math.round((index * text.length) / partCount);
+  return Array.from({ length: partCount }, (_, index) =>
+    text.slice(getOffset(index), getOffset(index + 1)),
+  );
 }
 
 function createIndexEntry(release: Release): IndexEntry {
