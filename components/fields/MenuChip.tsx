@@ -1,7 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { Chip } from '../common/Chip';
-import type { IconName } from '../common/Icon';
-import { IconButton } from '../common/IconButton';
 import type { Option } from '../common/Option';
 import { OptionSheet } from './OptionSheet';
 
@@ -11,42 +9,26 @@ interface MenuChipProps<Value> {
   options: readonly Option<Value>[];
   value: NoInfer<Value>;
   onChange(value: Value): void;
-  /** Replaces the trailing chevron. */
-  icon?: IconName;
-  isIconOnly?: boolean;
   isSelected?: boolean;
 }
 
 /** A chip that shows the current option and opens a sheet of the others. */
 export function MenuChip<Value>({
-  icon,
-  isIconOnly,
   isSelected,
   ...sheetProps
 }: MenuChipProps<Value>): ReactElement {
   const { title, options, value } = sheetProps;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const label = options.find(option => option.value === value)?.label ?? title;
-  const accessibilityLabel = `${title}: ${label}`;
-  const openSheet = (): void => setIsSheetVisible(true);
   return (
     <>
-      {icon && isIconOnly ? (
-        <IconButton
-          icon={icon}
-          label={accessibilityLabel}
-          onPress={openSheet}
-        />
-      ) : (
-        <Chip
-          label={label}
-          accessibilityLabel={accessibilityLabel}
-          leadingIcon={icon}
-          trailingIcon={icon ? undefined : 'chevron-down'}
-          isSelected={isSelected}
-          onPress={openSheet}
-        />
-      )}
+      <Chip
+        label={label}
+        accessibilityLabel={`${title}: ${label}`}
+        trailingIcon="chevron-down"
+        isSelected={isSelected}
+        onPress={() => setIsSheetVisible(true)}
+      />
       <OptionSheet
         {...sheetProps}
         isVisible={isSheetVisible}

@@ -1,12 +1,13 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import type { ReleaseOrder } from '../../model/release';
 import { Fill, Panel, Row, WrappingRow } from '../../theme/layout';
 import { spacing } from '../../theme/metrics';
 import { Chip } from '../common/Chip';
+import { IconButton } from '../common/IconButton';
 import type { Option } from '../common/Option';
-import { MenuChip } from '../fields/MenuChip';
+import { OptionSheet } from '../fields/OptionSheet';
 import { SearchInput } from '../fields/SearchInput';
 
 const ORDER_OPTIONS: Option<ReleaseOrder>[] = [
@@ -35,16 +36,10 @@ export function ReleaseFilters({
   onChange,
 }: ReleaseFiltersProps): ReactElement {
   const isNarrow = useIsNarrowLayout();
-  const sortChip = (
-    <MenuChip
-      title="Sort by"
-      icon="swap-vertical"
-      isIconOnly={isNarrow}
-      options={ORDER_OPTIONS}
-      value={selection.order}
-      onChange={order => onChange({ ...selection, order })}
-    />
-  );
+  const [isSortSheetVisible, setIsSortSheetVisible] = useState(false);
+  const orderLabel =
+    ORDER_OPTIONS.find(({ value }) => value === selection.order)?.label ?? '';
+  const openSortSheet = (): void => setIsSortSheetVisible(true);
   return (
     <Frame $gap="xs">
       <Row $gap="xs">
@@ -55,7 +50,15 @@ export function ReleaseFilters({
             onChangeText={searchText => onChange({ ...selection, searchText })}
           />
         </Fill>
-        {isNarrow && <IconMargin>{sortChip}</IconMargin>}
+        {isNarrow && (
+          <IconMargin>
+            <IconButton
+              icon="swap-vertical"
+              label={`Sort by: ${orderLabel}`}
+              onPress={openSortSheet}
+            />
+          </IconMargin>
+        )}
       </Row>
       <ChipRow>
         <ChipRow role="radiogroup" aria-label="Releases to show">
@@ -72,8 +75,23 @@ export function ReleaseFilters({
             onPress={() => onChange({ ...selection, isMissingOnly: true })}
           />
         </ChipRow>
-        {!isNarrow && sortChip}
+        {!isNarrow && (
+          <Chip
+            label={orderLabel}
+            accessibilityLabel={`Sort by: ${orderLabel}`}
+            leadingIcon="swap-vertical"
+            onPress={openSortSheet}
+          />
+        )}
       </ChipRow>
+      <OptionSheet
+        title="Sort by"
+        options={ORDER_OPTIONS}
+        value={selection.order}
+        isVisible={isSortSheetVisible}
+        onChange={order => onChange({ ...selection, order })}
+        onClose={() => setIsSortSheetVisible(false)}
+      />
     </Frame>
   );
 }
