@@ -55,7 +55,10 @@ export function ArtistSwitcher({
       >
         <Row $gap="sm">
           <ArtistStatusDot artist={artist} />
-          <Name numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          <Name
+            numberOfLines={isCompact ? 1 : 2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {artist.name}
           </Name>
           {getCheckProblem(artist) && (

@@ -34,7 +34,7 @@ const ICONS_BY_CONDITION: Record<
   taken_down: { name: 'exclamation-thick', color: 'danger' },
   open_alerts: { name: 'exclamation-thick', color: 'warningFill' },
   check_failed: { name: 'alert', color: 'warningFill' },
-  check_overdue: { name: 'clock-alert', color: 'warningFill' },
+  check_overdue: { name: 'timer-sand', color: 'warningFill' },
   not_checked_yet: { name: 'dots-horizontal', color: 'neutral' },
   confirming: { name: 'help', color: 'warningFill' },
   missing_somewhere: { name: 'exclamation-thick', color: 'warningFill' },
